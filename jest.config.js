@@ -1,0 +1,30 @@
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "@gorhom",
+  "nativewind",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/tests"],
+    testMatch: ["**/*.test.ts?(x)"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/jest-setup.ts"],
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/tests/support/empty-module.ts",
+      "^@/(.*)$": "<rootDir>/$1",
+    },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+  };
+}
+
+module.exports = { projects: [createProject("ios"), createProject("android")] };
