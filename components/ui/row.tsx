@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { mergeClasses } from "@/lib/theme/merge-classes";
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  /** Read after the subtitle by screen readers: what `leading` and `trailing` show. */
+  statusLabel?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron. */
+  trailing?: ReactNode;
+  isHighlighted?: boolean;
+  isExpanded?: boolean;
+  onPress: () => void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  statusLabel,
+  leading,
+  trailing = <Icon name="chevron-forward" size={18} color="muted" />,
+  isHighlighted,
+  isExpanded,
+  onPress,
+}: RowProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, subtitle, statusLabel].filter(Boolean).join(", ")}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      className={mergeClasses(
+        "min-h-16 flex-row items-center gap-3 px-3.5 py-3 active:opacity-60",
+        isHighlighted && "bg-primary/10",
+      )}
+    >
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useTheme } from "@/hooks/use-theme";
+
+interface SheetProps {
+  title: string;
+  /** Called once the sheet has slid away. The parent then stops rendering it. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+/** A bottom sheet that opens when mounted. Its children render in a portal outside the navigator. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    modalRef.current?.present();
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      modalRef.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      topInset={top + 16}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundStyle={{
+        backgroundColor: colors.background,
+        borderRadius: 24,
+        borderWidth: 1,
+        borderColor: colors.border,
+      }}
+      handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-modal
+          role="dialog"
+          aria-label={title}
+          className="w-full max-w-readable gap-2 self-center px-4"
+          style={{ paddingBottom: bottom + 24 }}
+        >
+          <View className="-mr-2 flex-row items-center gap-2">
+            <Text variant="heading" className="flex-1">
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t("close")}
+              onPress={() => modalRef.current?.dismiss()}
+            />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

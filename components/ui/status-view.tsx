@@ -1,0 +1,37 @@
+import { View } from "react-native";
+
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Mascot } from "@/components/ui/mascot";
+import { Text } from "@/components/ui/text";
+
+interface StatusViewProps {
+  /** Shown beside the mascot, such as `cloud-offline` or `lock-closed`. */
+  icon: IconName;
+  title: string;
+  message: string;
+  /** Draws the mascot unlit. */
+  isFailure?: boolean;
+  action?: ButtonProps;
+}
+
+/** The empty, error, offline or locked state of a screen. */
+export function StatusView({ icon, title, message, isFailure = false, action }: StatusViewProps) {
+  return (
+    <View className="w-full max-w-[360px] grow items-center justify-center gap-2 self-center px-4 py-8">
+      <View className="mb-3 h-40 w-40 items-center justify-center rounded-full bg-primary/10">
+        <Mascot size={128} isGlowing={!isFailure} />
+        <View className="absolute bottom-0 right-0 h-12 w-12 items-center justify-center rounded-full border border-border bg-background">
+          <Icon name={icon} size={22} color="link" />
+        </View>
+      </View>
+      <Text variant="heading" className="text-center">
+        {title}
+      </Text>
+      <Text variant="detail" className="text-center text-muted">
+        {message}
+      </Text>
+      {action && <Button className="mt-4 min-w-48" {...action} />}
+    </View>
+  );
+}

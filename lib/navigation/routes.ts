@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Home: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  CreateAccount: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Course: { courseId: string };
+  Lesson: { lessonId: string };
+  LessonSummary: { lessonId: string };
+  Paywall: { lessonId?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing hook
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends StackRoutes {}
+  }
+}
