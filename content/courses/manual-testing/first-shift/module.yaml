@@ -1,0 +1,4 @@
+id: first-shift
+title: Your first shift
+order: 1
+lessons: [what-testers-do]
