@@ -1,0 +1,51 @@
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const SINGLE_QUOTES = /[‘’‚‛′´ʼ]/g;
+const DOUBLE_QUOTES = /[“”„‟″«»]/g;
+const HYPHENS = /[\u2010-\u2012\u2212]/g;
+const EN_DASH = "\u2013";
+const EM_DASH = "\u2014";
+
+const NUMBER_WITH_SEPARATORS = /\d+(?:[.,]\d+)+/g;
+const NUMBER_WITH_THOUSANDS_COMMAS = /^[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
+const NUMBER_WITH_DECIMAL_COMMA = /^\d+,\d+$/;
+
+/** Removes the differences that a keyboard or a paste introduces. */
+function normalizeText(text: string): string {
+  return (
+    text
+      .replace(INVISIBLE_CHARACTERS, "")
+      // Quotes precede NFKC, which decomposes U+00B4 and U+2033 into two characters.
+      .replace(SINGLE_QUOTES, "'")
+      .replace(DOUBLE_QUOTES, '"')
+      .normalize("NFKC")
+      .replace(HYPHENS, "-")
+      .replaceAll(EM_DASH, "--")
+      .replace(/\s+/g, " ")
+      .trim()
+      .toLowerCase()
+  );
+}
+
+/** Keyboards substitute an en dash for either one hyphen or two. */
+function listDashVariants(text: string): string[] {
+  return [text.replaceAll(EN_DASH, "-"), text.replaceAll(EN_DASH, "--")];
+}
+
+/** A comma that can separate thousands is never read as a decimal comma: `1,000` is 1000. */
+function normalizeNumber(number: string): string {
+  if (NUMBER_WITH_THOUSANDS_COMMAS.test(number)) return number.replaceAll(",", "");
+  if (NUMBER_WITH_DECIMAL_COMMA.test(number)) return number.replace(",", ".");
+  return number;
+}
+
+/** Whether `input` equals one of `acceptedAnswers`, ignoring case and keyboard substitutions. */
+export function isTypedAnswerAccepted(input: string, acceptedAnswers: readonly string[]): boolean {
+  // Only the input's commas are reinterpreted: an accepted `1,2` is a list, not a number.
+  const inputVariants = listDashVariants(normalizeText(input)).flatMap((variant) => [
+    variant,
+    variant.replace(NUMBER_WITH_SEPARATORS, normalizeNumber),
+  ]);
+  return acceptedAnswers
+    .flatMap((answer) => listDashVariants(normalizeText(answer)))
+    .some((answer) => inputVariants.includes(answer));
+}
