@@ -1,0 +1,45 @@
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+import { colorTokens, fixedColors } from "./theme.config";
+
+const APPLICATION_ID = "app.glowbug";
+
+const config: ExpoConfig = {
+  name: "Glowbug",
+  slug: "glowbug",
+  scheme: "glowbug",
+  version,
+  platforms: ["ios", "android"],
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  primaryColor: colorTokens.primary.light,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    requireFullScreen: false,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon-foreground.png",
+      backgroundImage: "./assets/adaptive-icon-background.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
+    },
+  },
+  plugins: [
+    "expo-font",
+    "expo-image",
+    "expo-localization",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash.png", imageWidth: 200, backgroundColor: fixedColors.hero },
+    ],
+    ["./plugins/with-async-storage-size", { megabytes: 200 }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,17 @@
+import type { LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Launch options for the system's Chromium: `CHROMIUM_PATH`, or the first match on `PATH`. */
+export function getChromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      `None of ${EXECUTABLE_NAMES.join(", ")} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
+    );
+  }
+  return { executablePath };
+}
