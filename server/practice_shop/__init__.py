@@ -1,0 +1,1 @@
+"""Moonbasket, the fictional shop that learners test."""

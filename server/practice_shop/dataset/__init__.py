@@ -1,0 +1,1 @@
+"""The deterministic data set that every shop starts from."""

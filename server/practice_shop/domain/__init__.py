@@ -1,0 +1,1 @@
+"""The shop's correct behaviour, independent of any protocol and of storage."""

@@ -1,0 +1,30 @@
+"""The shop's refusals, which each protocol adapter maps to its own status codes."""
+
+from enum import StrEnum
+
+
+class ErrorKind(StrEnum):
+    INVALID_INPUT = "invalid_input"
+    UNAUTHENTICATED = "unauthenticated"
+    FORBIDDEN = "forbidden"
+    NOT_FOUND = "not_found"
+    CONFLICT = "conflict"
+    PAYMENT_DECLINED = "payment_declined"
+    UNAVAILABLE = "unavailable"
+    INTERNAL = "internal"
+
+
+class ShopError(Exception):
+    """A refusal. `message` is for the customer, and `field` names the input that caused it."""
+
+    def __init__(self, kind: ErrorKind, code: str, message: str, field: str | None = None) -> None:
+        super().__init__(message)
+        self.kind = kind
+        self.code = code
+        self.message = message
+        self.field = field
+
+
+class InvalidFieldError(ShopError):
+    def __init__(self, field: str, message: str) -> None:
+        super().__init__(ErrorKind.INVALID_INPUT, f"invalid_{field}", message, field)
