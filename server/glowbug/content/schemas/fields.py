@@ -1,6 +1,6 @@
 """Field types and the base class shared by the content schemas."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import ConfigDict, StringConstraints
 
@@ -12,6 +12,7 @@ ContentId = Annotated[
 PlainText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
 Markdown = PlainText
 ClockTime = Annotated[str, StringConstraints(pattern=r"^([01]\d|2[0-3]):[0-5]\d$")]
+CourseColor = Literal["indigo", "sky", "pink", "teal", "amber", "violet", "emerald", "rose"]
 
 
 class ContentSchema(Schema):

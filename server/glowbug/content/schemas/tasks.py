@@ -37,7 +37,7 @@ class Mistake(ContentSchema):
 class Gap(ContentSchema):
     id: ContentId
     accepted: list[PlainText] = Field(min_length=1)
-    mistakes: list[Mistake] = []
+    mistakes: list[Mistake] = Field(default=[])
     explanation: Markdown
 
 
@@ -91,7 +91,7 @@ class TypedTask(BaseTask):
     type: Literal["typed"]
     is_code: bool = False
     accepted: list[PlainText] = Field(min_length=1)
-    mistakes: list[Mistake] = []
+    mistakes: list[Mistake] = Field(default=[])
 
 
 Task = Annotated[
