@@ -74,6 +74,8 @@ def _read_text(path: Path) -> str:
 
 def _check_tokens(path: Path, text: str) -> Iterator[ContentViolation]:
     for token in yaml.scan(text, yaml.CBaseLoader):
+        assert token.start_mark is not None
+        assert token.end_mark is not None
         line, start, end = token.end_mark.line + 1, token.start_mark.index, token.end_mark.index
         if isinstance(token, yaml.AnchorToken | yaml.AliasToken | yaml.TagToken):
             cause = f"a leading '{text[start]}' is YAML syntax; {QUOTING_ADVICE}"
