@@ -1,0 +1,1 @@
+"""The development entry, its fakes and its logins. Production never imports this."""

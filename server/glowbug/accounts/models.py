@@ -1,0 +1,47 @@
+"""Users and their sessions."""
+
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, Enum, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from glowbug.accounts.plans import Plan, get_effective_plan
+from glowbug.core.database import Base
+
+PLAN_COLUMN_TYPE = Enum(
+    Plan, native_enum=False, length=16, values_callable=lambda plans: [plan.value for plan in plans]
+)
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    password_hash: Mapped[str]
+    display_name: Mapped[str]
+    timezone: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
+
+    plan: Mapped[Plan] = mapped_column(PLAN_COLUMN_TYPE, default=Plan.FREE)
+    plan_expires_at: Mapped[datetime | None]
+    plan_renews: Mapped[bool] = mapped_column(default=False)
+
+    # Only `glowbug.sync.records.write_records` changes these two.
+    sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
+    sync_checkpoint_id: Mapped[UUID] = mapped_column(default=uuid4)
+
+    @property
+    def effective_plan(self) -> Plan:
+        return get_effective_plan(self.plan, self.plan_expires_at)
+
+
+class UserSession(Base):
+    """One sign-in on one device. Deleting the row revokes its token."""
+
+    __tablename__ = "user_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

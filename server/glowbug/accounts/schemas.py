@@ -1,0 +1,79 @@
+"""Requests and responses of the account endpoints, and the `account` record."""
+
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+
+from glowbug.accounts.plans import Plan
+from glowbug.core.schemas import Schema
+from glowbug.core.text import validate_storable_text
+from glowbug.sync.record_type import BaseRecord
+
+TIMEZONE_NAMES = available_timezones()
+
+
+def resolve_timezone(name: str) -> str:
+    """Fall back to UTC: a device with a zone such as "GMT+03:00" must still be able to sign in."""
+    return name if name in TIMEZONE_NAMES else "UTC"
+
+
+# EmailStr trims whitespace and applies Unicode normalization.
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Password = Annotated[
+    str, StringConstraints(min_length=1, max_length=128), AfterValidator(validate_storable_text)
+]
+NewPassword = Annotated[
+    str, StringConstraints(min_length=8, max_length=128), AfterValidator(validate_storable_text)
+]
+DisplayName = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=80),
+    AfterValidator(validate_storable_text),
+]
+Timezone = Annotated[
+    str,
+    Field(max_length=100, description="An IANA time zone name. An unknown name is stored as UTC."),
+    AfterValidator(resolve_timezone),
+]
+
+
+class CreateAccountRequest(Schema):
+    display_name: DisplayName
+    email: Email
+    password: NewPassword
+    timezone: Timezone
+
+
+class SignInRequest(Schema):
+    email: Email
+    password: Password
+    timezone: Timezone
+
+
+class UpdateTimezoneRequest(Schema):
+    timezone: Timezone
+
+
+class Account(Schema):
+    id: UUID
+    display_name: str
+    email: str
+    timezone: str
+    created_at: datetime
+    plan: Plan = Field(description="The plan last granted. It lapses at `planExpiresAt`.")
+    plan_expires_at: datetime | None
+    plan_renews: bool
+
+
+class SessionResponse(Schema):
+    token: str
+    account: Account
+
+
+class AccountRecord(BaseRecord):
+    type: Literal["account"] = "account"
+    key: Literal["current"] = "current"
+    data: Account

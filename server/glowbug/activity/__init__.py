@@ -1,0 +1,1 @@
+"""The local dates on which a learner was active."""

@@ -1,0 +1,59 @@
+"""Assembly of the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from glowbug.accounts.router import router as accounts_router
+from glowbug.core.database import Database
+from glowbug.core.error_handlers import register_error_handlers
+from glowbug.core.errors import ErrorBody
+from glowbug.core.health import router as health_router
+from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from glowbug.core.settings import Settings
+from glowbug.services import Services
+from glowbug.sync.notifications import NotificationListener
+from glowbug.sync.router import router as sync_router
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    async with app.state.notification_listener.run():
+        yield
+    await app.state.database.close()
+
+
+def create_api() -> FastAPI:
+    """Return the routes and middleware without state, which is enough to describe the API."""
+    app = FastAPI(
+        title="Glowbug API",
+        version="1",
+        lifespan=manage_connections,
+        generate_unique_id_function=get_operation_id,
+        responses={"default": {"model": ErrorBody, "description": "Any other error."}},
+        openapi_url=None,
+    )
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+
+    app.include_router(health_router)
+    app.include_router(sync_router, prefix="/v1")
+    app.include_router(accounts_router, prefix="/v1")
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = services
+    app.state.database = Database(settings)
+    app.state.notification_listener = NotificationListener(settings.database_url)
+    return app

@@ -1,0 +1,30 @@
+"""The operator CLI. Commands that use the database read DATABASE_URL."""
+
+from pathlib import Path
+from typing import Annotated
+
+import typer
+
+from glowbug.core.migrations import migrate_database
+from glowbug.core.settings import DatabaseSettings
+from glowbug.openapi import OPENAPI_PATH, render_openapi_document
+
+cli = typer.Typer(help="Operate a Glowbug server.", no_args_is_help=True)
+database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
+
+cli.add_typer(database_cli, name="db")
+
+
+@database_cli.command("migrate")
+def apply_migrations() -> None:
+    """Apply all pending migrations."""
+    migrate_database(DatabaseSettings().database_url)
+    typer.echo("The database schema is up to date.")
+
+
+@cli.command("openapi")
+def write_openapi_document(
+    output_path: Annotated[Path, typer.Option("--output", show_default=False)] = OPENAPI_PATH,
+) -> None:
+    """Write the OpenAPI document, by default to server/openapi.json."""
+    output_path.write_text(render_openapi_document(), encoding="utf-8")

@@ -1,0 +1,76 @@
+"""ASGI middleware: request logging and the body size limit."""
+
+import logging
+import secrets
+import time
+
+from starlette.datastructures import MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from glowbug.core.error_handlers import build_error_response, convert_unhandled_exception
+from glowbug.core.errors import PayloadTooLargeError
+from glowbug.core.logs import current_request_id
+
+MAX_BODY_BYTES = 1024 * 1024
+
+logger = logging.getLogger(__name__)
+
+
+class RequestLogMiddleware:
+    """Assigns a request ID, logs one line per request and answers unhandled exceptions."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+
+        request_id = secrets.token_hex(8)
+        current_request_id.set(request_id)
+        start_time = time.perf_counter()
+        status_code: int | None = None
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                MutableHeaders(scope=message).append("X-Request-ID", request_id)
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_with_request_id)
+        except Exception as exception:
+            if status_code is not None:
+                raise
+            logger.exception("Unhandled exception")
+            response = build_error_response(convert_unhandled_exception(exception))
+            await response(scope, receive, send_with_request_id)
+        finally:
+            # The route's name stands in for the URL, which can hold a learner's text.
+            route_name = getattr(scope.get("route"), "name", "-")
+            duration_ms = (time.perf_counter() - start_time) * 1000
+            logger.info("%s %s %s %.1fms", scope["method"], route_name, status_code, duration_ms)
+
+
+class BodyLimitMiddleware:
+    """Stops reading a request body at `MAX_BODY_BYTES`, with or without a Content-Length."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal byte_count
+            message = await receive()
+            byte_count += len(message.get("body", b""))
+            if byte_count > MAX_BODY_BYTES:
+                raise PayloadTooLargeError(
+                    f"The request body exceeds the limit of 1 MB ({MAX_BODY_BYTES} bytes)."
+                )
+            return message
+
+        await self.app(scope, receive_within_limit, send)

@@ -1,0 +1,9 @@
+"""The production entry: `uvicorn glowbug.main:app`."""
+
+from glowbug.app import create_app
+from glowbug.core.logs import configure_logging
+from glowbug.core.settings import Settings
+from glowbug.services import Services
+
+configure_logging()
+app = create_app(Settings(), Services())

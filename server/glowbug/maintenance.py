@@ -1,0 +1,14 @@
+"""Periodic removal of rows that no longer have an effect."""
+
+from glowbug.accounts.sessions import delete_expired_sessions
+from glowbug.core.database import open_session
+from glowbug.core.rate_limits import delete_expired_counters
+from glowbug.core.settings import DatabaseSettings
+from glowbug.sync.pull import delete_expired_checkpoints
+
+
+async def delete_expired_rows(settings: DatabaseSettings) -> None:
+    async with open_session(settings) as session:
+        await delete_expired_sessions(session)
+        await delete_expired_counters(session)
+        await delete_expired_checkpoints(session)

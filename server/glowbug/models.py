@@ -1,0 +1,8 @@
+"""Imports every module that declares a table, so that `metadata` is complete."""
+
+import glowbug.accounts.models
+import glowbug.core.rate_limits
+import glowbug.sync.models
+from glowbug.core.database import Base
+
+metadata = Base.metadata

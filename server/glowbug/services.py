@@ -1,0 +1,19 @@
+"""The outside services that an entry point hands to `create_app`."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    """`glowbug.main` passes the real implementations and `dev.services` passes fakes."""
+
+
+async def get_services(request: Request) -> Services:
+    services: Services = request.app.state.services
+    return services
+
+
+AppServices = Annotated[Services, Depends(get_services)]

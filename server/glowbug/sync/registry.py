@@ -1,0 +1,31 @@
+"""Every record type. Listing one here adds it to push, pull and the OpenAPI document."""
+
+from typing import TYPE_CHECKING, Annotated, Union
+
+from pydantic import Discriminator
+from typing_extensions import TypeAliasType
+
+from glowbug.accounts.service import ACCOUNT_RECORD_TYPE
+from glowbug.activity.records import ACTIVITY_DAY_RECORD_TYPE
+from glowbug.sync.record_type import BaseChange, BaseRecord
+
+# A push applies its changes type by type, in this order.
+RECORD_TYPES = (
+    ACCOUNT_RECORD_TYPE,
+    ACTIVITY_DAY_RECORD_TYPE,
+)
+
+if TYPE_CHECKING:
+    SyncRecord = BaseRecord
+    SyncChange = BaseChange
+else:
+    record_classes = tuple(entry.record_class for entry in RECORD_TYPES if entry.record_class)
+    change_classes = tuple(entry.change_class for entry in RECORD_TYPES if entry.change_class)
+    SyncRecord = TypeAliasType(
+        "SyncRecord",
+        Annotated[Union[record_classes], Discriminator("type")],  # noqa: UP007
+    )
+    SyncChange = TypeAliasType(
+        "SyncChange",
+        Annotated[Union[change_classes], Discriminator("type")],  # noqa: UP007
+    )
