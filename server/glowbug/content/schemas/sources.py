@@ -6,6 +6,7 @@ from typing import Annotated, Literal, TypeVar
 from pydantic import Field
 
 from glowbug.content.schemas.fields import (
+    IMAGE_FILE_PATTERN,
     ClockTime,
     ContentId,
     ContentSchema,
@@ -71,7 +72,7 @@ class BriefSource(ContentSchema):
 
 
 class ImageSource(ContentSchema):
-    file: str = Field(pattern=r"^[a-z0-9-]+/[a-z0-9-]+\.webp$")
+    file: str = Field(pattern=IMAGE_FILE_PATTERN)
     alt: PlainText
 
 

@@ -8,6 +8,7 @@ import yaml
 from pydantic import TypeAdapter, ValidationError
 from pydantic_core import ErrorDetails
 
+from glowbug.content.schemas.fields import CLOCK_TIME_PATTERN, ID_PATTERN, IMAGE_FILE_PATTERN
 from glowbug.content.source.errors import ContentViolation, InvalidContentError
 from glowbug.content.source.yaml_parser import (
     check_duplicate_keys,
@@ -31,6 +32,11 @@ VALIDATION_MESSAGES = {
     "list_type": "expected a list",
     "model_type": "expected keys and values",
     "model_attributes_type": "expected keys and values",
+}
+PATTERN_MESSAGES = {
+    ID_PATTERN: "expected lower-case letters and digits joined by '-' or '.'",
+    CLOCK_TIME_PATTERN: "expected a time such as 02:14",
+    IMAGE_FILE_PATTERN: "expected <lesson-id>/<name>.webp in lower case",
 }
 
 
@@ -65,7 +71,7 @@ def _describe_error(path: Path, root: yaml.Node, details: ErrorDetails) -> Conte
     location = _remove_union_tags(root, details["loc"])
     message = VALIDATION_MESSAGES.get(details["type"])
     if message is None:
-        message = details["msg"]
+        message = PATTERN_MESSAGES.get(details.get("ctx", {}).get("pattern", ""), details["msg"])
         if isinstance(details["input"], str):
             message += f", got {details['input']!r}"
     name = "".join(f"[{part}]" if isinstance(part, int) else f".{part}" for part in location)

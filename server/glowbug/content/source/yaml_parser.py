@@ -24,7 +24,7 @@ def parse_yaml(path: Path) -> yaml.Node:
         violations = list(_check_tokens(path, text))
         root: yaml.Node | None = None if violations else yaml.compose(text, yaml.CBaseLoader)
     except yaml.MarkedYAMLError as error:
-        raise InvalidContentError([_describe_syntax_error(path, error)]) from error
+        raise InvalidContentError([_describe_syntax_error(path, text, error)]) from error
     except yaml.reader.ReaderError as error:
         line = text.encode()[: error.position].count(b"\n") + 1
         raise InvalidContentError([ContentViolation(path, line, error.reason)]) from error
@@ -86,9 +86,14 @@ def _check_tokens(path: Path, text: str) -> Iterator[ContentViolation]:
                     yield ContentViolation(path, line, cause)
 
 
-def _describe_syntax_error(path: Path, error: yaml.MarkedYAMLError) -> ContentViolation:
+def _describe_syntax_error(path: Path, text: str, error: yaml.MarkedYAMLError) -> ContentViolation:
     cause = f"invalid YAML: {error.problem}"
     if error.context and error.context_mark:
         cause += f" {error.context} that starts on line {error.context_mark.line + 1}"
-    cause += "; indent with spaces, and quote text that holds ': ' or starts with punctuation"
-    return ContentViolation(path, error.problem_mark.line + 1 if error.problem_mark else 1, cause)
+    line = error.problem_mark.line + 1 if error.problem_mark else 1
+    line_text = "".join(text.split("\n")[line - 1 : line])
+    if "\t" in line_text or "\N{NO-BREAK SPACE}" in line_text:
+        cause = f"replace the line's tabs and no-break spaces with spaces; {cause}"
+    else:
+        cause += "; check the indent, and quote text that holds ': ' or starts with punctuation"
+    return ContentViolation(path, line, cause)
