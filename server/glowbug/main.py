@@ -5,5 +5,6 @@ from glowbug.core.logs import configure_logging
 from glowbug.core.settings import Settings
 from glowbug.services import Services
 
+settings = Settings()
 configure_logging()
-app = create_app(Settings(), Services())
+app = create_app(settings, Services())

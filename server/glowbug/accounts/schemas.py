@@ -5,7 +5,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints, validate_email
 
 from glowbug.accounts.plans import Plan
 from glowbug.core.schemas import Schema
@@ -20,8 +20,12 @@ def resolve_timezone(name: str) -> str:
     return name if name in TIMEZONE_NAMES else "UTC"
 
 
-# EmailStr trims whitespace and applies Unicode normalization.
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+def normalize_email(text: str) -> str:
+    _, email = validate_email(text.strip())
+    return email.lower()
+
+
+Email = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_email)]
 Password = Annotated[
     str, StringConstraints(min_length=1, max_length=128), AfterValidator(validate_storable_text)
 ]

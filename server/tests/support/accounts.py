@@ -1,13 +1,25 @@
 """Requests to the account endpoints."""
 
+from sqlalchemy import delete
+
+from glowbug.accounts.models import User
+from glowbug.sync.notifications import notify_account
+from tests.support.http import post_json
+
 PASSWORD = "correct horse battery"
 
 
 async def create_account(client, **overrides):
     body = {"displayName": "Ada", "email": "ada@example.com", "password": PASSWORD}
-    return await client.post("/v1/accounts", json=body | {"timezone": "UTC"} | overrides)
+    return await post_json(client, "/v1/accounts", body | {"timezone": "UTC"} | overrides)
 
 
 async def sign_in(client, **overrides):
     body = {"email": "ada@example.com", "password": PASSWORD, "timezone": "UTC"}
-    return await client.post("/v1/sessions", json=body | overrides)
+    return await post_json(client, "/v1/sessions", body | overrides)
+
+
+async def delete_user(database, user):
+    async with database.begin_session() as session:
+        await session.execute(delete(User).where(User.id == user.id))
+        await notify_account(session, user.id)

@@ -1,6 +1,9 @@
 """Requests to the sync endpoints."""
 
+import datetime
 from uuid import uuid4
+
+from tests.support.http import post_json
 
 
 def build_change(record_type, key, data):
@@ -11,8 +14,14 @@ def build_activity_change(date="2025-03-01"):
     return build_change("activityDay", date, {"date": date})
 
 
+def build_activity_changes(count):
+    """Return changes for `count` consecutive dates."""
+    dates = (datetime.date(2020, 1, 1) + datetime.timedelta(days) for days in range(count))
+    return [build_activity_change(date.isoformat()) for date in dates]
+
+
 async def push_changes(client, changes):
-    response = await client.post("/v1/sync/push", json={"changes": changes})
+    response = await post_json(client, "/v1/sync/push", {"changes": changes})
     assert response.status_code == 200, response.text
     return response.json()
 
