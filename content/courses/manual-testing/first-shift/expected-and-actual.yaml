@@ -11,7 +11,7 @@ steps:
     kind: text
     title: Every test has two results
     body: |
-      The [expected result](term:expected-result) is what should happen. The [actual result](term:actual-result) is what did happen. When they match, the test **passes**. When they differ, it **fails**.
+      In [testing](term:testing), the [expected result](term:expected-result) is what should happen. The [actual result](term:actual-result) is what did happen. When they match, the test **passes**. When they differ, it **fails**.
 
       The coupon `NIGHT10` takes $10 off goods worth $50 or more. Here are three tests of that rule.
 
@@ -182,7 +182,7 @@ steps:
     task:
       type: gap
       prompt: Complete two acceptance criteria for the basket page, with amounts in dollars.
-      evidence: Both are for a customer who is not a member, with standard delivery and the $10 coupon.
+      evidence: Standard delivery is $5, and free from $75 after discounts. The customer is not a member, and has the $10 coupon.
       text: Given $80 of goods, when I apply the coupon, then the basket shows delivery of ${{charged}}. Given goods worth at least ${{lowest}}, when I apply the coupon, then the basket shows free delivery.
       gaps:
         - id: charged
@@ -233,7 +233,7 @@ questions:
     prompt: A customer may buy at most 10 of a product. You try 11, and the shop refuses with a clear message. What is the test's result?
     options:
       - id: passed
-        text: It passed, because refusing was expected
+        text: It passed, because a refusal was expected
         correct: true
         explanation: The actual result matches the expected one.
       - id: failed-message
@@ -249,7 +249,7 @@ questions:
     prompt: “Given a paid order, when the customer cancels it, then…” Which ending makes the best acceptance criterion?
     options:
       - id: observable
-        text: the order page shows “Canceled”
+        text: the order page shows “Cancelled”
         correct: true
         explanation: Anyone can look at the page and agree on the result.
       - id: vague
@@ -281,7 +281,7 @@ questions:
     prompt: Gift cards have been described in a document, but no code exists yet. What can a tester usefully do today?
     options:
       - id: review
-        text: Read it for gaps and double meanings
+        text: Read the document for gaps and double meanings
         correct: true
         explanation: A review finds defects while they are still only words.
       - id: wait

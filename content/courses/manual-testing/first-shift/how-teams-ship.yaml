@@ -11,7 +11,7 @@ steps:
     kind: text
     title: Scrum works in short cycles
     body: |
-      Ideas and bugs wait in the [backlog](term:backlog), a list with the most important at the top. A team that uses [Scrum](term:scrum) works through it in [sprints](term:sprint), cycles of fixed length. Moonbasket's take two weeks.
+      Ideas and [bugs](term:defect) wait in the [backlog](term:backlog), a list with the most important at the top. A team that uses [Scrum](term:scrum) works through it in [sprints](term:sprint), cycles of fixed length. Moonbasket's take two weeks.
 
       | Meeting | What you do there |
       | --- | --- |
@@ -189,6 +189,7 @@ steps:
     task:
       type: order
       prompt: Get the fix to customers. Put the remaining steps in order.
+      evidence: The fix is in build 212. Staging is still running build 211.
       items:
         - id: deploy-staging
           text: Tomas deploys build 212 to staging
@@ -235,7 +236,7 @@ questions:
     prompt: A developer says that a bug is fixed, but you still see it on staging. What do you check first?
     options:
       - id: build
-        text: Whether staging's build has the fix
+        text: Whether the build on staging includes the fix
         correct: true
         explanation: It takes seconds, and an old build would explain everything.
       - id: production
@@ -258,7 +259,7 @@ questions:
         text: In production, while the shop is quiet
         explanation: Orders at quiet times still charge real cards and use real stock.
       - id: production-cancel
-        text: In production, canceling each order after
+        text: In production, cancelling each order after
         explanation: Payments, emails and packing may all begin before you cancel.
       - id: production-fake-name
         text: In production, with a made-up name
@@ -283,7 +284,7 @@ questions:
     prompt: In a two-week sprint, when does a tester's work begin?
     options:
       - id: planning
-        text: At planning, with questions about the work
+        text: At planning, with questions about the new work
         correct: true
         explanation: Questions prevent defects, and each piece can then be tested as soon as it is ready.
       - id: last-days
@@ -299,7 +300,7 @@ questions:
     prompt: You tested build 300. Someone suggests releasing build 301, which adds “one tiny change”. What do you tell the team?
     options:
       - id: untested
-        text: My results are for 300, and 301 is untested
+        text: My results are for build 300, and build 301 is untested
         correct: true
         explanation: The team can then release 300, or give you time for 301.
       - id: includes

@@ -11,7 +11,7 @@ steps:
     kind: text
     title: Is this build worth testing?
     body: |
-      A new [build](term:build) first gets a [smoke](term:smoke) test, a few minutes on the actions that the shop cannot live without. The name recalls switching on a new machine to see whether it smokes.
+      A new [build](term:build) on [staging](term:staging) first gets a [smoke](term:smoke) test, a few minutes on the actions that the shop cannot live without. The name recalls switching on a new machine to see whether it smokes.
 
       Here is one from last week.
 
@@ -27,7 +27,7 @@ steps:
     kind: text
     title: Has the failure gone?
     body: |
-      Next, [retest](term:retest) the bug. Repeat the steps that failed, with the same data, on the build that holds the fix. This is also called **confirmation testing**.
+      Next, [retest](term:retest) the [bug](term:defect). Repeat the steps that failed, with the same data, on the build that holds the fix. This is also called **confirmation testing**.
 
       Earlier tonight, you did it for the lanterns.
 
@@ -61,7 +61,7 @@ steps:
 
       1. Ask the developer what changed, and what else uses that code.
       2. Test those neighbors.
-      3. Start where a failure would hurt most.
+      3. Start where a [failure](term:failure) would hurt most.
 
       After a change to delivery prices, you would check express delivery and the total before the help page.
 
@@ -93,7 +93,7 @@ steps:
           text: Every way of typing the coupon is accepted
           explanation: This goes deep into one area. It comes after you know that the build works at all.
       hints:
-        - A smoke test is the same for every build, whatever has changed.
+        - A smoke test is much the same for every build, whatever has changed.
         - For each check, ask whether its failure would make you stop testing.
         - Follow the shortest path of an ordinary customer.
       explanation: A smoke test tries each essential action once, and leaves details for later.
@@ -103,7 +103,7 @@ steps:
       type: single
       prompt: The smoke test passes. Which test confirms Tomas's fix?
       evidence: |
-        The bug, as reported on build 214:
+        The bug, as reported on build 214, which customers now use:
 
         A new customer with $60 of goods types `night10`. Expected $10 off. The shop says, “Unknown coupon”.
 
@@ -236,7 +236,7 @@ questions:
     prompt: Two minutes into testing a new build, you find that no product page opens. What do you do?
     options:
       - id: stop
-        text: Stop and tell the team right away
+        text: Stop testing and tell the team at once
         correct: true
         explanation: The smoke test has failed, and the sooner they know, the sooner you get a working build.
       - id: continue
@@ -281,18 +281,18 @@ questions:
         text: Functional testing
         explanation: Someone must check that wish lists do the right thing.
   - id: smoke-and-regression.question-half-fixed
-    prompt: Canceling an order used to show a warning and cancel nothing. After the fix there is no warning, but the order stays active. What is the result?
+    prompt: Cancelling an order used to show a warning and cancel nothing. After the fix there is no warning, but the order stays active. What is the result?
     options:
       - id: retest-failed
-        text: The retest failed, as nothing is canceled
+        text: The retest failed, as the order is still active
         correct: true
-        explanation: The expected result is a canceled order, and that still does not happen.
+        explanation: The expected result is a cancelled order, and that still does not happen.
       - id: retest-passed
         text: The retest passed, as the warning has gone
         explanation: Only the visible sign has gone. Compare with the whole expected result.
       - id: regression
         text: It is a regression, as the behavior changed
-        explanation: Canceling did not work before the fix either.
+        explanation: Cancelling did not work before the fix either.
       - id: smoke
         text: The smoke test failed, so all testing stops
         explanation: You were checking one fix. The shop's essential actions may work well.

@@ -5,7 +5,7 @@ minutes: 9
 brief:
   time: "01:05"
   sender: warehouse
-  message: Gift note for order 5140 says “Happy birthday, Mom. I will never forgive”. That's all. I'm not putting that in a box. Tomas says his tests all pass. Lovely for him.
+  message: Gift note for order 6040 says “Happy birthday, Mom. I will never forgive”. That's all. I'm not putting that in a box. Tomas says his tests all pass. Lovely for him.
 steps:
   - id: test-levels-and-types.units
     kind: text
@@ -35,7 +35,7 @@ steps:
 
       Each part did what its author intended. The [defect](term:defect) was in how they fit together.
 
-      [Integration testing](term:integration-testing) connects real parts and checks what passes between them. To find a bad connection, follow one piece of data along its route. Look for the last place where it is right and the first place where it is wrong.
+      [Integration testing](term:integration-testing) connects real parts and checks what passes between them. To trace a [failure](term:failure) to a bad connection, follow one piece of data along its route. Look for the last place where it is right and the first place where it is wrong.
   - id: test-levels-and-types.levels
     kind: text
     title: Four levels, four questions
@@ -46,7 +46,7 @@ steps:
       | --- | --- |
       | Unit | Does this piece work? |
       | Integration | Do these parts fit? |
-      | System | Does the whole product meet its requirements? |
+      | System | Does the whole product meet its [requirements](term:requirement)? |
       | Acceptance | Does it serve the people who need it? |
 
       You will mostly test the whole [system](term:system), from the outside, as a customer uses it. That is called **black-box** testing, because you do not look at the code. Tests designed from the code are **white-box**.
@@ -296,7 +296,7 @@ questions:
     prompt: A test replaces the bank with a stub that always answers “paid”. The test passes. What is still unknown?
     options:
       - id: real-bank
-        text: Whether the shop works with the real bank
+        text: Whether the shop also works with the real bank
         correct: true
         explanation: The real bank may expect or send something that the stub does not.
       - id: handles-paid

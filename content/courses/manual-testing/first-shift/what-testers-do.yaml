@@ -5,7 +5,7 @@ minutes: 8
 brief:
   time: "22:05"
   sender: warehouse
-  message: You're the new tester? Good. Order 5127. Three lanterns in the box, one on the bill. Other orders look fine. I'm not closing this box until somebody tells me why.
+  message: You're the new tester? Good. Order 6027. Three lanterns in the box, one on the bill. Other orders look fine. I'm not closing this box until somebody tells me why.
 steps:
   - id: what-testers-do.compare
     kind: text
@@ -28,7 +28,7 @@ steps:
     body: |
       Software follows written instructions, called code. Developers write it, and like all people they make mistakes. Last month, one went like this:
 
-      1. Tomas, a developer, misread the $5 delivery price as $50. A person's mistake is an [error](term:error).
+      1. Tomas, one of our developers, misread the $5 delivery price as $50. A person's mistake is an [error](term:error).
       2. So he wrote 50 in the code. The flaw left in the work is a [defect](term:defect), or **bug**.
       3. A customer was asked to pay $50 for delivery. Wrong behavior of the running product is a [failure](term:failure).
 
@@ -176,7 +176,7 @@ steps:
         | 2 | 1 | 2 |
       options:
         - id: change-ignored
-          text: The charge ignores a change of quantity in the basket
+          text: The charge ignores any change of quantity made in the basket
           correct: true
           explanation: Both changed orders were charged for the first quantity. Both unchanged orders were right.
         - id: three-lanterns
@@ -196,7 +196,7 @@ steps:
 resolution:
   time: "22:31"
   title: Rosa closes the box
-  body: Tomas needed five minutes. He had assumed that nobody changes a quantity in the basket (the error), so his code kept the first price (the defect), and order 5127 was charged for one lantern (the failure). You repeat your orders after his repair, and every charge is right. You can now turn “it's broken” into evidence that a developer can use.
+  body: Tomas needed five minutes. He had assumed that nobody changes a quantity in the basket (the error), so his code kept the first price (the defect), and order 6027 was charged for one lantern (the failure). You repeat your orders after his repair, and every charge is right. You can now turn “it's broken” into evidence that a developer can use.
 cards:
   - id: what-testers-do.card-error
     front: In the chain that leads to a failure, what is the error?

@@ -218,6 +218,7 @@ steps:
     task:
       type: gap
       prompt: Tomas, the developer on call, asks what the Remove button should send instead. Complete the request for the Camp lantern.
+      evidence: "Today the button sends `GET /v1/basket/items/104/remove`."
       text: "{{method}} /v1/basket/items/{{item}}"
       is_code: true
       gaps:
@@ -317,7 +318,7 @@ questions:
     prompt: The warehouse's label printer asks Moonbasket's API for an order's address. What is the printer's role?
     options:
       - id: client
-        text: Client, because it sends the request
+        text: Client, because it is the one that asks
         correct: true
         explanation: Any program that asks is a client. It needs no screen and no person.
       - id: server
@@ -333,7 +334,7 @@ questions:
     prompt: Which result shows that a GET is being misused?
     options:
       - id: cancels
-        text: Opening an order's link cancels the order
+        text: Opening the link to an order also cancels that order
         correct: true
         explanation: A request that promises only to look has changed the customer's order.
       - id: new-price

@@ -5,20 +5,20 @@ minutes: 10
 brief:
   time: "00:42"
   sender: support
-  message: "A customer writes: “Your app thanked me for my order on Monday. Where is my lantern?” She even sent a picture of the thank-you screen. But the warehouse has no such order, and I don't know what to tell her."
+  message: "A customer writes: “Your app thanked me for my order on Monday. Where is my honey?” She even sent a picture of the thank-you screen. But the warehouse has no such order, and I don't know what to tell her."
 steps:
   - id: rest-status-codes.response-parts
     kind: text
     title: A response has three parts
     body: |
-      A method with a path, such as `POST /v1/orders`, is called an [endpoint](term:endpoint). Here is that endpoint's [response](term:response) when all goes well, shortened.
+      A [method](term:method) with a path, such as `POST /v1/orders`, is called an [endpoint](term:endpoint). Here is that endpoint's [response](term:response) when all goes well, shortened.
 
       ```http
       HTTP/1.1 201 Created
       Content-Type: application/json
-      Location: /v1/orders/5127
+      Location: /v1/orders/6001
 
-      {"id": 5127, "status": "placed"}
+      {"id": 6001, "status": "placed"}
       ```
 
       The first line holds the [status code](term:status-code), `201`, which says how the [request](term:request) ended.
@@ -70,8 +70,8 @@ steps:
       Content-Type: application/json
 
       {
-        "code": "not_found",
-        "message": "No product 9999."
+        "code": "product_not_found",
+        "message": "No such product."
       }
       ```
 
@@ -170,15 +170,15 @@ steps:
       type: single
       prompt: You repeat the customer's steps, and the app thanks you too. Your list of orders stays empty. What is wrong with this response?
       evidence: |
-        You put the last lantern in your basket. Someone else buys it. Then you send `POST /v1/orders`.
+        You put the last jar of honey in your basket. Someone else buys it. Then you send `POST /v1/orders`.
 
         ```http
         HTTP/1.1 200 OK
         Content-Type: application/json
 
         {
-          "code": "out_of_stock",
-          "message": "Lantern is sold out."
+          "code": "insufficient_stock",
+          "message": "The honey is sold out."
         }
         ```
       options:
@@ -196,9 +196,9 @@ steps:
           text: The headers should give the new order's Location
           explanation: There is no new order to point to. The missing header is a clue, not the cause.
       hints:
-        - Ask the three questions from the last theory step.
-        - You have three witnesses, which are the first line, the body and your list of orders.
-        - Two witnesses agree. Which one tells a different story?
+        - Does every part of the evidence tell the same story?
+        - Compare the first line, the body and your list of orders.
+        - Two of those three agree. Which is the odd one, and what does it claim?
       explanation: The app read the 2xx code and showed its thank-you screen. The refusal in the body never reached the customer.
   - id: rest-status-codes.write-codes
     kind: task
@@ -206,7 +206,7 @@ steps:
       type: gap
       prompt: Tomas will correct the endpoint. Give him the most exact three-digit code for each case.
       evidence: In both cases the customer is signed in, the request is correctly written, and the product exists.
-      text: If the last lantern has just been sold, answer {{refused}}. If it is in stock and the order is saved, answer {{saved}}.
+      text: If the last jar has just been sold, answer {{refused}}. If it is in stock and the order is saved, answer {{saved}}.
       gaps:
         - id: refused
           accepted: ["409", "409 Conflict"]
@@ -236,7 +236,7 @@ steps:
 resolution:
   time: "01:09"
   title: An honest no
-  body: The server refused sold-out orders correctly, but labeled the refusal 200 OK, and the app believed the label. Now it answers 409, and the app says that the lantern is sold out. Priya writes to the customer, who was never charged. You can now check a response's status code and body against what really happened.
+  body: The server refused sold-out orders correctly, but labeled the refusal 200 OK, and the app believed the label. Now it answers 409, and the app says that the honey is sold out. Priya writes to the customer, who was never charged. You can now check a response's status code and body against what really happened.
 cards:
   - id: rest-status-codes.card-groups
     front: How does a 4xx status code differ from a 5xx?
@@ -252,7 +252,7 @@ cards:
     back: 401 means that you have not proved who you are. 403 means that the server understood and does not permit it.
   - id: rest-status-codes.card-conflict
     front: When does 409 Conflict fit?
-    back: When a request clashes with the present state, such as canceling an order that has shipped.
+    back: When a request clashes with the present state, such as cancelling an order that has shipped.
 questions:
   - id: rest-status-codes.question-unknown-code
     prompt: You get status 503, which you have never seen. What can you already tell?
@@ -306,7 +306,7 @@ questions:
     prompt: The app gets 401 when it asks for your orders. What should it do next?
     options:
       - id: sign-in
-        text: Ask you to sign in
+        text: Ask you to sign in first
         correct: true
         explanation: 401 means that the request did not prove who you are.
       - id: no-orders
@@ -322,7 +322,7 @@ questions:
     prompt: The API refuses to cancel an order. Which message belongs in the error's body?
     options:
       - id: helpful
-        text: This order has already shipped.
+        text: This order has already been shipped.
         correct: true
         explanation: It gives the reason in words that a customer can use.
       - id: vague

@@ -11,7 +11,7 @@ steps:
     kind: text
     title: Requests carry data too
     body: |
-      To add something to a basket, a [client](term:client) must say what and how many. That goes in the request's [body](term:body), often called the [payload](term:payload).
+      To add something to a basket, a [client](term:client) must say what and how many. That goes in the [body](term:body) of the [request](term:request), often called the [payload](term:payload).
 
       ```http
       POST /v1/basket/items
@@ -55,7 +55,7 @@ steps:
 
       The app's minus button stops at 1. That helps customers, but does not protect the shop. An old app or any other program can send a request without that button.
 
-      So testers send requests straight to the [API](term:api). Start with a body that works, then break **one rule at a time**. Leave a field out, change its type, or step just outside its limits.
+      So testers send requests straight to each [endpoint](term:endpoint) of the [API](term:api). Start with a body that works, then break **one rule at a time**. Leave a field out, change its type, or step just outside its limits.
   - id: rest-validation.refusal
     kind: text
     title: What a good refusal looks like
@@ -66,8 +66,8 @@ steps:
 
       ```json
       {
-        "code": "validation_failed",
-        "message": "Check the fields.",
+        "code": "invalid_quantity",
+        "message": "Check the quantity.",
         "details": [{
           "field": "quantity",
           "message": "Must be 10 or less."
@@ -308,7 +308,7 @@ questions:
     prompt: A rating must be 1 to 5. You send 6 and get 422. Then you find your review on the product's page with 6 stars. What is the bug?
     options:
       - id: saved
-        text: The server saved data that it refused
+        text: The server saved the data that it had refused
         correct: true
         explanation: The 422 is right, but a refusal must leave nothing behind.
       - id: status
@@ -340,7 +340,7 @@ questions:
     prompt: You send null as a quantity, and the server answers 500. What should you do?
     options:
       - id: report
-        text: Report it, because it should be a 422
+        text: Report it, because it should answer 422
         correct: true
         explanation: A readable body with a bad value deserves a clear refusal. A 500 shows that the server did not handle it.
       - id: refused-anyway
