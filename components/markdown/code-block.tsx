@@ -1,0 +1,33 @@
+import { Text as NativeText, ScrollView, View, type TextStyle } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { highlightCode, type CodeCategory } from "@/lib/markdown/highlight";
+import { PALETTES } from "@/lib/theme/palette";
+
+/** JetBrains Mono would otherwise draw `>=` and `!=` as symbols that no keyboard has. */
+export const NO_LIGATURES: TextStyle = { fontVariant: ["no-contextual"] };
+
+// A code block is dark in both schemes.
+const CATEGORY_COLORS: Record<CodeCategory, string> = {
+  comment: PALETTES.dark.muted,
+  keyword: PALETTES.dark.link,
+  string: PALETTES.dark.success,
+  literal: PALETTES.dark.warning,
+  failure: PALETTES.dark.error,
+};
+
+export function CodeBlock({ code, language }: { code: string; language: string }) {
+  return (
+    <View className="overflow-hidden rounded-control border border-border bg-code">
+      <ScrollView horizontal persistentScrollbar indicatorStyle="white">
+        <Text selectable variant="code" className="p-3.5 text-white" style={NO_LIGATURES}>
+          {highlightCode(code, language).map(({ text, category }, index) => (
+            <NativeText key={index} style={category && { color: CATEGORY_COLORS[category] }}>
+              {text}
+            </NativeText>
+          ))}
+        </Text>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,115 @@
+import { useEffect, useRef, useState } from "react";
+import { Keyboard, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { HintCard } from "@/components/tasks/hint-card";
+import { TaskActions } from "@/components/tasks/task-actions";
+import { TaskInput } from "@/components/tasks/task-input";
+import { TaskPrompt } from "@/components/tasks/task-prompt";
+import type { ButtonProps } from "@/components/ui/button";
+import { useShake } from "@/hooks/use-shake";
+import { useTaskAttempt } from "@/hooks/use-task-attempt";
+import { playHaptic } from "@/lib/haptics";
+import { isAnswerComplete } from "@/lib/tasks/draft-answer";
+import type { Answer, Task } from "@/lib/tasks/types";
+
+const MARGIN = 16;
+
+interface TaskPlayerProps {
+  task: Task;
+  seed: string;
+  /** Offered after a correct answer or the solution. */
+  nextAction: ButtonProps;
+  /** Called for every try. The feedback does not wait for it. */
+  onCheck: (answer: Answer) => void;
+}
+
+/** One task with its hint, checking and feedback. Give each task its own `key`. */
+export function TaskPlayer({ task, seed, nextAction, onCheck }: TaskPlayerProps) {
+  const attempt = useTaskAttempt(task);
+  const { shakeStyle, startShake } = useShake();
+  const { bottom } = useSafeAreaInsets();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const inputOffsetRef = useRef(0);
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const [isHintVisible, setIsHintVisible] = useState(false);
+  const isAnswering = attempt.phase === "answering";
+  const [firstHint = ""] = task.hints;
+  // The keyboard covers the bottom inset, so the actions move down by it, less their padding.
+  const coveredInset = Math.max(bottom - MARGIN, 0);
+
+  // The feedback panel shrinks the viewport, which can hide the marks.
+  useEffect(() => {
+    if (!isAnswering) scrollRef.current?.scrollTo({ y: inputOffsetRef.current - MARGIN });
+  }, [isAnswering, actionsHeight]);
+
+  function submitAnswer(): void {
+    if (!isAnswering || !isAnswerComplete(attempt.answer)) return;
+    Keyboard.dismiss();
+    const isCorrect = attempt.submitAnswer();
+    playHaptic(isCorrect ? "success" : "error");
+    if (!isCorrect) startShake();
+    setIsHintVisible(false);
+    onCheck(attempt.answer);
+  }
+
+  function showHint(): void {
+    Keyboard.dismiss();
+    setIsHintVisible(true);
+    scrollRef.current?.scrollToEnd();
+  }
+
+  return (
+    <View className="flex-1">
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={actionsHeight - coveredInset + MARGIN}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      >
+        <View className="w-full max-w-readable gap-3.5 self-center p-4">
+          <TaskPrompt task={task} />
+          <Animated.View
+            style={shakeStyle}
+            onLayout={(event) => {
+              inputOffsetRef.current = event.nativeEvent.layout.y;
+            }}
+          >
+            <TaskInput
+              task={task}
+              seed={seed}
+              answer={attempt.answer}
+              marks={attempt.marks}
+              isReadOnly={!isAnswering}
+              onChange={attempt.setAnswer}
+              onSubmit={submitAnswer}
+            />
+          </Animated.View>
+          {isHintVisible && (
+            <View onLayout={() => scrollRef.current?.scrollToEnd()}>
+              <HintCard hint={firstHint} />
+            </View>
+          )}
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: coveredInset }}
+        onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}
+      >
+        <TaskActions
+          task={task}
+          attempt={attempt}
+          nextAction={nextAction}
+          onHint={showHint}
+          onCheck={submitAnswer}
+        />
+      </KeyboardStickyView>
+    </View>
+  );
+}

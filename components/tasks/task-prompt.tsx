@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { InlineMarkdown } from "@/components/markdown/inline-markdown";
+import { Markdown } from "@/components/markdown/markdown";
+import { Text } from "@/components/ui/text";
+import type { Task } from "@/lib/tasks/types";
+
+/** A longer prompt takes the smaller heading, to leave room for the input. */
+const MAX_LARGE_PROMPT_LENGTH = 70;
+
+export function TaskPrompt({ task }: { task: Task }) {
+  const { t } = useTranslation("tasks");
+  const isLong = task.prompt.length > MAX_LARGE_PROMPT_LENGTH;
+  return (
+    <View className="gap-3.5">
+      <View className="gap-2">
+        <Text variant="overline">{t(`type.${task.type}`)}</Text>
+        <InlineMarkdown
+          variant="heading"
+          className={isLong ? "text-[18px] leading-[24px]" : undefined}
+        >
+          {task.prompt}
+        </InlineMarkdown>
+      </View>
+      {task.evidence ? <Markdown>{task.evidence}</Markdown> : null}
+      {(task.type === "order" || task.type === "match") && (
+        <Text variant="caption">{t(`${task.type}.instruction`)}</Text>
+      )}
+    </View>
+  );
+}
