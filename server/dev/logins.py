@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from glowbug.accounts.models import User
 from glowbug.accounts.plans import Plan
 from glowbug.accounts.schemas import CreateAccountRequest
-from glowbug.accounts.service import create_user, write_account_record
+from glowbug.accounts.service import create_user
+from glowbug.billing.service import grant_plan
 
 PASSWORD = "glowbug-dev"
 DISPLAY_NAMES = {Plan.FREE: "Frida Novak", Plan.PLUS: "Pablo Reyes", Plan.PRO: "Priya Nair"}
@@ -26,5 +27,4 @@ async def seed_logins(session: AsyncSession) -> None:
             display_name=display_name, email=email, password=PASSWORD, timezone="UTC"
         )
         user = await create_user(session, request)
-        user.plan = plan
-        await write_account_record(session, user)
+        await grant_plan(session, user.id, plan)

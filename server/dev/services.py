@@ -1,7 +1,8 @@
 """The fakes that the development entry and the tests pass to `create_app`."""
 
+from dev.fake_store import FakeStore
 from glowbug.services import Services
 
 
-def create_fake_services() -> Services:
-    return Services()
+def create_fake_services(store: FakeStore) -> Services:
+    return Services(purchase_verifier=store)

@@ -8,12 +8,14 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from glowbug.accounts.router import router as accounts_router
+from glowbug.billing.router import router as billing_router
 from glowbug.core.database import Database
 from glowbug.core.error_handlers import register_error_handlers
 from glowbug.core.errors import ErrorBody
 from glowbug.core.health import router as health_router
 from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.settings import Settings
+from glowbug.pages.router import router as pages_router
 from glowbug.services import Services
 from glowbug.sync.notifications import NotificationListener
 from glowbug.sync.router import router as sync_router
@@ -45,8 +47,10 @@ def create_api() -> FastAPI:
     app.add_middleware(RequestLogMiddleware)
 
     app.include_router(health_router)
+    app.include_router(pages_router)
     app.include_router(sync_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
+    app.include_router(billing_router, prefix="/v1")
     return app
 
 

@@ -1,6 +1,7 @@
-"""Periodic removal of rows that no longer have an effect."""
+"""Periodic jobs."""
 
 from glowbug.accounts.sessions import delete_expired_sessions
+from glowbug.billing.service import replace_expired_plans
 from glowbug.core.database import open_session
 from glowbug.core.rate_limits import delete_expired_counters
 from glowbug.core.settings import DatabaseSettings
@@ -12,3 +13,8 @@ async def delete_expired_rows(settings: DatabaseSettings) -> None:
         await delete_expired_sessions(session)
         await delete_expired_counters(session)
         await delete_expired_checkpoints(session)
+
+
+async def update_expired_plans(settings: DatabaseSettings) -> None:
+    async with open_session(settings) as session:
+        await replace_expired_plans(session)

@@ -1,6 +1,7 @@
 """Imports every module that declares a table, so that `metadata` is complete."""
 
 import glowbug.accounts.models
+import glowbug.billing.models
 import glowbug.core.rate_limits
 import glowbug.sync.models
 from glowbug.core.database import Base

@@ -5,10 +5,14 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from glowbug.billing.verifier import PurchaseVerifier
+
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
     """`glowbug.main` passes the real implementations and `dev.services` passes fakes."""
+
+    purchase_verifier: PurchaseVerifier
 
 
 async def get_services(request: Request) -> Services:

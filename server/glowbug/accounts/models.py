@@ -3,10 +3,10 @@
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Enum, ForeignKey
+from sqlalchemy import BigInteger, Enum, ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from glowbug.accounts.plans import Plan, get_effective_plan
+from glowbug.accounts.plans import Plan, PlanSource, get_effective_plan
 from glowbug.core.database import Base
 
 PLAN_COLUMN_TYPE = Enum(
@@ -24,9 +24,11 @@ class User(Base):
     timezone: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
 
+    # `glowbug.billing.service.update_plan` derives these four from the user's entitlements.
     plan: Mapped[Plan] = mapped_column(PLAN_COLUMN_TYPE, default=Plan.FREE)
     plan_expires_at: Mapped[datetime | None]
     plan_renews: Mapped[bool] = mapped_column(default=False)
+    plan_source: Mapped[PlanSource | None] = mapped_column(Text)
 
     # Only `glowbug.sync.records.write_records` changes these two.
     sync_version: Mapped[int] = mapped_column(BigInteger, default=0)

@@ -2,6 +2,10 @@
 
 from datetime import UTC, datetime
 from enum import StrEnum
+from typing import Literal
+
+# A store's free trial, a paid store subscription, or an operator's grant.
+PlanSource = Literal["trial", "subscription", "grant"]
 
 
 class Plan(StrEnum):

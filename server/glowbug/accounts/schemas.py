@@ -7,7 +7,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, StringConstraints, validate_email
 
-from glowbug.accounts.plans import Plan
+from glowbug.accounts.plans import Plan, PlanSource
 from glowbug.core.schemas import Schema
 from glowbug.core.text import validate_storable_text
 from glowbug.sync.record_type import BaseRecord
@@ -70,6 +70,7 @@ class Account(Schema):
     plan: Plan = Field(description="The plan last granted. It lapses at `planExpiresAt`.")
     plan_expires_at: datetime | None
     plan_renews: bool
+    plan_source: PlanSource | None
 
 
 class SessionResponse(Schema):

@@ -1,0 +1,1 @@
+"""Store subscriptions and operator grants, from which a user's plan is derived."""

@@ -1,0 +1,42 @@
+{% extends "base.html" %}
+{% block title %}Privacy{% endblock %}
+{% block content %}
+<p>
+  We store what Glowbug needs to teach you and to keep your devices in step. There are no ads and no
+  analytics, and we don’t sell your data.
+</p>
+
+<h2>On our server</h2>
+<ul>
+  <li>
+    <strong>Your account:</strong> name, email address, time zone, the date you joined, and a hash
+    of your password, never the password itself.
+  </li>
+  <li><strong>Your sign-ins:</strong> a random ID and an expiry date for each.</li>
+  <li>
+    <strong>Your learning:</strong> your answers to tasks, your place and score in each lesson, and
+    the dates you studied.
+  </li>
+  <li>
+    <strong>Your plan:</strong> the product, its expiry date, whether it is a trial or renews, and
+    the store’s ID for the subscription. The store takes the payment; we never see your card.
+  </li>
+  <li>
+    <strong>Abuse protection:</strong> short-lived request counters, filed under a hash of your
+    network address.
+  </li>
+</ul>
+<p>
+  Our logs record the kind of request, its result and its duration. They hold no names, addresses or
+  answers.
+</p>
+
+<h2>On your device</h2>
+<p>
+  The app keeps your account details, downloaded lessons and progress, so that it works offline.
+  Your sign-in is kept in the device’s secure storage.
+</p>
+
+<h2>For how long</h2>
+<p>Your learning and plan history stay as long as your account does, also after a plan ends.</p>
+{% endblock %}
