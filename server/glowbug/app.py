@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from glowbug.accounts.router import router as accounts_router
 from glowbug.billing.router import router as billing_router
+from glowbug.content.router import router as content_router
 from glowbug.core.database import Database
 from glowbug.core.error_handlers import register_error_handlers
 from glowbug.core.errors import ErrorBody
@@ -50,6 +51,7 @@ def create_api() -> FastAPI:
     app.include_router(pages_router)
     app.include_router(sync_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
+    app.include_router(content_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
     return app
 

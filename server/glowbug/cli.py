@@ -6,6 +6,7 @@ from typing import Annotated
 import typer
 
 from glowbug.billing.cli import plans_cli
+from glowbug.content.cli import cli as content_cli
 from glowbug.core.migrations import migrate_database
 from glowbug.core.settings import DatabaseSettings
 from glowbug.openapi import OPENAPI_PATH, render_openapi_document
@@ -13,6 +14,7 @@ from glowbug.openapi import OPENAPI_PATH, render_openapi_document
 cli = typer.Typer(help="Operate a Glowbug server.", no_args_is_help=True)
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 
+cli.add_typer(content_cli, name="content")
 cli.add_typer(database_cli, name="db")
 cli.add_typer(plans_cli, name="plans")
 

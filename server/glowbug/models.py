@@ -2,7 +2,9 @@
 
 import glowbug.accounts.models
 import glowbug.billing.models
+import glowbug.content.models
 import glowbug.core.rate_limits
+import glowbug.progress.models
 import glowbug.sync.models
 from glowbug.core.database import Base
 

@@ -1,0 +1,1 @@
+"""The content store: checking, publishing and serving authored material."""

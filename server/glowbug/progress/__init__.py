@@ -1,0 +1,1 @@
+"""Attempts, lesson progress and scores."""

@@ -7,12 +7,17 @@ from typing_extensions import TypeAliasType
 
 from glowbug.accounts.service import ACCOUNT_RECORD_TYPE
 from glowbug.activity.records import ACTIVITY_DAY_RECORD_TYPE
+from glowbug.progress.attempts import ATTEMPT_RECORD_TYPE, TASK_SUMMARY_RECORD_TYPE
+from glowbug.progress.lesson_progress import LESSON_PROGRESS_RECORD_TYPE
 from glowbug.sync.record_type import BaseChange, BaseRecord
 
 # A push applies its changes type by type, in this order.
 RECORD_TYPES = (
     ACCOUNT_RECORD_TYPE,
     ACTIVITY_DAY_RECORD_TYPE,
+    ATTEMPT_RECORD_TYPE,
+    TASK_SUMMARY_RECORD_TYPE,
+    LESSON_PROGRESS_RECORD_TYPE,
 )
 
 if TYPE_CHECKING:

@@ -1,0 +1,84 @@
+"""Builds each kind of document from a checked source tree."""
+
+from collections.abc import Iterator
+
+from glowbug.accounts.plans import Plan
+from glowbug.content.release.versions import build_image_path
+from glowbug.content.schemas.documents import (
+    BaseDocument,
+    Brief,
+    ExamBank,
+    Glossary,
+    ImageStep,
+    Lesson,
+    Step,
+    StepImage,
+)
+from glowbug.content.schemas.sources import (
+    ImageStepSource,
+    LessonSource,
+    StepSource,
+    filter_active,
+)
+from glowbug.content.source.tree import CourseDirectory, SourceTree
+
+FREE_LESSON_COUNT = 2
+GLOSSARY_ID = "glossary"
+
+# A builder yields documents, each with the plan that it requires.
+BuiltDocuments = Iterator[tuple[BaseDocument, Plan]]
+
+
+def get_required_plan(course: CourseDirectory, lesson_order: int) -> Plan:
+    is_free = course.file.value.free_all or lesson_order <= FREE_LESSON_COUNT
+    return Plan.FREE if is_free else Plan.PLUS
+
+
+def build_lessons(tree: SourceTree) -> BuiltDocuments:
+    for course in tree.courses:
+        for order, file in enumerate(course.active_lessons, start=1):
+            lesson = _build_lesson(tree, file.value, course.file.value.id, file.path.parent.name)
+            yield lesson, get_required_plan(course, order)
+
+
+def build_glossary(tree: SourceTree) -> BuiltDocuments:
+    terms = sorted(tree.terms, key=lambda term: term.id)
+    yield Glossary(id=GLOSSARY_ID, terms=terms), Plan.FREE
+
+
+def build_exam_banks(tree: SourceTree) -> BuiltDocuments:
+    for course in tree.courses:
+        questions = [question for exam in course.exams for question in filter_active(exam.value)]
+        yield ExamBank(id=course.file.value.id, questions=[*questions]), Plan.PLUS
+
+
+DOCUMENT_BUILDERS = (build_lessons, build_glossary, build_exam_banks)
+
+
+def _build_lesson(tree: SourceTree, source: LessonSource, course_id: str, module_id: str) -> Lesson:
+    assert tree.cast is not None
+    sender = next(member for member in tree.cast.value if member.id == source.brief.sender)
+    # Pydantic serializes a field by its declared type, which leaves source-only keys out.
+    return Lesson(
+        id=source.id,
+        course_id=course_id,
+        module_id=module_id,
+        title=source.title,
+        topic=source.topic,
+        minutes=source.minutes,
+        brief=Brief(time=source.brief.time, sender=sender, message=source.brief.message),
+        steps=[_build_step(tree, step) for step in filter_active(source.steps)],
+        resolution=source.resolution,
+        cards=[*filter_active(source.cards)],
+        questions=[*filter_active(source.questions)],
+    )
+
+
+def _build_step(tree: SourceTree, step: StepSource) -> Step:
+    if not isinstance(step, ImageStepSource):
+        return step
+    file = tree.images[step.image.file]
+    image = StepImage(
+        path=build_image_path(file.data), width=file.width, height=file.height, alt=step.image.alt
+    )
+    return ImageStep(id=step.id, kind=step.kind, title=step.title, body=step.body, image=image)

@@ -1,0 +1,95 @@
+"""The documents of the content store, as the server stores and sends them."""
+
+from enum import StrEnum
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from glowbug.content.schemas.fields import (
+    ClockTime,
+    ContentId,
+    ContentSchema,
+    Markdown,
+    PlainText,
+)
+from glowbug.content.schemas.lessons import (
+    Card,
+    ExamQuestion,
+    GlossaryTerm,
+    Question,
+    Resolution,
+    Sender,
+    TaskStep,
+    TextStep,
+)
+from glowbug.content.schemas.tasks import Task
+
+
+class BaseDocument(ContentSchema):
+    kind: str
+    id: ContentId
+    version: str = Field(default="", description="The hash of the document and its plan.")
+
+
+class Brief(ContentSchema):
+    time: ClockTime
+    sender: Sender
+    message: Markdown
+
+
+class StepImage(ContentSchema):
+    path: str = Field(description="The image's URL path on the API server.")
+    width: int
+    height: int
+    alt: PlainText
+
+
+class ImageStep(ContentSchema):
+    id: ContentId
+    kind: Literal["image"]
+    title: PlainText
+    body: Markdown
+    image: StepImage
+
+
+Step = Annotated[TextStep | ImageStep | TaskStep, Field(discriminator="kind")]
+
+
+class Lesson(BaseDocument):
+    kind: Literal["lesson"] = "lesson"
+    course_id: ContentId
+    module_id: ContentId
+    title: PlainText
+    topic: PlainText
+    minutes: int
+    brief: Brief
+    steps: list[Step]
+    resolution: Resolution
+    cards: list[Card]
+    questions: list[Question]
+
+    @property
+    def tasks_by_id(self) -> dict[str, Task]:
+        return {step.id: step.task for step in self.steps if isinstance(step, TaskStep)}
+
+
+class Glossary(BaseDocument):
+    kind: Literal["glossary"] = "glossary"
+    terms: list[GlossaryTerm]
+
+
+class ExamBank(BaseDocument):
+    """A course's exam-only questions, under the course's ID. Server-only."""
+
+    kind: Literal["examBank"] = "examBank"
+    questions: list[ExamQuestion]
+
+
+class DocumentKind(StrEnum):
+    """The kinds that the app can download. A document of any other kind stays on the server."""
+
+    LESSON = "lesson"
+    GLOSSARY = "glossary"
+
+
+Document = Annotated[Lesson | Glossary, Field(discriminator="kind")]

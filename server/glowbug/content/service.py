@@ -1,0 +1,87 @@
+"""Reading the content store. No worker caches which release is current."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from functools import lru_cache
+
+from sqlalchemy import select, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from glowbug.accounts.plans import Plan
+from glowbug.content.errors import ContentNotPublishedError
+from glowbug.content.models import ContentRelease, DocumentVersion, ReleaseDocument, StoredImage
+from glowbug.content.schemas.documents import Lesson
+from glowbug.content.schemas.tasks import Task
+from glowbug.core.errors import NotFoundError
+
+PARSED_LESSON_CACHE_SIZE = 512
+
+LessonKey = tuple[str, str]
+"""A lesson's ID and version."""
+
+SELECT_LESSON_VERSIONS = text("""
+    SELECT id, version, required_plan, body
+    FROM unnest(CAST(:ids AS text[]), CAST(:versions AS text[])) AS requested (id, version)
+    JOIN content_documents USING (id, version)
+    WHERE kind = 'lesson'
+""")
+
+
+@dataclass(frozen=True)
+class LessonVersion:
+    required_plan: Plan
+    tasks_by_id: dict[str, Task]
+
+
+async def read_catalog(session: AsyncSession) -> tuple[str, str]:
+    """Return the current catalog's version and JSON."""
+    result = await session.execute(
+        select(ContentRelease.version, ContentRelease.catalog).where(ContentRelease.is_current)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise ContentNotPublishedError
+    return row.version, row.catalog
+
+
+async def read_document(session: AsyncSession, kind: str, document_id: str) -> DocumentVersion:
+    """Return a document of the current release. The caller enforces its `required_plan`."""
+    document = await session.scalar(
+        select(DocumentVersion)
+        .join(ReleaseDocument)
+        .join(ContentRelease)
+        .where(
+            ContentRelease.is_current,
+            ReleaseDocument.kind == kind,
+            ReleaseDocument.id == document_id,
+        )
+    )
+    if document is None:
+        raise NotFoundError(f"The current release has no {kind} with the ID {document_id!r}.")
+    return document
+
+
+async def read_image(session: AsyncSession, digest: str) -> bytes:
+    image = await session.get(StoredImage, digest)
+    if image is None:
+        raise NotFoundError(f"No image has the digest {digest!r}.")
+    return image.data
+
+
+async def read_lesson_versions(
+    session: AsyncSession, keys: Collection[LessonKey]
+) -> dict[LessonKey, LessonVersion]:
+    """Return those of `keys` that any release has published."""
+    result = await session.execute(
+        SELECT_LESSON_VERSIONS,
+        {"ids": [lesson_id for lesson_id, _ in keys], "versions": [version for _, version in keys]},
+    )
+    return {
+        (row.id, row.version): LessonVersion(Plan(row.required_plan), _parse_tasks(row.body))
+        for row in result
+    }
+
+
+@lru_cache(maxsize=PARSED_LESSON_CACHE_SIZE)
+def _parse_tasks(lesson_json: str) -> dict[str, Task]:
+    return Lesson.model_validate_json(lesson_json).tasks_by_id
