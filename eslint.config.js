@@ -135,6 +135,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These files run in Node, where `process.env` is not inlined.
+    files: ["scripts/**", "tests/e2e/**"],
+    rules: { "expo/no-dynamic-env-var": "off" },
+  },
+  {
     // Playwright fixtures call a function named `use` and must destructure their first parameter.
     files: ["tests/e2e/**"],
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },

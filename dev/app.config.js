@@ -1,8 +1,10 @@
 const path = require("node:path");
 const { getConfig } = require("expo/config");
 
+const repositoryRoot = path.dirname(__dirname);
+
 // Plugins and icons only affect native builds, and their paths are relative to the repository root.
-const { exp: config } = getConfig(path.dirname(__dirname), { skipPlugins: true });
+const { exp: config } = getConfig(repositoryRoot, { skipPlugins: true });
 
 module.exports = {
   name: config.name,
@@ -15,5 +17,5 @@ module.exports = {
   platforms: ["ios", "android", "web"],
   ios: config.ios,
   android: { package: config.android.package },
-  web: { output: "single", favicon: "../assets/icon.png" },
+  web: { output: "single", favicon: path.join(repositoryRoot, config.icon) },
 };
