@@ -11,7 +11,9 @@ from glowbug.core.migrations import migrate_database
 from glowbug.core.settings import DatabaseSettings
 from glowbug.openapi import OPENAPI_PATH, render_openapi_document
 
-cli = typer.Typer(help="Operate a Glowbug server.", no_args_is_help=True)
+cli = typer.Typer(
+    help="Operate a Glowbug server.", no_args_is_help=True, pretty_exceptions_enable=False
+)
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 
 cli.add_typer(content_cli, name="content")

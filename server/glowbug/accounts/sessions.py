@@ -56,14 +56,14 @@ class AuthenticatedUser:
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def create_session_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
     session_id = uuid4()
     expires_at = datetime.now(UTC) + timedelta(days=settings.session_idle_days)
     session.add(UserSession(id=session_id, user_id=user_id, expires_at=expires_at))
-    claims = {"sub": str(user_id), "sid": str(session_id)}
+    claims = {"sub": user_id.hex, "sid": session_id.hex}
     return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
 
 

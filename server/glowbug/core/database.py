@@ -44,7 +44,7 @@ class Database:
     """A connection pool. It opens no connection until the first statement."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = create_async_engine(
+        self._autocommit_engine = create_async_engine(
             "postgresql+asyncpg://",
             # asyncpg parses the address itself, so libpq options such as sslmode work.
             connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
@@ -52,8 +52,10 @@ class Database:
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
             hide_parameters=True,
+            # Every request authenticates in this mode, so it is the one that needs no switch.
+            isolation_level="AUTOCOMMIT",
         )
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.engine = self._autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     def begin_session(self) -> AbstractAsyncContextManager[AsyncSession]:

@@ -34,11 +34,19 @@ class JsonFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
+def redact_task_exception(record: logging.LogRecord) -> bool:
+    """Celery puts the repr of a failed task's exception into the log message."""
+    if isinstance(record.args, dict) and "exc" in record.args:
+        record.args = record.args | {"exc": "[redacted]"}
+    return True
+
+
 def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler], force=True)
     logging.getLogger("glowbug").setLevel(logging.INFO)
+    logging.getLogger("celery.app.trace").addFilter(redact_task_exception)
     # Uvicorn's INFO lines hold client addresses and query strings.
     for name in ("uvicorn", "uvicorn.error", "uvicorn.access"):
         logger = logging.getLogger(name)

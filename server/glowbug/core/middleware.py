@@ -55,7 +55,10 @@ class RequestLogMiddleware:
 
 
 class BodyLimitMiddleware:
-    """Stops reading a request body at `MAX_BODY_BYTES`, with or without a Content-Length."""
+    """Stops reading a request body at `MAX_BODY_BYTES`, with or without a Content-Length.
+
+    FastAPI's `max_body_size` answers in plain text, not in the API's error shape.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

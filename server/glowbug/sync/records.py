@@ -15,11 +15,15 @@ RecordId = tuple[str, str]
 """A record's type and key."""
 
 # Array parameters keep the SQL the same for any number of records, so it is prepared once.
+# LIMIT forces one lookup per key, where a join could scan all of a large account's records.
 SELECT_RECORDS = text("""
     SELECT type, key, data, version
-    FROM unnest(CAST(:types AS text[]), CAST(:keys AS text[])) AS requested (type, key)
-    JOIN sync_records USING (type, key)
-    WHERE user_id = :user_id
+    FROM unnest(CAST(:types AS text[]), CAST(:keys AS text[])) AS requested (type, key),
+    LATERAL (
+        SELECT data, version FROM sync_records
+        WHERE user_id = :user_id AND type = requested.type AND key = requested.key
+        LIMIT 1
+    ) AS stored
 """)
 
 # The UPDATE holds the user's row lock until commit, so version order equals commit order.

@@ -2,10 +2,11 @@ import json
 import logging
 
 import pytest
+from celery import Celery
 from sqlalchemy import text
 
 from glowbug.core.dependencies import DatabaseSession
-from glowbug.core.logs import JsonFormatter
+from glowbug.core.logs import JsonFormatter, redact_task_exception
 from tests.support.accounts import sign_in
 
 
@@ -45,3 +46,15 @@ async def test_sql_error_is_logged_without_its_values(app, anonymous_client, ser
 
     assert "UndefinedTableError" in server_log.text
     assert "private_text" not in server_log.text
+
+
+def test_task_failure_is_logged_without_its_message(server_log):
+    @Celery(set_as_current=False).task
+    def raise_error(message):
+        raise ValueError(message)
+
+    with server_log.filtering(redact_task_exception):
+        raise_error.apply(["private text"])
+
+    assert "ValueError" in server_log.text
+    assert "private text" not in server_log.text
