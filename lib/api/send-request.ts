@@ -1,0 +1,43 @@
+import { z } from "zod";
+
+import { ApiError } from "@/lib/api/api-error";
+import type { Services } from "@/lib/services/services";
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+const errorBodySchema = z.object({ code: z.string(), message: z.string() });
+
+export function createInvalidResponseError(response: Response): ApiError {
+  const contentType = response.headers.get("Content-Type");
+  const message = `Unexpected response: status=${response.status}, content-type=${contentType}`;
+  return new ApiError("invalid_response", message, response.status);
+}
+
+async function readError(response: Response): Promise<ApiError> {
+  const body = errorBodySchema.safeParse(await response.json().catch(() => null));
+  if (!body.success) return createInvalidResponseError(response);
+  return new ApiError(body.data.code, body.data.message, response.status);
+}
+
+/** Sends `request` and reads its body within the timeout. Every failure is an `ApiError`. */
+export async function sendRequest<Body>(
+  services: Pick<Services, "fetch">,
+  request: Request,
+  readBody: (response: Response) => Promise<Body>,
+): Promise<Body> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await services.fetch(request, { signal: controller.signal });
+    if (!response.ok) throw await readError(response);
+    return await readBody(response);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    if (controller.signal.aborted) {
+      throw new ApiError("timeout", `No response within ${REQUEST_TIMEOUT_MS} ms`);
+    }
+    throw new ApiError("offline", `The request failed: ${String(error)}`);
+  } finally {
+    clearTimeout(timer);
+  }
+}

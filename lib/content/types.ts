@@ -1,0 +1,17 @@
+import type { ApiSchemas } from "@/lib/api/api-client";
+
+export type Catalog = ApiSchemas["Catalog"];
+export type Course = ApiSchemas["Course"];
+export type Module = ApiSchemas["Module"];
+export type LessonSummary = ApiSchemas["LessonSummary"];
+export type DocumentSummary = ApiSchemas["DocumentSummary"];
+export type DocumentKind = ApiSchemas["DocumentKind"];
+
+export type Lesson = ApiSchemas["Lesson"];
+export type Step = Lesson["steps"][number];
+export type TaskStep = ApiSchemas["TaskStep"];
+export type Glossary = ApiSchemas["Glossary"];
+export type GlossaryTerm = ApiSchemas["GlossaryTerm"];
+
+export type ContentDocument = Lesson | Glossary;
+export type DocumentOfKind<Kind extends DocumentKind> = Extract<ContentDocument, { kind: Kind }>;

@@ -1,0 +1,46 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { getCalendars } from "expo-localization";
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import { AppState } from "react-native";
+
+import { fileImageCache } from "@/lib/services/file-image-cache";
+import { openWebSocket } from "@/lib/services/open-web-socket";
+import { secureTokenStore } from "@/lib/services/secure-token-store";
+import type { Services, Unsubscribe } from "@/lib/services/services";
+
+function reportError(error: unknown): void {
+  console.warn(error);
+}
+
+function subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe {
+  // isInternetReachable is false on a network whose only reachable host is the API.
+  const notify = (state: NetworkState) => listener(state.isConnected !== false);
+  getNetworkStateAsync().then(notify, reportError);
+  const subscription = addNetworkStateListener(notify);
+  return () => subscription.remove();
+}
+
+function subscribeToForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") listener();
+  });
+  return () => subscription.remove();
+}
+
+/** Creates the services of a release build. */
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ""),
+    fetch: (request, init) => fetch(request, init),
+    openSocket: openWebSocket,
+    storage: AsyncStorage,
+    tokenStore: secureTokenStore,
+    imageCache: fileImageCache,
+    clock: { getTime: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? "UTC" },
+    generateUuid: randomUUID,
+    subscribeToNetwork,
+    subscribeToForeground,
+    reportError,
+  };
+}

@@ -1,0 +1,61 @@
+export type Unsubscribe = () => void;
+
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(entries: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** Secure storage for one string: the session's credentials. */
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(value: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onMessage(text: string): void;
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+/** Lesson images on the device, keyed by their path on the API. A path's content never changes. */
+export interface ImageCache {
+  /** Resolves to a URI that loads without a connection, or null if `path` is not stored. */
+  findUri(path: string): Promise<string | null>;
+  store(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  removeAllExcept(paths: string[]): Promise<void>;
+}
+
+export interface Clock {
+  /** The device's clock, in milliseconds since the epoch. It may be wrong. */
+  getTime(): number;
+  /** An IANA name such as `Europe/Berlin`. */
+  getTimeZone(): string;
+}
+
+/** Everything that a test or the browser preview replaces. The entry point supplies it. */
+export interface Services {
+  apiUrl: string;
+  fetch(request: Request, init: { signal: AbortSignal }): Promise<Response>;
+  openSocket(url: string, handlers: SocketHandlers): Socket;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  imageCache: ImageCache;
+  clock: Clock;
+  generateUuid(): string;
+  /** Calls `listener` with the current state, then on each change. */
+  subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Receives unexpected errors from background work. */
+  reportError(error: unknown): void;
+}

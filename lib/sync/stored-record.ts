@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+const rejectionSchema = z.object({ code: z.string(), message: z.string() });
+
+const pendingChangeSchema = z.object({
+  changeId: z.string(),
+  /** The order of this device's edits. The server needs it to tell which attempt came first. */
+  sequence: z.number(),
+  data: z.looseObject({}),
+  rejection: rejectionSchema.nullable(),
+});
+
+/** One storage value: the server's copy of a record, and this device's unacknowledged edit. */
+export const storedRecordSchema = z.object({
+  type: z.string(),
+  key: z.string(),
+  server: z.object({ version: z.number(), data: z.looseObject({}) }).nullable(),
+  pending: pendingChangeSchema.nullable(),
+});
+
+export type Rejection = z.infer<typeof rejectionSchema>;
+export type StoredRecord = z.infer<typeof storedRecordSchema>;
+
+/** A pending edit with the identity of its record. */
+export type Change = Pick<StoredRecord, "type" | "key"> & z.infer<typeof pendingChangeSchema>;

@@ -1,0 +1,15 @@
+import type { Clock } from "@/lib/services/services";
+
+export const ISO_DATE_FORMAT = "YYYY-MM-DD";
+
+/** Returns the current calendar date in the device's time zone, as `YYYY-MM-DD`. */
+export function getLocalDate(clock: Clock): string {
+  const parts = new Intl.DateTimeFormat("en-US", {
+    timeZone: clock.getTimeZone(),
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+  }).formatToParts(clock.getTime());
+  const getPart = (type: string) => parts.find((part) => part.type === type)?.value;
+  return `${getPart("year")}-${getPart("month")}-${getPart("day")}`;
+}

@@ -1,0 +1,82 @@
+import { randomUUID } from "node:crypto";
+
+import { type CannedServer, createCannedServer } from "@/dev/canned-server/canned-server";
+import { createSession } from "@/dev/canned-server/state";
+import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
+import type { Plan } from "@/lib/plans/plan";
+import type { Services } from "@/lib/services/services";
+import {
+  createMemoryStorage,
+  createMemoryTokenStore,
+  type MemoryStorage,
+} from "@/tests/support/memory-storage";
+
+const ABNORMAL_CLOSE_CODE = 1006;
+
+export interface TestServicesOptions extends Partial<Omit<Services, "storage">> {
+  /** Pass one server to several calls to get several devices. */
+  server?: CannedServer;
+  /** Starts with a stored session for this plan's development login. */
+  signedInAs?: Plan;
+}
+
+/** One device, connected to an in-process canned server. */
+export interface TestServices extends Services {
+  server: CannedServer;
+  storage: MemoryStorage;
+  /** `<METHOD> <path>` of each request that the device attempted. */
+  requests: string[];
+  reportedErrors: unknown[];
+  setOnline(isOnline: boolean): void;
+  enterForeground(): void;
+}
+
+export function createTestServices(options: TestServicesOptions = {}): TestServices {
+  const { server = createCannedServer(), signedInAs, ...overrides } = options;
+  const session = signedInAs && createSession(server.state, server.getLoginUser(signedInAs));
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  const foregroundListeners = new Set<() => void>();
+  const requests: string[] = [];
+  const reportedErrors: unknown[] = [];
+  let isOnline = true;
+
+  return {
+    apiUrl: "http://127.0.0.1",
+    async fetch(request) {
+      requests.push(`${request.method} ${new URL(request.url).pathname}`);
+      if (!isOnline) throw new TypeError("Network request failed");
+      return server.fetch(request);
+    },
+    openSocket: (_url, handlers) =>
+      server.openSocket({
+        ...handlers,
+        onOpen: () => (isOnline ? handlers.onOpen() : handlers.onClose(ABNORMAL_CLOSE_CODE)),
+        onMessage: (text) => isOnline && handlers.onMessage(text),
+      }),
+    storage: createMemoryStorage([["formatVersion", "1"]]),
+    tokenStore: createMemoryTokenStore(session ? JSON.stringify(session) : null),
+    imageCache: createMemoryImageCache((_bytes, path) => `file://${path}`),
+    clock: { getTime: () => Date.now(), getTimeZone: () => "UTC" },
+    generateUuid: randomUUID,
+    subscribeToNetwork(listener) {
+      networkListeners.add(listener);
+      listener(isOnline);
+      return () => networkListeners.delete(listener);
+    },
+    subscribeToForeground(listener) {
+      foregroundListeners.add(listener);
+      return () => foregroundListeners.delete(listener);
+    },
+    reportError: (error) => reportedErrors.push(error),
+    ...overrides,
+
+    server,
+    requests,
+    reportedErrors,
+    setOnline(value) {
+      isOnline = value;
+      networkListeners.forEach((listener) => listener(value));
+    },
+    enterForeground: () => foregroundListeners.forEach((listener) => listener()),
+  };
+}
