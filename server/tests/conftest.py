@@ -2,5 +2,6 @@ pytest_plugins = [
     "tests.fixtures.database",
     "tests.fixtures.app",
     "tests.fixtures.accounts",
+    "tests.fixtures.content",
     "tests.fixtures.live_server",
 ]

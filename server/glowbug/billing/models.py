@@ -13,7 +13,7 @@ from glowbug.core.database import Base
 
 
 class Entitlement(Base):
-    """A store subscription or an operator's grant. An ended subscription keeps its row."""
+    """A store subscription or an operator's grant. An ended one keeps its row."""
 
     __tablename__ = "entitlements"
 

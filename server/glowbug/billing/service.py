@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -53,17 +53,24 @@ async def store_subscription(
 async def grant_plan(
     session: AsyncSession, user_id: UUID, plan: Plan, expires_at: datetime | None = None
 ) -> User:
-    """Replace the user's grant. The free plan removes it. Store subscriptions are unaffected."""
+    """Replace the user's grant. The free plan ends it. Store subscriptions are unaffected."""
     user = await lock_user(session, user_id)
     await session.execute(
-        delete(Entitlement).where(
-            Entitlement.user_id == user_id, Entitlement.subscription_id.is_(None)
-        )
+        update(Entitlement)
+        .where(Entitlement.user_id == user_id, Entitlement.subscription_id.is_(None))
+        .where(build_active_condition())
+        .values(expires_at=datetime.now(UTC))
     )
     if plan != Plan.FREE:
         session.add(Entitlement(user_id=user_id, tier=plan, expires_at=expires_at))
     await update_plan(session, user)
     return user
+
+
+async def has_held_plan(session: AsyncSession, user_id: UUID) -> bool:
+    """Tell whether the user has ever had an entitlement, active or ended."""
+    statement = select(Entitlement.id).where(Entitlement.user_id == user_id).limit(1)
+    return await session.scalar(statement) is not None
 
 
 async def replace_expired_plans(session: AsyncSession) -> None:

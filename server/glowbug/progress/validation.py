@@ -4,10 +4,7 @@ from collections.abc import Sequence
 from datetime import date
 from typing import TypeVar
 
-from sqlalchemy import select
-
-from glowbug.accounts.models import User
-from glowbug.accounts.plans import Plan
+from glowbug.billing.service import has_held_plan
 from glowbug.content.service import LessonVersion, read_lesson_versions
 from glowbug.core.errors import ApiError
 from glowbug.progress.errors import UnknownContentError
@@ -28,7 +25,7 @@ async def validate_changes(
     # Work done offline before a lapse arrives after it.
     is_plan_waived = any(
         not plan.includes(lesson.required_plan) for lesson in lessons.values()
-    ) and await _has_held_plan(context)
+    ) and await has_held_plan(context.session, context.user.id)
 
     valid_changes = []
     for change, key in zip(changes, keys, strict=True):
@@ -48,14 +45,6 @@ async def validate_changes(
         else:
             valid_changes.append((change, lesson))
     return valid_changes
-
-
-async def _has_held_plan(context: PushContext) -> bool:
-    """A lapse leaves the plan or its expiry on the user."""
-    has_held_plan = (User.plan != Plan.FREE) | User.plan_expires_at.is_not(None)
-    return bool(
-        await context.session.scalar(select(has_held_plan).where(User.id == context.user.id))
-    )
 
 
 def _validate_task_id(task_id: str, lesson: LessonVersion) -> None:

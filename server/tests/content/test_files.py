@@ -63,7 +63,7 @@ def test_rejects_empty_file(load_step):
         ("hints: [a, b, c]\n  evidence: [a]", ":8: task.evidence: expected text"),
         ("hints: [a, b, c]\n  evidence:", ":8: task.evidence: the text is empty"),
         ("hints: [a, b, c]\n  evidence: a\x00", ":8: control characters are not allowed"),
-        ("hints: [a, b, c]\n\tevidence: a", ":8: replace the line's tabs"),
+        ("hints: [a, b, c]\n\tevidence: a", ":8: replace tabs"),
         ("hints: [a, 3,25]", ":7: ',' splits the number"),
     ],
 )

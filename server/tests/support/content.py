@@ -140,3 +140,19 @@ class ContentDirectory:
             path.parent.mkdir(parents=True, exist_ok=True)
             path.write_text(yaml.dump(value, Dumper=yaml.CSafeDumper, sort_keys=False))
         return self.path
+
+
+async def get_catalog(client):
+    response = await client.get("/v1/content/catalog")
+    assert response.status_code == 200, response.text
+    return response.json()
+
+
+async def request_lesson(client, lesson_id):
+    return await client.get(f"/v1/content/documents/lesson/{lesson_id}")
+
+
+async def get_lesson(client, lesson_id):
+    response = await request_lesson(client, lesson_id)
+    assert response.status_code == 200, response.text
+    return response.json()

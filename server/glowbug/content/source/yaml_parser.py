@@ -91,9 +91,10 @@ def _describe_syntax_error(path: Path, text: str, error: yaml.MarkedYAMLError) -
     if error.context and error.context_mark:
         cause += f" {error.context} that starts on line {error.context_mark.line + 1}"
     line = error.problem_mark.line + 1 if error.problem_mark else 1
-    line_text = "".join(text.split("\n")[line - 1 : line])
-    if "\t" in line_text or "\N{NO-BREAK SPACE}" in line_text:
-        cause = f"replace the line's tabs and no-break spaces with spaces; {cause}"
+    # The parser can notice a fault one line late.
+    nearby_text = "".join(text.split("\n")[max(line - 2, 0) : line])
+    if "\t" in nearby_text or "\N{NO-BREAK SPACE}" in nearby_text:
+        cause = f"replace tabs and no-break spaces on this line and the one above; {cause}"
     else:
         cause += "; check the indent, and quote text that holds ': ' or starts with punctuation"
     return ContentViolation(path, line, cause)
