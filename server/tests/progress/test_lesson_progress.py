@@ -137,6 +137,15 @@ class TestPosition:
 
         assert (await pull_progress(client))["lastStepId"] == "intro.theory-1"
 
+    async def test_edit_stamped_just_after_synced_position_wins(self, client, run):
+        """A device with a slow clock stamps its edit relative to the version that it edited."""
+        await push_changes(client, [run.build_position(updatedAt="2025-03-01T10:00:00.000Z")])
+        edit = run.build_position(lastStepId="intro.gap", updatedAt="2025-03-01T10:00:00.001Z")
+
+        await push_changes(client, [edit])
+
+        assert (await pull_progress(client))["lastStepId"] == "intro.gap"
+
     async def test_edit_dated_2050_loses_to_next_edit(self, client, run):
         await push_changes(client, [run.build_position(updatedAt="2050-01-01T00:00:00Z")])
         now = datetime.now(UTC).isoformat()

@@ -1,18 +1,14 @@
 import asyncio
 from collections import Counter
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from glowbug.content.checks import load_checked_tree
-from glowbug.content.publishing import publish_release
-from glowbug.content.release.build import build_release
-from tests.support.content import CORRECT_ANSWERS, ContentDirectory
+from tests.support.content import CORRECT_ANSWERS
 from tests.support.devices import SimulatedDevice
-from tests.support.sync import build_change
+from tests.support.progress import LessonRun
 
 DEVICE_COUNT = 3
 
@@ -41,30 +37,13 @@ property_settings = settings(
 )
 
 
-@pytest.fixture
-async def lesson_version(database, tmp_path):
-    release = build_release(load_checked_tree(ContentDirectory(tmp_path).write()))
-    async with database.begin_session() as session:
-        await publish_release(session, release)
-    return next(entry.version for entry in release.catalog.documents if entry.id == "intro")
-
-
-def queue_answer(device, lesson_version, task_type, is_correct):
-    run = {"runId": device.run_id, "contentVersion": lesson_version}
-    attempt = {
-        "lessonId": "intro",
-        "taskId": f"intro.{task_type}",
-        "answer": CORRECT_ANSWERS[task_type] if is_correct else ["wrong"],
-        "localDate": "2025-03-01",
-    }
-    position = {
-        "lastStepId": f"intro.{task_type}",
-        "finishedOn": None,
-        "updatedAt": device.read_clock().isoformat(),
-    }
+def queue_answer(device, run, task_type, is_correct):
+    updated_at = device.read_clock().isoformat()
     device.pending_changes += [
-        build_change("attempt", str(uuid4()), run | attempt),
-        build_change("lessonProgress", "intro", run | position),
+        run.build_attempt(task_type, correct=is_correct, runId=device.run_id),
+        run.build_position(
+            lastStepId=f"intro.{task_type}", runId=device.run_id, updatedAt=updated_at
+        ),
     ]
 
 
@@ -83,8 +62,9 @@ async def perform_operation(device, operation):
 
 
 @pytest.fixture
-def simulate_devices(create_user, create_user_client, lesson_version):
+def simulate_devices(create_user, create_user_client, lesson_versions):
     """Return an async function that plays `steps` on a new account, then syncs every device."""
+    run = LessonRun(lesson_versions)
 
     async def simulate(clock_skews, steps):
         user = await create_user()
@@ -93,7 +73,7 @@ def simulate_devices(create_user, create_user_client, lesson_version):
         async def play_device_steps(device):
             for device_index, task_type, is_correct, operation in steps:
                 if devices[device_index] is device:
-                    queue_answer(device, lesson_version, task_type, is_correct)
+                    queue_answer(device, run, task_type, is_correct)
                     await perform_operation(device, operation)
             await device.push()
 
