@@ -8,9 +8,11 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 interface RowProps {
   title: string;
   subtitle?: string;
-  /** Read after the subtitle by screen readers: what `leading` and `trailing` show. */
+  /** Read after the subtitle by screen readers: what `leading`, `footer` and `trailing` show. */
   statusLabel?: string;
   leading?: ReactNode;
+  /** Shown under the subtitle. */
+  footer?: ReactNode;
   /** Defaults to a chevron. */
   trailing?: ReactNode;
   isHighlighted?: boolean;
@@ -23,6 +25,7 @@ export function Row({
   subtitle,
   statusLabel,
   leading,
+  footer,
   trailing = <Icon name="chevron-forward" size={18} color="muted" />,
   isHighlighted,
   isExpanded,
@@ -43,6 +46,7 @@ export function Row({
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {footer}
       </View>
       {trailing}
     </Pressable>

@@ -48,6 +48,9 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // A revealed password must not be capitalized or corrected.
+          autoCapitalize={secureTextEntry ? "none" : undefined}
+          autoCorrect={!secureTextEntry}
           textAlignVertical={props.multiline ? "top" : "center"}
           onFocus={(event) => {
             setIsFocused(true);

@@ -8,8 +8,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Welcome: undefined;
-  SignIn: undefined;
-  CreateAccount: undefined;
+  SignIn: { email: string } | undefined;
+  CreateAccount: { email: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Course: { courseId: string };
   Lesson: { lessonId: string };

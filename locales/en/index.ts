@@ -1,10 +1,22 @@
+import accounts from "@/locales/en/accounts.json";
 import common from "@/locales/en/common.json";
+import course from "@/locales/en/course.json";
+import errors from "@/locales/en/errors.json";
+import home from "@/locales/en/home.json";
 import lesson from "@/locales/en/lesson.json";
+import profile from "@/locales/en/profile.json";
 import tasks from "@/locales/en/tasks.json";
+import welcome from "@/locales/en/welcome.json";
 
 /** One namespace per feature. */
 export const en = {
+  accounts,
   common,
+  course,
+  errors,
+  home,
   lesson,
+  profile,
   tasks,
+  welcome,
 };

@@ -1,0 +1,21 @@
+import "@/global.css";
+
+import * as SplashScreen from "expo-splash-screen";
+
+import { RootNavigator } from "@/app/navigation/root-navigator";
+import { UiProvider } from "@/components/ui/ui-provider";
+import { DataProvider } from "@/hooks/data-provider";
+import { useAppFonts } from "@/hooks/use-app-fonts";
+import type { Services } from "@/lib/services/services";
+
+// RootNavigator hides the splash screen once the first screen is ready.
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot({ services }: { services: Services }) {
+  const areFontsReady = useAppFonts();
+  return (
+    <DataProvider services={services}>
+      <UiProvider>{areFontsReady && <RootNavigator />}</UiProvider>
+    </DataProvider>
+  );
+}

@@ -1,0 +1,12 @@
+import { CourseScreen } from "@/app/course/course-screen";
+import { Stack } from "@/app/navigation/stack";
+import { TabNavigator } from "@/app/navigation/tab-navigator";
+
+export function SignedInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Course" component={CourseScreen} />
+    </Stack.Navigator>
+  );
+}

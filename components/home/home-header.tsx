@@ -1,0 +1,27 @@
+import dayjs from "dayjs";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { useAccount } from "@/hooks/use-account";
+import { useServices } from "@/hooks/use-services";
+
+function getDayPeriod(hour: number): "morning" | "afternoon" | "evening" {
+  if (hour >= 5 && hour < 12) return "morning";
+  if (hour >= 12 && hour < 18) return "afternoon";
+  return "evening";
+}
+
+export function HomeHeader() {
+  const { t } = useTranslation("home");
+  const { displayName } = useAccount();
+  const dayPeriod = getDayPeriod(dayjs(useServices().clock.getTime()).hour());
+  return (
+    <View>
+      <Text variant="caption" numberOfLines={1}>
+        {t(`greeting.${dayPeriod}`, { name: displayName })}
+      </Text>
+      <Text variant="title">{t("title")}</Text>
+    </View>
+  );
+}

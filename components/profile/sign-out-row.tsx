@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/row";
+import { useAccount } from "@/hooks/use-account";
+import { useSignOut } from "@/hooks/use-session";
+import { useSyncStatus } from "@/hooks/use-sync-status";
+
+export function SignOutRow() {
+  const { t } = useTranslation("profile");
+  const { email } = useAccount();
+  const { pendingCount, rejectedChanges } = useSyncStatus();
+  const signOut = useSignOut();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasUnsyncedWork = pendingCount + rejectedChanges.length > 0;
+  return (
+    <>
+      <Row
+        title={t("signOut.action")}
+        subtitle={email}
+        leading={<IconTile icon="log-out" color="rose" />}
+        trailing={null}
+        onPress={() => (hasUnsyncedWork ? setIsConfirming(true) : signOut.mutate())}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t("signOut.title")}
+        message={t("signOut.message")}
+        confirmation={{
+          variant: "destructive",
+          label: t("signOut.confirm"),
+          onPress: () => signOut.mutate(),
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { PANEL_KEYS, WelcomePanel } from "@/components/welcome/welcome-panel";
+
+export function WelcomePager() {
+  const { t } = useTranslation("welcome");
+  const { left, right } = useSafeAreaInsets();
+  const pageWidth = useSafeAreaFrame().width - left - right;
+  const pagerRef = useRef<ScrollView>(null);
+  const [pageIndex, setPageIndex] = useState(0);
+  return (
+    <>
+      <ScrollView
+        ref={pagerRef}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={(event) =>
+          setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
+        }
+        // A rotation changes the page width and would leave the pager between two pages.
+        onContentSizeChange={() =>
+          pagerRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false })
+        }
+      >
+        {PANEL_KEYS.map((panelKey) => (
+          <WelcomePanel key={panelKey} panelKey={panelKey} width={pageWidth} />
+        ))}
+      </ScrollView>
+      <View role="tablist" className="flex-row justify-center">
+        {PANEL_KEYS.map((panelKey, index) => (
+          <Pressable
+            key={panelKey}
+            role="tab"
+            aria-label={t("page", { number: index + 1, total: PANEL_KEYS.length })}
+            aria-selected={index === pageIndex}
+            className="h-11 w-11 items-center justify-center"
+            onPress={() => pagerRef.current?.scrollTo({ x: index * pageWidth })}
+          >
+            <View
+              className={
+                index === pageIndex
+                  ? "h-2 w-7 rounded-full bg-accent"
+                  : "h-2 w-2 rounded-full bg-white/40"
+              }
+            />
+          </Pressable>
+        ))}
+      </View>
+    </>
+  );
+}

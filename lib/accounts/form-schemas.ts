@@ -1,0 +1,48 @@
+import { z } from "zod/mini";
+
+import { i18n } from "@/lib/i18n";
+
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
+const MAX_NAME_LENGTH = 80;
+
+/** The server's limits count code points, while `String.length` counts UTF-16 units. */
+function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+// The server has the full rule. This one catches a slip before a request is sent.
+const email = z
+  .string()
+  .check(z.trim(), z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t("accounts:validation.email")));
+
+const maxPasswordLength = z.refine<string>(
+  (value) => countCodePoints(value) <= MAX_PASSWORD_LENGTH,
+  i18n.t("accounts:validation.tooLong", { limit: MAX_PASSWORD_LENGTH }),
+);
+
+const newPassword = z.string().check(
+  z.refine(
+    (value) => countCodePoints(value) >= MIN_PASSWORD_LENGTH,
+    i18n.t("accounts:validation.passwordTooShort", { limit: MIN_PASSWORD_LENGTH }),
+  ),
+  maxPasswordLength,
+);
+
+const displayName = z.string().check(
+  z.trim(),
+  z.minLength(1, i18n.t("accounts:validation.name")),
+  z.refine(
+    (value) => countCodePoints(value) <= MAX_NAME_LENGTH,
+    i18n.t("accounts:validation.tooLong", { limit: MAX_NAME_LENGTH }),
+  ),
+);
+
+export const signInSchema = z.object({
+  email,
+  password: z
+    .string()
+    .check(z.minLength(1, i18n.t("accounts:validation.password")), maxPasswordLength),
+});
+
+export const createAccountSchema = z.object({ displayName, email, password: newPassword });
