@@ -47,7 +47,7 @@ export function createBackgroundJob(
   }
 
   function schedule(delayMs: number): void {
-    if (!isStopped) timer ??= setTimeout(run, delayMs);
+    if (!isStopped) timer ??= setTimeout(() => void run(), delayMs);
   }
 
   function stop(): void {

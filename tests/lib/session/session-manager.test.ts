@@ -1,0 +1,179 @@
+import { LOGIN_PASSWORD, LOGINS } from "@/dev/logins";
+import type { AccountScope } from "@/lib/session/account-scope";
+import { createAccount, signIn } from "@/lib/session/authentication";
+import { createSessionManager, type SessionManager } from "@/lib/session/session-manager";
+import { getCannedLesson, getChanges, getRecords } from "@/tests/support/test-device";
+import { createTestServices, type TestServices } from "@/tests/support/test-services";
+
+const LESSON = getCannedLesson("basics-1");
+
+let services: TestServices;
+let session: SessionManager;
+
+async function launchApp(): Promise<void> {
+  session = createSessionManager(services);
+  await session.restore();
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function getScope(): AccountScope {
+  return session.state.getState().scope!;
+}
+
+function getAccountKeys(): string[] {
+  return [...services.storage.values.keys()].filter((key) => key.startsWith("account/"));
+}
+
+async function signInAs(email: string): Promise<void> {
+  await signIn(session, services.clock, { email, password: LOGIN_PASSWORD });
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+async function getUnauthorizedWithUnsyncedWork(): Promise<void> {
+  services.server.state.usersByToken.clear();
+  await getScope().progress.recordAttempt(LESSON, "basics-1.typed", ["grep"]);
+  await jest.advanceTimersByTimeAsync(300);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  services = createTestServices({ signedInAs: "free" });
+  await launchApp();
+});
+
+afterEach(async () => {
+  await session.suspend();
+  jest.clearAllTimers();
+});
+
+test("a stored session resumes offline", async () => {
+  await session.suspend();
+  services.setOnline(false);
+
+  await launchApp();
+
+  expect(session.state.getState().status).toBe("signedIn");
+});
+
+test("a new account is still signed in after a relaunch", async () => {
+  await session.signOut();
+  const input = { displayName: "Ada", email: "ada@example.com", password: "long enough" };
+  await createAccount(session, services.clock, input);
+  await session.suspend();
+
+  await launchApp();
+
+  expect(getScope().state.getState().account.displayName).toBe("Ada");
+});
+
+test("an email with a capital letter and a trailing space opens the same account", async () => {
+  await session.signOut();
+
+  await signInAs("Free@glowbug.example ");
+
+  expect(getScope().state.getState().account.id).toBe(
+    services.server.getLoginUser("free").account.id,
+  );
+});
+
+test("a 401 ends the session and keeps the email", async () => {
+  await getUnauthorizedWithUnsyncedWork();
+
+  expect(session.state.getState()).toMatchObject({
+    status: "signedOut",
+    endReason: "expired",
+    lastEmail: "free@glowbug.example",
+  });
+});
+
+test("after a 401, unsynced work is pushed when the account signs in again", async () => {
+  await getUnauthorizedWithUnsyncedWork();
+
+  await signInAs(LOGINS.free.email);
+
+  expect(services.server.getLoginUser("free").attempts).toHaveLength(1);
+});
+
+test("after a 401, another account neither sees nor pushes the unsynced work", async () => {
+  await getUnauthorizedWithUnsyncedWork();
+
+  await signInAs(LOGINS.plus.email);
+
+  expect(getRecords(getScope()).lessonProgress).toEqual({});
+  expect(services.server.getLoginUser("plus").attempts).toEqual([]);
+});
+
+test("a late 401 of an earlier session does not end the current one", async () => {
+  const earlierApi = getScope().api;
+  await session.signOut();
+  await signInAs(LOGINS.plus.email);
+
+  await expect(earlierApi.GET("/v1/sync/pull")).rejects.toMatchObject({ status: 401 });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(session.state.getState().status).toBe("signedIn");
+});
+
+test("a deleted account is erased from the device", async () => {
+  services.server.getLoginUser("free").isDeleted = true;
+
+  services.enterForeground();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(session.state.getState().endReason).toBe("accountDeleted");
+  expect(getAccountKeys()).toEqual([]);
+});
+
+test("signing out revokes the token", async () => {
+  await session.signOut();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(services.server.state.usersByToken.size).toBe(0);
+});
+
+test("signing out of a synced account erases its copy", async () => {
+  await session.signOut();
+
+  expect(getAccountKeys()).toEqual([]);
+});
+
+test("signing out offline removes the token", async () => {
+  services.setOnline(false);
+
+  await session.signOut();
+
+  expect(await services.tokenStore.read()).toBeNull();
+});
+
+test("signing out keeps unsynced work for the account's next session", async () => {
+  services.setOnline(false);
+  await getScope().progress.recordAttempt(LESSON, "basics-1.typed", ["grep"]);
+  await session.signOut();
+  services.setOnline(true);
+
+  await signInAs(LOGINS.free.email);
+
+  expect(services.server.getLoginUser("free").attempts).toHaveLength(1);
+  expect(getChanges(getScope())).toEqual([]);
+});
+
+test("an unreadable token store leads to sign-in", async () => {
+  await session.suspend();
+  services.tokenStore.read = () => Promise.reject(new Error("Could not decrypt the value"));
+
+  await launchApp();
+
+  expect(session.state.getState()).toMatchObject({
+    status: "signedOut",
+    endReason: "storageFailed",
+  });
+});
+
+test("a change of time zone is sent on foreground", async () => {
+  services.clock.getTimeZone = () => "Asia/Tokyo";
+
+  services.enterForeground();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(services.server.getLoginUser("free").account.timezone).toBe("Asia/Tokyo");
+});
