@@ -77,3 +77,9 @@ async def test_rollback_to_unknown_release_fails(run_command):
     result = await run_command("rollback", 999999)
 
     assert (result.exit_code, result.stderr) == (1, "Release 999999 does not exist.\n")
+
+
+def test_missing_database_address_is_named():
+    result = CliRunner(env={"DATABASE_URL": None}).invoke(cli, ["content", "releases"])
+
+    assert result.stderr == "Set DATABASE_URL. database_url: Field required\n"
