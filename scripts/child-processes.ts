@@ -26,9 +26,11 @@ export function startProcess(
 
 /** Starts the Expo CLI in offline mode, since it otherwise fails without internet access. */
 export function startExpo(args: string[], options: ProcessOptions = {}): ChildProcess {
+  // Headless mode skips the debugger's download and Bonjour, which only interactive use needs.
+  const headlessEnvironment = process.stdout.isTTY ? undefined : { EXPO_UNSTABLE_HEADLESS: "1" };
   return startProcess(process.execPath, [require.resolve("expo/bin/cli"), ...args], {
     ...options,
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...options.env },
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...headlessEnvironment, ...options.env },
   });
 }
 
