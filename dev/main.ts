@@ -1,0 +1,34 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createElement } from "react";
+import { Platform } from "react-native";
+
+import { AppRoot } from "@/app/app-root";
+import { browserTokenStore } from "@/dev/stand-ins/browser-token-store";
+import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
+import { createDeviceServices } from "@/lib/services/device-services";
+import type { Services } from "@/lib/services/services";
+
+const isBrowser = Platform.OS === "web";
+
+/** The API runs on the machine that served the bundle. */
+function getApiUrl(): string {
+  const bundleHost = isBrowser ? location.host : Constants.expoConfig?.hostUri;
+  if (!bundleHost) throw new Error("expoConfig.hostUri is missing: load the app from Metro");
+  const { hostname } = new URL(`http://${bundleHost}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
+}
+
+function createBrowserStandIns(): Partial<Services> {
+  return {
+    tokenStore: browserTokenStore,
+    imageCache: createMemoryImageCache((bytes) => URL.createObjectURL(new Blob([bytes]))),
+  };
+}
+
+const services: Services = {
+  ...createDeviceServices(getApiUrl()),
+  ...(isBrowser && createBrowserStandIns()),
+};
+
+registerRootComponent(() => createElement(AppRoot, { services }));
