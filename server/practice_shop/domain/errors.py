@@ -1,5 +1,6 @@
 """The shop's refusals, which each protocol adapter maps to its own status codes."""
 
+from collections.abc import Sized
 from enum import StrEnum
 
 
@@ -28,3 +29,10 @@ class ShopError(Exception):
 class InvalidFieldError(ShopError):
     def __init__(self, field: str, message: str) -> None:
         super().__init__(ErrorKind.INVALID_INPUT, f"invalid_{field}", message, field)
+
+
+def check_capacity(rows: Sized, max_count: int, plural_noun: str) -> None:
+    """Refuse another row once `rows` has `max_count`, which bounds the size of a shop's state."""
+    if len(rows) >= max_count:
+        message = f"A practice shop holds up to {max_count} {plural_noun}. Reset it to add more."
+        raise ShopError(ErrorKind.CONFLICT, "shop_full", message)
