@@ -1,0 +1,1 @@
+"""Seeded defects: policy subclasses that replace one decision each."""

@@ -1,0 +1,1 @@
+"""One module per scenario. The IDs match those in content/scenarios/."""

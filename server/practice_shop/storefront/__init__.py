@@ -1,0 +1,1 @@
+"""The web shop: static files and the JSON API that they call."""
