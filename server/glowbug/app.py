@@ -20,6 +20,7 @@ from glowbug.pages.router import router as pages_router
 from glowbug.services import Services
 from glowbug.sync.notifications import NotificationListener
 from glowbug.sync.router import router as sync_router
+from practice_shop.storefront.app import mount_storefront
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -58,6 +59,7 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
+    mount_storefront(app)
     app.state.settings = settings
     app.state.services = services
     app.state.database = Database(settings)

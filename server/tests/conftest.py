@@ -4,4 +4,5 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.content",
     "tests.fixtures.live_server",
+    "tests.fixtures.shop",
 ]

@@ -18,6 +18,7 @@ class Settings(DatabaseSettings):
     """The settings of the API."""
 
     secret_key: SecretStr = Field(min_length=32)
+    shop_frame_ancestors: str = "'none'"
     session_idle_days: PositiveInt = 90
     sign_up_limit_per_address: PositiveInt = 100
     sign_in_limit_per_address: PositiveInt = 300
