@@ -20,8 +20,8 @@ from glowbug.core.errors import (
 )
 
 DATA_EXCEPTION_SQLSTATE_CLASS = "22"
-# Connection exception, insufficient resources, operator intervention.
-UNAVAILABLE_SQLSTATE_CLASSES = {"08", "53", "57"}
+# Connection exception, refused login, missing database, insufficient resources, shutdown.
+UNAVAILABLE_SQLSTATE_CLASSES = {"08", "28", "3D", "53", "57"}
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
