@@ -14,14 +14,14 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|scripts|tests)\//;
 const CAN_COMPILE_BYTECODE = !(process.platform === "linux" && process.arch === "arm64");
 
 async function exportBundles(outputDirectory: string): Promise<void> {
-  await waitForSuccess(
-    startExpo([
-      "export",
-      ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
-      ...["--output-dir", outputDirectory, "--source-maps"],
-      ...(CAN_COMPILE_BYTECODE ? [] : ["--no-bytecode"]),
-    ]),
-  );
+  const args = [
+    "export",
+    ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
+    ...["--output-dir", outputDirectory, "--source-maps"],
+    ...(CAN_COMPILE_BYTECODE ? [] : ["--no-bytecode"]),
+  ];
+  // Metro would cache the inlined, unset EXPO_PUBLIC_API_URL and reuse it in a later export.
+  await waitForSuccess(startExpo(args, { env: { EXPO_NO_CLIENT_ENV_VARS: "1" } }));
 }
 
 async function readBundleSources(outputDirectory: string, platform: string): Promise<string[]> {
