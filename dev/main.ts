@@ -4,6 +4,7 @@ import { createElement } from "react";
 import { Platform } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
+import { createFakeStoreBilling } from "@/dev/billing/fake-store-billing";
 import { browserTokenStore } from "@/dev/stand-ins/browser-token-store";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
 import { createDeviceServices } from "@/lib/services/device-services";
@@ -26,8 +27,10 @@ function createBrowserStandIns(): Partial<Services> {
   };
 }
 
+const apiUrl = getApiUrl();
 const services: Services = {
-  ...createDeviceServices(getApiUrl()),
+  ...createDeviceServices(apiUrl),
+  billing: createFakeStoreBilling(apiUrl),
   ...(isBrowser && createBrowserStandIns()),
 };
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { PlanCard } from "@/components/paywall/plan-card";
 import { ActivityCalendar } from "@/components/profile/activity-calendar";
 import { AppearancePicker } from "@/components/profile/appearance-picker";
 import { ProfileHeader } from "@/components/profile/profile-header";
@@ -18,6 +19,7 @@ export function ProfileScreen() {
         <ProfileHeader />
         <RejectedChangesNotice />
         <ActivityCalendar />
+        <PlanCard />
         <SectionHeader title={t("appearance.title")} />
         <AppearancePicker />
         <SectionHeader title={t("account")} />

@@ -26,6 +26,7 @@ export interface CannedState {
   getTime(): number;
   usersByEmail: Map<string, CannedUser>;
   usersByToken: Map<string, CannedUser>;
+  receiptOwners: Map<string, CannedUser>;
   documents: ContentDocument[];
 }
 
@@ -95,6 +96,7 @@ export function createCannedState(getTime: () => number): CannedState {
     getTime,
     usersByEmail: new Map(),
     usersByToken: new Map(),
+    receiptOwners: new Map(),
     documents: createCannedDocuments(),
   };
   for (const [plan, login] of Object.entries(LOGINS)) {

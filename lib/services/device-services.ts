@@ -4,6 +4,7 @@ import { getCalendars } from "expo-localization";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { AppState } from "react-native";
 
+import { unavailableBilling } from "@/lib/billing/unavailable-billing";
 import { fileImageCache } from "@/lib/services/file-image-cache";
 import { openWebSocket } from "@/lib/services/open-web-socket";
 import { secureTokenStore } from "@/lib/services/secure-token-store";
@@ -37,6 +38,7 @@ export function createDeviceServices(apiUrl: string): Services {
     storage: AsyncStorage,
     tokenStore: secureTokenStore,
     imageCache: fileImageCache,
+    billing: unavailableBilling,
     clock: { getTime: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? "UTC" },
     generateUuid: randomUUID,
     subscribeToNetwork,

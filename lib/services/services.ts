@@ -1,3 +1,5 @@
+import type { Billing } from "@/lib/billing/billing";
+
 export type Unsubscribe = () => void;
 
 /** The part of AsyncStorage that the app uses. */
@@ -51,6 +53,7 @@ export interface Services {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   imageCache: ImageCache;
+  billing: Billing;
   clock: Clock;
   generateUuid(): string;
   /** Calls `listener` with the current state, then on each change. */

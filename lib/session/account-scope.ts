@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type ApiClient, createApiClient } from "@/lib/api/api-client";
 import type { ApiError } from "@/lib/api/api-error";
+import { createReceiptDelivery, type ReceiptDelivery } from "@/lib/billing/receipt-delivery";
 import { type ContentCache, openContentCache } from "@/lib/content/content-cache";
 import { getEffectivePlan, type Plan } from "@/lib/plans/plan";
 import { createProgressActions, type ProgressActions } from "@/lib/progress/progress-actions";
@@ -31,6 +32,7 @@ export interface AccountScope {
   sync: SyncEngine;
   content: ContentCache;
   progress: ProgressActions;
+  receipts: ReceiptDelivery;
   /** Starts syncing and downloading in the background. */
   start(): void;
   /** Stops background work and resolves when no more writes can happen. */
@@ -62,10 +64,12 @@ export async function openAccountScope(
   const content = await openContentCache({ services, api, storage, getPlan });
   const liveUpdates = createLiveUpdates(services, credentials.token, () => void sync.run());
   const timeZoneJob = createTimeZoneJob(services, api, storage);
+  const receipts = createReceiptDelivery(services, api, records);
   let subscriptions: Unsubscribe[] = [];
 
   function refreshAll(): void {
     liveUpdates.reconnect();
+    void receipts.run();
     void sync.run();
     void content.refresh();
     void timeZoneJob.run();
@@ -80,6 +84,7 @@ export async function openAccountScope(
       state.subscribe((current, previous) => {
         if (current.plan !== previous.plan) void content.refresh();
       }),
+      services.billing.onEntitlementChanged(() => void receipts.run()),
       services.subscribeToForeground(refreshAll),
       services.subscribeToNetwork((isOnline) => {
         if (isOnline && !wasOnline) refreshAll();
@@ -91,7 +96,7 @@ export async function openAccountScope(
 
   async function close(): Promise<void> {
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
-    [liveUpdates, sync, content, timeZoneJob].forEach((worker) => worker.stop());
+    [liveUpdates, sync, content, timeZoneJob, receipts].forEach((worker) => worker.stop());
     await records.waitForWrites();
     await storage.close();
   }
@@ -107,6 +112,7 @@ export async function openAccountScope(
     sync,
     content,
     progress,
+    receipts,
     start,
     close,
     erase,

@@ -4,6 +4,7 @@ import course from "@/locales/en/course.json";
 import errors from "@/locales/en/errors.json";
 import home from "@/locales/en/home.json";
 import lesson from "@/locales/en/lesson.json";
+import paywall from "@/locales/en/paywall.json";
 import profile from "@/locales/en/profile.json";
 import tasks from "@/locales/en/tasks.json";
 import welcome from "@/locales/en/welcome.json";
@@ -16,6 +17,7 @@ export const en = {
   errors,
   home,
   lesson,
+  paywall,
   profile,
   tasks,
   welcome,

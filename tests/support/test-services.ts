@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createStubBilling } from "@/dev/billing/stub-billing";
 import { type CannedServer, createCannedServer } from "@/dev/canned-server/canned-server";
 import { createSession } from "@/dev/canned-server/state";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
@@ -56,6 +57,7 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
     storage: createMemoryStorage([["formatVersion", "1"]]),
     tokenStore: createMemoryTokenStore(session ? JSON.stringify(session) : null),
     imageCache: createMemoryImageCache((_bytes, path) => `file://${path}`),
+    billing: createStubBilling(),
     clock: { getTime: () => Date.now(), getTimeZone: () => "UTC" },
     generateUuid: randomUUID,
     subscribeToNetwork(listener) {

@@ -1,6 +1,12 @@
 import type { Route } from "@/dev/canned-server/route";
 import { ACCOUNT_ROUTES } from "@/dev/canned-server/routes/accounts";
+import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
 import { SYNC_ROUTES } from "@/dev/canned-server/routes/sync";
 
-export const ROUTES: Route[] = [...ACCOUNT_ROUTES, ...CONTENT_ROUTES, ...SYNC_ROUTES];
+export const ROUTES: Route[] = [
+  ...ACCOUNT_ROUTES,
+  ...BILLING_ROUTES,
+  ...CONTENT_ROUTES,
+  ...SYNC_ROUTES,
+];

@@ -1,0 +1,102 @@
+import { type ReactNode, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type ScrollView, View } from "react-native";
+
+import { CheckoutNotice } from "@/components/paywall/checkout-notice";
+import { ProductOption } from "@/components/paywall/product-option";
+import { PurchaseBar } from "@/components/paywall/purchase-bar";
+import { Notice } from "@/components/ui/notice";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import type { Checkout } from "@/hooks/use-checkout";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { usePlan } from "@/hooks/use-plan";
+import { listBenefits } from "@/lib/billing/benefits";
+import type { BillingPeriod, Product, Tier } from "@/lib/billing/billing";
+import { findClosestProduct } from "@/lib/billing/find-product";
+import { calculateYearlySavingPct } from "@/lib/billing/yearly-saving";
+import type { Catalog } from "@/lib/content/types";
+
+const PERIODS: BillingPeriod[] = ["month", "year"];
+const TIERS: Tier[] = ["plus", "pro"];
+
+interface ProductPickerProps {
+  heading: ReactNode;
+  products: Product[];
+  defaultProduct: Product;
+  catalog: Catalog;
+  checkout: Checkout;
+}
+
+export function ProductPicker({
+  heading,
+  products,
+  defaultProduct,
+  catalog,
+  checkout,
+}: ProductPickerProps) {
+  const { t } = useTranslation(["paywall", "common"]);
+  const plan = usePlan();
+  const isOnline = useIsOnline();
+  const scrollRef = useRef<ScrollView>(null);
+  const [selectedId, setSelectedId] = useState<string>();
+
+  const selectedProduct = products.find(({ id }) => id === selectedId) ?? defaultProduct;
+  const periods = PERIODS.filter((period) => products.some((product) => product.period === period));
+  const options = TIERS.flatMap((tier) =>
+    products.filter(
+      (product) => product.tier === tier && product.period === selectedProduct.period,
+    ),
+  );
+
+  function selectPeriod(period: BillingPeriod): void {
+    setSelectedId(findClosestProduct(products, { tier: selectedProduct.tier, period })?.id);
+  }
+
+  const benefits = listBenefits(t, catalog);
+  const savingPct = calculateYearlySavingPct(products, selectedProduct.tier);
+  const periodLabels = {
+    month: t("monthly"),
+    year: savingPct > 0 ? t("yearlyWithSaving", { savingPct }) : t("yearly"),
+  };
+
+  return (
+    <>
+      <ScreenScroll ref={scrollRef} className="gap-3 pt-0">
+        {heading}
+        <SegmentedControl
+          label={t("periodLabel")}
+          options={periods.map((value) => ({ value, label: periodLabels[value] }))}
+          value={selectedProduct.period}
+          onChange={selectPeriod}
+        />
+        <View role="radiogroup" aria-label={t("plansLabel")} className="gap-3">
+          {options.map((product) => (
+            <ProductOption
+              key={product.tier}
+              product={product}
+              benefits={benefits[product.tier]}
+              isSelected={product === selectedProduct}
+              isCurrentPlan={product.tier === plan}
+              onSelect={() => setSelectedId(product.id)}
+            />
+          ))}
+        </View>
+        {(checkout.outcome || !isOnline) && (
+          // On a short screen the notice appears below the fold.
+          <View className="mt-auto gap-3" onLayout={() => scrollRef.current?.scrollToEnd()}>
+            {checkout.outcome && <CheckoutNotice outcome={checkout.outcome} />}
+            {!isOnline && (
+              <Notice
+                icon="cloud-offline"
+                title={t("common:needsConnection")}
+                message={t("offline")}
+              />
+            )}
+          </View>
+        )}
+      </ScreenScroll>
+      <PurchaseBar product={selectedProduct} checkout={checkout} />
+    </>
+  );
+}
