@@ -47,7 +47,7 @@ export function RejectedChangesNotice() {
         message={t("sync.discardMessage")}
         confirmation={{
           variant: "destructive",
-          label: t("sync.discard"),
+          label: t("sync.discardConfirm"),
           onPress: () => resolution.mutate("discard"),
         }}
         onCancel={() => setIsConfirming(false)}

@@ -1,0 +1,66 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { useAppearanceStore } from "@/lib/theme/appearance-store";
+import { pressButton, renderApp } from "@/tests/support/render-app";
+import { createServicesWithPendingActivity } from "@/tests/support/seed-pending-change";
+
+test("signing out with everything synced returns to Welcome at once", async () => {
+  renderApp();
+  await pressButton("Profile");
+
+  await pressButton(/^Sign out/);
+
+  expect(await screen.findByText("Learn testing by finding real bugs")).toBeOnTheScreen();
+});
+
+test("signing out with unsynced work shows a warning first", async () => {
+  const services = await createServicesWithPendingActivity("2026-03-01");
+  services.setOnline(false);
+  renderApp(services);
+  await pressButton("Profile");
+
+  await pressButton(/^Sign out/);
+
+  expect(await screen.findByText("Some work isn't synced yet")).toBeOnTheScreen();
+});
+
+test("confirming the warning signs out", async () => {
+  const services = await createServicesWithPendingActivity("2026-03-01");
+  services.setOnline(false);
+  renderApp(services);
+  await pressButton("Profile");
+  await pressButton(/^Sign out/);
+
+  await pressButton("Sign out anyway");
+
+  expect(await screen.findByText("Learn testing by finding real bugs")).toBeOnTheScreen();
+});
+
+test("unsynced work is counted in the header", async () => {
+  const services = await createServicesWithPendingActivity("2026-03-01");
+  services.setOnline(false);
+  renderApp(services);
+
+  await pressButton("Profile");
+
+  expect(await screen.findByText("1 change waiting to sync")).toBeOnTheScreen();
+});
+
+test("a rejected change is reported until it is discarded", async () => {
+  renderApp(await createServicesWithPendingActivity("2050-01-01"));
+  await screen.findByText("1 change wasn't accepted");
+
+  await pressButton("Discard");
+  await pressButton("Discard this work");
+
+  expect(screen.queryByText("1 change wasn't accepted")).not.toBeOnTheScreen();
+});
+
+test("the appearance can be overridden", async () => {
+  renderApp();
+  await pressButton("Profile");
+
+  await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
+
+  expect(useAppearanceStore.getState().appearance).toBe("dark");
+});
