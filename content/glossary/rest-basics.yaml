@@ -62,11 +62,6 @@
   definition: A text format for data, made of names and values. Most REST APIs use it for bodies.
   lesson: rest-status-codes
   clue: A data format with curly braces and quoted names
-- id: field
-  term: field
-  definition: One named value in a piece of data, such as the price of a product. On a screen, a box that you fill in.
-  lesson: rest-status-codes
-  clue: One name with its value, or a box on a form
 - id: endpoint
   term: endpoint
   definition: One operation of an API, usually named by its method and path, such as POST /v1/orders.
