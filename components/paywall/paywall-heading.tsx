@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { LockedLessonLine } from "@/components/paywall/locked-lesson-line";
 import { Mascot } from "@/components/ui/mascot";
@@ -9,16 +9,19 @@ import { usePlan } from "@/hooks/use-plan";
 import { describePlanStatus } from "@/lib/billing/plan-status";
 import type { LessonSummary } from "@/lib/content/types";
 
+const COMPACT_MAX_WIDTH = 360;
+
 export function PaywallHeading({ lockedLesson }: { lockedLesson: LessonSummary | undefined }) {
   const { t } = useTranslation("paywall");
   const plan = usePlan();
   const account = useAccount();
+  const isCompact = useWindowDimensions().width <= COMPACT_MAX_WIDTH;
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
-        <Mascot size={76} />
+        <Mascot size={isCompact ? 56 : 84} />
         <View className="flex-1 gap-0.5">
-          <Text variant="title" className="text-[24px] leading-[30px]">
+          <Text variant={isCompact ? "heading" : "title"} className="font-extrabold">
             {plan === "free" ? t("title") : t("currentPlan", { plan: t(`plans.${plan}`) })}
           </Text>
           {plan !== "free" && <Text variant="caption">{describePlanStatus(t, plan, account)}</Text>}

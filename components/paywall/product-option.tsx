@@ -40,23 +40,25 @@ export function ProductOption({
         isSelected ? "border-link bg-primary/5" : "border-border bg-surface",
       )}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <View className="flex-row items-center gap-2.5">
-          <Icon
-            name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-            size={24}
-            color={isSelected ? "link" : "muted"}
-          />
-          <Text variant="heading" role="none">
-            {name}
-          </Text>
-          {isCurrentPlan && <Badge label={t("yourPlan")} tone="success" />}
-        </View>
-        <View className="flex-row items-baseline gap-1">
-          <Text variant="heading" role="none">
-            {product.localizedPrice}
-          </Text>
-          <Text variant="caption">{t(`perPeriod.${product.period}`)}</Text>
+      <View className="flex-row gap-2.5">
+        <Icon
+          name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+          size={24}
+          color={isSelected ? "link" : "muted"}
+        />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <View className="flex-row items-center gap-2.5">
+            <Text variant="heading" role="none">
+              {name}
+            </Text>
+            {isCurrentPlan && <Badge label={t("yourPlan")} tone="success" />}
+          </View>
+          <View className="shrink flex-row flex-wrap items-baseline gap-x-1">
+            <Text variant="heading" role="none">
+              {product.localizedPrice}
+            </Text>
+            <Text variant="caption">{t(`perPeriod.${product.period}`)}</Text>
+          </View>
         </View>
       </View>
       {benefits.map((benefit) => (

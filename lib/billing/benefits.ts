@@ -6,13 +6,12 @@ import type { Catalog } from "@/lib/content/types";
 
 /** Returns the lines of each tier's card. A paid feature adds its line here when it ships. */
 export function listBenefits(t: TFunction<"paywall">, catalog: Catalog): Record<Tier, string[]> {
-  const paidLessons = catalog.courses
-    .flatMap(listLessons)
-    .filter((lesson) => lesson.requiredPlan !== "free");
+  const lessons = catalog.courses.flatMap(listLessons);
+  const taskCount = lessons.reduce((sum, lesson) => sum + lesson.taskCount, 0);
   return {
     plus: [
       t("benefits.allCourses", { count: catalog.courses.length }),
-      t("benefits.paidLessons", { count: paidLessons.length }),
+      t("benefits.allLessons", { lessonCount: lessons.length, taskCount }),
       t("benefits.offline"),
     ],
     pro: [t("benefits.everythingInPlus")],

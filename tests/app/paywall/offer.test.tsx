@@ -27,7 +27,7 @@ describe("for a free account", () => {
     await openLockedLesson();
 
     expect(await screen.findByRole("radio", { name: /^Plus/, checked: true })).toHaveAccessibleName(
-      /^Plus, \$60\.00 a year, All 2 courses, fully open, 1 more lesson/,
+      /^Plus, \$60\.00 a year, 2 courses, with nothing locked, All 6 lessons and 36 tasks/,
     );
   });
 

@@ -18,6 +18,10 @@
     the dates you studied.
   </li>
   <li>
+    <strong>Your practice shop:</strong> what you do and type in the made-up shop. Use made-up
+    details there.
+  </li>
+  <li>
     <strong>Your plan:</strong> the product, its expiry date, whether it is a trial or renews, and
     the store’s ID for the subscription. The store takes the payment; we never see your card.
   </li>
