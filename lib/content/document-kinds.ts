@@ -6,6 +6,7 @@ const IMAGE_PATH_GETTERS: {
 } = {
   lesson: (lesson) => lesson.steps.flatMap((step) => (step.kind === "image" ? step.image.path : [])),
   glossary: () => [],
+  scenario: () => [],
 };
 
 export function isDocumentKind(kind: string): kind is DocumentKind {

@@ -13,5 +13,6 @@ export type TaskStep = ApiSchemas["TaskStep"];
 export type Glossary = ApiSchemas["Glossary"];
 export type GlossaryTerm = ApiSchemas["GlossaryTerm"];
 
-export type ContentDocument = Lesson | Glossary;
+export type Scenario = ApiSchemas["Scenario"];
+export type ContentDocument = Lesson | Glossary | Scenario;
 export type DocumentOfKind<Kind extends DocumentKind> = Extract<ContentDocument, { kind: Kind }>;

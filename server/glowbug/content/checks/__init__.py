@@ -6,11 +6,19 @@ from glowbug.content.checks.exercises import check_exercises
 from glowbug.content.checks.glossary import check_glossary
 from glowbug.content.checks.hints import check_hints
 from glowbug.content.checks.lessons import check_lessons
+from glowbug.content.checks.scenarios import check_scenarios
 from glowbug.content.checks.structure import check_structure
 from glowbug.content.source.errors import InvalidContentError
 from glowbug.content.source.tree import SourceTree, load_tree
 
-CHECKS = (check_structure, check_lessons, check_exercises, check_hints, check_glossary)
+CHECKS = (
+    check_structure,
+    check_lessons,
+    check_exercises,
+    check_hints,
+    check_glossary,
+    check_scenarios,
+)
 
 
 def load_checked_tree(directory: Path) -> SourceTree:

@@ -16,7 +16,13 @@ from glowbug.content.source.errors import ContentViolation
 from glowbug.content.source.files import Location, SourceFile
 from glowbug.content.source.tree import CourseDirectory, ModuleDirectory, SourceTree
 
-YAML_PATTERNS = ("cast.yaml", "glossary/*.yaml", "courses/*/course.yaml", "courses/*/*/*.yaml")
+YAML_PATTERNS = (
+    "cast.yaml",
+    "glossary/*.yaml",
+    "courses/*/course.yaml",
+    "courses/*/*/*.yaml",
+    "scenarios/*.yaml",
+)
 
 
 def check_structure(tree: SourceTree) -> Iterator[ContentViolation]:
@@ -36,7 +42,7 @@ def check_structure(tree: SourceTree) -> Iterator[ContentViolation]:
 
 
 def list_item_ids(tree: SourceTree) -> Iterator[Occurrence]:
-    """Yield the ID of every lesson, step, card and question, retired ones included."""
+    """Yield the ID of every item that a learner's data can refer to, retired ones included."""
     for course in tree.courses:
         for lesson in course.lessons:
             yield lesson, ("id",), lesson.value.id
@@ -45,6 +51,12 @@ def list_item_ids(tree: SourceTree) -> Iterator[Occurrence]:
         for exam in course.exams:
             for index, question in enumerate(exam.value):
                 yield exam, (index, "id"), question.id
+    for scenario in tree.scenarios:
+        yield scenario, ("id",), scenario.value.id
+        for index, requirement in enumerate(scenario.value.requirements):
+            yield scenario, ("requirements", index, "id"), requirement.id
+        for index, defect in enumerate(scenario.value.defects):
+            yield scenario, ("defects", index, "id"), defect.id
 
 
 def _list_child_ids(lesson: LessonSource) -> Iterator[tuple[Location, str]]:

@@ -11,10 +11,13 @@ from glowbug.content.schemas.documents import (
     Glossary,
     ImageStep,
     Lesson,
+    Scenario,
+    ScenarioSolution,
     Step,
     StepImage,
 )
 from glowbug.content.schemas.sources import (
+    BriefSource,
     ImageStepSource,
     LessonSource,
     StepSource,
@@ -52,12 +55,37 @@ def build_exam_banks(tree: SourceTree) -> BuiltDocuments:
         yield ExamBank(id=course.file.value.id, questions=[*questions]), Plan.PLUS
 
 
-DOCUMENT_BUILDERS = (build_lessons, build_glossary, build_exam_banks)
+def build_scenarios(tree: SourceTree) -> BuiltDocuments:
+    for source in (file.value for file in tree.scenarios):
+        scenario = Scenario(
+            id=source.id,
+            title=source.title,
+            order=source.order,
+            difficulty=source.difficulty,
+            topic=source.topic,
+            mission=_build_brief(tree, source.mission),
+            requirements=[*source.requirements],
+            defect_count=len(source.defects),
+        )
+        solution = ScenarioSolution(
+            id=source.id,
+            defects=source.defects,
+            boundaries_by_requirement={item.id: item.boundaries for item in source.requirements},
+        )
+        yield scenario, Plan.FREE
+        yield solution, Plan.FREE
+
+
+DOCUMENT_BUILDERS = (build_lessons, build_glossary, build_exam_banks, build_scenarios)
+
+
+def _build_brief(tree: SourceTree, source: BriefSource) -> Brief:
+    assert tree.cast is not None
+    sender = next(member for member in tree.cast.value if member.id == source.sender)
+    return Brief(time=source.time, sender=sender, message=source.message)
 
 
 def _build_lesson(tree: SourceTree, source: LessonSource, course_id: str, module_id: str) -> Lesson:
-    assert tree.cast is not None
-    sender = next(member for member in tree.cast.value if member.id == source.brief.sender)
     # Pydantic serializes a field by its declared type, which leaves source-only keys out.
     return Lesson(
         id=source.id,
@@ -66,7 +94,7 @@ def _build_lesson(tree: SourceTree, source: LessonSource, course_id: str, module
         title=source.title,
         topic=source.topic,
         minutes=source.minutes,
-        brief=Brief(time=source.brief.time, sender=sender, message=source.brief.message),
+        brief=_build_brief(tree, source.brief),
         steps=[_build_step(tree, step) for step in filter_active(source.steps)],
         resolution=source.resolution,
         cards=[*filter_active(source.cards)],

@@ -22,6 +22,12 @@ from glowbug.content.schemas.lessons import (
     TaskStep,
     TextStep,
 )
+from glowbug.content.schemas.scenarios import (
+    BoundaryValue,
+    DefectDescription,
+    Difficulty,
+    Requirement,
+)
 from glowbug.content.schemas.tasks import Task
 
 
@@ -85,11 +91,33 @@ class ExamBank(BaseDocument):
     questions: list[ExamQuestion]
 
 
+class Scenario(BaseDocument):
+    """What a learner reads before testing the practice shop."""
+
+    kind: Literal["scenario"] = "scenario"
+    title: PlainText
+    order: int
+    difficulty: Difficulty
+    topic: PlainText
+    mission: Brief
+    requirements: list[Requirement] = Field(description="Shown numbered from 1, in this order.")
+    defect_count: int
+
+
+class ScenarioSolution(BaseDocument):
+    """A scenario's defects and boundary values, under the scenario's ID. Server-only."""
+
+    kind: Literal["scenarioSolution"] = "scenarioSolution"
+    defects: list[DefectDescription]
+    boundaries_by_requirement: dict[ContentId, list[BoundaryValue]]
+
+
 class DocumentKind(StrEnum):
     """The kinds that the app can download. A document of any other kind stays on the server."""
 
     LESSON = "lesson"
     GLOSSARY = "glossary"
+    SCENARIO = "scenario"
 
 
-Document = Annotated[Lesson | Glossary, Field(discriminator="kind")]
+Document = Annotated[Lesson | Glossary | Scenario, Field(discriminator="kind")]

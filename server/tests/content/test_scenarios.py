@@ -1,0 +1,76 @@
+from pathlib import Path
+
+import pytest
+import yaml
+
+from glowbug.content.checks import load_checked_tree
+from glowbug.content.checks.scenarios import check_scenarios
+from glowbug.content.source.errors import InvalidContentError
+from glowbug.content.source.tree import load_tree
+from practice_shop.defects.registry import SCENARIO_DEFECTS
+
+CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
+SCENARIO_NAME = "scenarios/account-forms.yaml"
+
+
+@pytest.fixture
+def scenario(content):
+    content.files[SCENARIO_NAME] = yaml.safe_load((CONTENT_DIRECTORY / SCENARIO_NAME).read_text())
+    return content.files[SCENARIO_NAME]
+
+
+def get_causes(content):
+    with pytest.raises(InvalidContentError) as error:
+        load_checked_tree(content.write())
+    return [violation.cause for violation in error.value.violations]
+
+
+def test_repository_describes_exactly_the_seeded_defects():
+    tree = load_tree(CONTENT_DIRECTORY)
+
+    assert {file.value.id for file in tree.scenarios} == SCENARIO_DEFECTS.keys()
+    assert list(check_scenarios(tree)) == []
+
+
+def test_defect_id_must_match_code(content, scenario):
+    scenario["defects"][2]["id"] = "phone-typo"
+
+    assert sorted(get_causes(content)) == [
+        "defect 'phone-typo' is not seeded in this scenario",
+        "seeded defect 'phone-accepts-letters' is not described",
+    ]
+
+
+def test_incomplete_fix_must_be_described(content, scenario):
+    del scenario["defects"][0]["after_incomplete_fix"]
+
+    assert "must have after_incomplete_fix" in get_causes(content)[0]
+
+
+def test_defect_must_break_own_scenarios_requirement(content, scenario):
+    scenario["defects"][0]["requirement"] = "shop-limits.coupon"
+
+    assert get_causes(content) == ["requirement 'shop-limits.coupon' is not in this scenario"]
+
+
+def test_mission_sender_must_be_in_cast(content, scenario):
+    scenario["mission"]["sender"] = "nobody"
+
+    assert get_causes(content) == ["sender 'nobody' is not in cast.yaml"]
+
+
+async def test_downloaded_scenario_omits_defects_and_boundaries(client, scenario, publish_content):
+    await publish_content()
+
+    document = (await client.get("/v1/content/documents/scenario/account-forms")).json()
+
+    assert "defects" not in document
+    assert document["requirements"][0].keys() == {"id", "title", "text"}
+
+
+async def test_solution_cannot_be_downloaded(client, scenario, publish_content):
+    await publish_content()
+
+    response = await client.get("/v1/content/documents/scenarioSolution/account-forms")
+
+    assert response.status_code == 422
