@@ -18,6 +18,8 @@ from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.settings import Settings
 from glowbug.pages.router import router as pages_router
 from glowbug.services import Services
+from glowbug.sql_console.router import router as sql_console_router
+from glowbug.sql_console.service import ProcessLimiter
 from glowbug.sync.notifications import NotificationListener
 from glowbug.sync.router import router as sync_router
 from practice_shop.storefront.app import mount_storefront
@@ -53,6 +55,7 @@ def create_api() -> FastAPI:
     app.include_router(sync_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")
+    app.include_router(sql_console_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
     return app
 
@@ -62,6 +65,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     mount_storefront(app)
     app.state.settings = settings
     app.state.services = services
+    app.state.sql_process_limiter = ProcessLimiter()
     app.state.database = Database(settings)
     app.state.notification_listener = NotificationListener(settings.database_url)
     return app

@@ -1,0 +1,108 @@
+"""Runs a learner's script and describes the console's tables."""
+
+import asyncio
+import time
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+from glowbug.sql_console import schemas
+from glowbug.sql_console.errors import (
+    MAX_SCRIPT_CHARACTERS,
+    MAX_STATEMENT_COUNT,
+    ScriptTooLongError,
+)
+from practice_shop.sql.database import LESSON_FAULTS_SCRIPT, count_rows
+from practice_shop.sql.diagnostics import diagnose_failure
+from practice_shop.sql.runner import TIMEOUT_MESSAGE, Failure, execute_statements
+from practice_shop.sql.schema import metadata
+from practice_shop.sql.script import Statement, split_script
+
+MAX_PROCESS_COUNT = 4
+
+
+class ProcessLimiter:
+    """Bounds a server worker's SQL processes, and gives one account at most one of them."""
+
+    def __init__(self) -> None:
+        self._semaphore = asyncio.Semaphore(MAX_PROCESS_COUNT)
+        self._locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
+    @asynccontextmanager
+    async def acquire_slot(self, user_id: UUID) -> AsyncIterator[None]:
+        async with self._locks.setdefault(user_id, asyncio.Lock()), self._semaphore:
+            yield
+
+
+def describe_schema() -> schemas.SqlSchema:
+    tables = [
+        schemas.SqlTable(
+            name=table.name,
+            description=table.comment or "",
+            row_count=count_rows()[table.name],
+            columns=[
+                schemas.SqlColumn(
+                    name=column.name,
+                    type=str(column.type),
+                    description=column.comment,
+                    is_nullable=bool(column.nullable),
+                    is_primary_key=column.primary_key,
+                    references=next((key.target_fullname for key in column.foreign_keys), None),
+                )
+                for column in table.columns
+            ],
+        )
+        for table in metadata.tables.values()
+    ]
+    return schemas.SqlSchema(tables=tables)
+
+
+async def run_script(limiter: ProcessLimiter, user_id: UUID, script: str) -> schemas.SqlRun:
+    statements = parse_script(script)
+    async with limiter.acquire_slot(user_id):
+        start_time = time.monotonic()
+        [execution] = await execute_statements(statements, [LESSON_FAULTS_SCRIPT])
+        duration_ms = round((time.monotonic() - start_time) * 1000)
+    results = [
+        schemas.SqlStatementResult(
+            command=statement.command, line=get_line(script, statement.offset), **vars(result)
+        )
+        for statement, result in zip(statements, execution.results, strict=False)
+    ]
+    failure = execution.failure
+    error = describe_failure(script, statements[len(results)], failure) if failure else None
+    return schemas.SqlRun(results=results, error=error, duration_ms=duration_ms)
+
+
+def parse_script(script: str) -> list[Statement]:
+    if len(script) > MAX_SCRIPT_CHARACTERS:
+        raise ScriptTooLongError
+    statements = split_script(script)
+    if len(statements) > MAX_STATEMENT_COUNT:
+        raise ScriptTooLongError
+    return statements
+
+
+def describe_failure(script: str, statement: Statement, failure: Failure) -> schemas.SqlError:
+    diagnosis = diagnose_failure(failure, statement)
+    start, end = (statement.offset + offset for offset in diagnosis.span or (0, 0))
+    span = schemas.SqlErrorSpan(
+        start=count_utf16_units(script[:start]), end=count_utf16_units(script[:end])
+    )
+    return schemas.SqlError(
+        code=diagnosis.code,
+        message=diagnosis.message,
+        database_message=failure.message,
+        line=None if failure.message == TIMEOUT_MESSAGE else get_line(script, start),
+        span=span if diagnosis.span else None,
+        suggestion=diagnosis.suggestion if diagnosis.span else None,
+    )
+
+
+def get_line(script: str, offset: int) -> int:
+    return script.count("\n", 0, offset) + 1
+
+
+def count_utf16_units(text: str) -> int:
+    return len(text.encode("utf-16-le")) // 2

@@ -1,0 +1,1 @@
+"""Runs learners' SQL on throwaway SQLite copies of the data set."""
