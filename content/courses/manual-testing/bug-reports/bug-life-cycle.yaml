@@ -145,7 +145,7 @@ steps:
         ```
       options:
         - id: deploy
-          text: Ask for build 244 on staging, and retest there
+          text: Ask for build 244 to be put on staging, and retest there
           correct: true
           explanation: Your build does not hold the fix, so you have not tested it yet.
         - id: reopen

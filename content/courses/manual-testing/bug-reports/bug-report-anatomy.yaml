@@ -41,7 +41,7 @@ steps:
 
       Maren's title has all three. What? Finds nothing. Where? Search. When? The word ends with a space.
 
-      Describe what you saw, and leave out blame, capital letters and exclamation marks. If you have an idea about the cause, put it at the end of the report and call it a guess.
+      Describe what you saw, and leave out blame, words in capitals and exclamation marks. If you have an idea about the cause, put it at the end of the report and call it a guess.
   - id: bug-report-anatomy.steps
     kind: text
     title: Steps that a stranger can follow
@@ -199,7 +199,7 @@ steps:
       prompt: The discount stayed after you removed a product and the goods fell from $60 to $28. Which title should the report have?
       options:
         - id: what-where-when
-          text: Basket keeps NIGHT10 discount after goods fall below $50
+          text: Basket keeps the NIGHT10 discount after the goods fall below $50
           correct: true
           explanation: It says what goes wrong, where and when.
         - id: vague

@@ -117,7 +117,7 @@ steps:
         - answers: ["228", "build 228", "230", "build 230"]
           explanation: Build 232 still passes, so the regression began after it.
         - answers: ["233", "235", "build 233", "build 235"]
-          explanation: That is a suspect, but testing it could leave three others. Choose the middle.
+          explanation: That is a suspect, but testing it could still leave three suspects. Choose the middle.
       hints:
         - Find the newest build that passes.
         - Find the oldest build that fails.
@@ -129,12 +129,12 @@ steps:
       type: single
       prompt: Priya has called the customer back. What should your first try on staging be?
       evidence: |
-        > “I was on my tablet. I'm a member. I put the blanket in the basket, typed the coupon and went to the payment page. Then I saw the old address, so I changed it and paid.”
+        > “I was on my tablet. I'm a member. I put the blanket in the basket, typed the coupon and went to the payment page. Then I saw the old address, so I changed it and paid with my wallet app.”
 
-        Tomas used a laptop and a new account. He changed the address first, and then started shopping.
+        Tomas used a laptop, a new account and a card. He changed the address first, and then started shopping.
       options:
         - id: copy-all
-          text: Copy her device, kind of account and steps
+          text: Copy her device, her kind of account and all her steps
           correct: true
           explanation: You do not know yet what matters, so get as close to her as you can.
         - id: repeat-tomas

@@ -59,7 +59,7 @@ steps:
       prompt: The Remove button in the basket does nothing. Which of these discoveries is a workaround?
       options:
         - id: minus
-          text: Lowering the quantity from 1 also removes the product
+          text: Tapping minus at a quantity of 1 also removes the product
           correct: true
           explanation: A customer can reach the same goal today, by another route.
         - id: quick-fix

@@ -38,7 +38,7 @@ steps:
       | At most 10 | `<= 10` | Yes |
       | Less than 10 | `< 10` | No |
 
-      In code, the difference is one character. Both versions give the same answer for every value except one, so that is the value to test.
+      In code, `>=` and `>` differ by one character. They give the same answer for every value except the threshold, so that is the value to test.
 
       Some wording is [ambiguous](term:ambiguous). Does “until Friday” include Friday? Ask before you decide on an [expected result](term:expected-result).
   - id: boundary-values.two-sides
@@ -56,7 +56,7 @@ steps:
 
       This is the **two-value** method. Some teams use the **three-value** method, which takes each limit and both its neighbors. Here that means 7, 8, 9 and 63, 64, 65.
 
-      The extra value catches a rarer slip, such as code that accepts exactly 8 when it should accept at least 8. An ordinary value from the middle of the class finds that too, so keep one.
+      The extra value catches a rarer slip. Code that says “exactly 8” instead of “at least 8” gets 7 and 8 right, but 9 wrong. With either method, keep one ordinary value from the middle of the class.
   - id: boundary-values.smallest-step
     kind: text
     title: How big is one step?
@@ -136,7 +136,7 @@ steps:
     kind: task
     task:
       type: gap
-      prompt: Find the edge of free delivery for a basket that uses a coupon. Give the value of the goods before the discount, in dollars and cents.
+      prompt: Find the edge of free delivery for a basket that uses a coupon. Give the value of the goods before the discount, in dollars and cents, as if any amount were possible.
       evidence: Standard delivery is free from **$75.00 after discounts**. This customer is not a member, and has a coupon for **$10** off.
       text: The largest basket that still pays for delivery holds ${{last-paying}} of goods. The smallest with free delivery holds ${{first-free}}.
       gaps:
@@ -200,7 +200,7 @@ steps:
     kind: task
     task:
       type: single
-      prompt: You run your pair and add a third basket. Which rule is the shop really following?
+      prompt: You run your pair on staging, and then a test product that costs one cent more. Which rule is the shop really following?
       evidence: |
         | Goods | Actual result |
         | --- | --- |

@@ -29,7 +29,7 @@ steps:
     body: |
       Every yes-or-no condition doubles the number of rules.
 
-      | Conditions | Sum | Rules |
+      | Conditions | Multiply | Rules |
       | --- | --- | --- |
       | 1 | 2 | 2 |
       | 2 | 2 × 2 | 4 |
@@ -129,7 +129,7 @@ steps:
       type: gap
       prompt: Now build the table for Rosa's problem. Fill in these three delivery prices, in dollars.
       evidence: |
-        Standard delivery costs **$5**. It is free for members, and for goods of $75 or more. Express costs **$12** for everyone.
+        Standard delivery costs **$5**. It is free for members, and for goods of $75 or more after discounts. Express costs **$12** for everyone. Nobody here has a coupon.
 
         Type 0 for free.
       text: A member with $30 of goods pays ${{member-standard}} for standard. A non-member with $30 pays ${{other-standard}} for standard. A member with $90 pays ${{member-express}} for express.
@@ -260,7 +260,7 @@ questions:
     prompt: Which requirement gains most from a decision table?
     options:
       - id: loan
-        text: A loan depends on income, age and past debts
+        text: A loan's approval depends on income, age and past debts
         correct: true
         explanation: Several conditions decide one outcome together.
       - id: length
@@ -276,7 +276,7 @@ questions:
     prompt: One sentence says, “Members always get a free gift.” Another says, “Orders with a coupon never get one.” What should you do about a member with a coupon?
     options:
       - id: ask
-        text: Ask the product manager which outcome is meant
+        text: Ask the product manager which of the two outcomes is meant
         correct: true
         explanation: The row has two outcomes, which is a defect in the requirement.
       - id: first

@@ -13,7 +13,7 @@ steps:
     body: |
       Anything that you give a program is an [input](term:input), such as a number typed into a box. A box like that is called a [field](term:field).
 
-      Delivery depends on one input, the value of the goods. From one cent to $500, there are 50,000 possible amounts. At one test a minute, you would need almost 35 days without sleep.
+      The value of the goods is an input to the price of delivery. From one cent to $500, there are 50,000 possible amounts. At one test a minute, you would need almost 35 days without sleep.
 
       But look at what a customer who is not a member pays for standard delivery.
 
@@ -269,7 +269,7 @@ questions:
     prompt: Quantities from 1 to 10 are valid, and your test with 4 passes. What may you conclude?
     options:
       - id: probably
-        text: The other valid quantities probably work
+        text: The other quantities from 1 to 10 probably work too
         correct: true
         explanation: One value stands for its class, but only as a reasonable assumption.
       - id: proved
@@ -301,11 +301,11 @@ questions:
     prompt: A colleague's classes for parcel weight are “up to 2 pounds”, “2 to 10 pounds” and “over 10 pounds”. What needs correcting?
     options:
       - id: overlap
-        text: Exactly 2 pounds falls into two classes
+        text: A parcel of exactly 2 pounds falls into two classes
         correct: true
         explanation: Each value must belong to one class, or it has two expected results.
       - id: gap
-        text: Exactly 10 pounds falls into no class
+        text: A parcel of exactly 10 pounds falls into no class
         explanation: The second class includes 10, and the third starts above it.
       - id: sizes
         text: The classes are not all of the same size

@@ -70,7 +70,7 @@
   lesson: boundary-values
   prompt: A restaurant takes bookings for at least 2 and fewer than 9 people. Which group sizes does the two-value method choose?
   options:
-    - id: right
+    - id: two-to-eight
       text: 1, 2, 8 and 9
       correct: true
       explanation: The valid class runs from 2 to 8, and each end gets its outside neighbor.

@@ -231,7 +231,7 @@ questions:
     prompt: A colleague says that exploratory testing is just tapping around. What really sets it apart from that?
     options:
       - id: purpose
-        text: It has a goal, and results guide the next test
+        text: It has a goal, and each result guides the next test
         correct: true
         explanation: A charter gives it direction, and the tester thinks about each result.
       - id: steps

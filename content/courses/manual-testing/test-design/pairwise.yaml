@@ -5,7 +5,7 @@ minutes: 10
 brief:
   time: "01:00"
   sender: test-lead
-  message: The sale's payment page is on staging. Three kinds of device, three ways to pay, two kinds of delivery, with or without gift wrap. Each order takes about five minutes, and staging closes in an hour. Which orders will you leave out, and why?
+  message: The sale's payment page is on staging. Three kinds of device, three ways to pay (card, wallet app or voucher), two kinds of delivery, with or without gift wrap. Each order takes about five minutes, and staging closes in an hour. Which orders will you leave out, and why?
 steps:
   - id: pairwise.explosion
     kind: text
@@ -52,7 +52,7 @@ steps:
 
       Do not just delete an impossible row afterward. Its other pairs would disappear with it.
 
-      You can predict the smallest possible size. The two parameters with the most values must meet in every way. With 5 papers and 4 inks, you need at least 20 tests.
+      Without constraints, you can work out a minimum size. The two parameters with the most values must meet in every way. With 5 papers and 4 inks, you need at least 20 tests.
   - id: pairwise.limits
     kind: text
     title: What pairs can miss
@@ -138,10 +138,10 @@ steps:
     kind: task
     task:
       type: single
-      prompt: For a test of the sign-in page, your tool suggests “Laptop, Face scan, Spanish”. Face scan exists only on phones. What should you do?
+      prompt: For a test of the sign-in page, your tool suggests “Laptop, Face scan, Spanish”. Moonbasket offers face scan only on phones. What should you do?
       options:
         - id: constraint
-          text: Add a constraint and make the matrix again
+          text: Add a constraint and let the tool make a new matrix
           correct: true
           explanation: The tool then moves the row's possible pairs into tests that you can run.
         - id: delete
@@ -293,7 +293,7 @@ questions:
     prompt: Most customers buy on a phone, by card, with standard delivery. Your pairwise matrix has no row with all three. What do you do?
     options:
       - id: add
-        text: Add that combination as an extra test
+        text: Add that combination as one more test of its own
         correct: true
         explanation: The matrix is a starting point. A failure here would hurt most customers.
       - id: trust

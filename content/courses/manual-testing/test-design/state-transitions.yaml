@@ -168,7 +168,7 @@ steps:
     task:
       type: multi
       prompt: You will try the Cancel event in each of these states. In which should the shop refuse it?
-      evidence: An order goes placed, paid, packed, shipped, delivered. It can be cancelled until it is shipped. Cancelling a paid order refunds the money.
+      evidence: An order goes placed, paid, packed, shipped, delivered. It can be cancelled until it is shipped. Cancelled is a final state, and reaching it refunds any money paid.
       options:
         - id: paid
           text: Paid
@@ -200,7 +200,7 @@ steps:
       prompt: Tomas says, “Impossible. A shipped order has no Cancel button.” Which test could show how order 6112 was cancelled after it left?
       options:
         - id: old-page
-          text: Open a packed order, ship it from another window, then tap Cancel
+          text: Open a packed order, ship it from another window, then tap Cancel in the old one
           correct: true
           explanation: The old page still has its button, so the event reaches an order that is already shipped.
         - id: look
@@ -290,7 +290,7 @@ questions:
     prompt: An auction moves from Open to Sold when its time ends, if it has at least one bid. Which two tests check the guard?
     options:
       - id: both
-        text: Time ends with one bid, and with no bids
+        text: Time ends with one bid, and ends with no bids
         correct: true
         explanation: The event is the same, and the guard is true once and false once.
       - id: both-true

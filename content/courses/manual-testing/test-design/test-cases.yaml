@@ -109,7 +109,7 @@ steps:
       prompt: For which of these jobs does a checklist suit better than detailed test cases?
       options:
         - id: changing-page
-          text: Maren looks over a sale page that is redesigned daily
+          text: Maren looks over a sale page that is redesigned almost every day
           correct: true
           explanation: She knows the shop, and exact steps would be out of date by tomorrow.
         - id: newcomer
@@ -135,7 +135,7 @@ steps:
         - **Case A** expects a quantity of 11 to be refused. The shop refuses it.
         - **Case B** expects a receipt by email after paying. The test bank is switched off, so you cannot pay.
         - **Case C** expects a search for “owls” to find the owl guide. It finds nothing.
-      text: Case A is {{case-a}}. Case B is {{case-b}}. Case C is {{case-c}}.
+      text: "Case A: {{case-a}}. Case B: {{case-b}}. Case C: {{case-c}}."
       gaps:
         - id: case-a
           accepted: [passed, pass, a pass, passing]
@@ -272,7 +272,7 @@ questions:
     prompt: Which title tells the most to someone reading a list of 200 test cases?
     options:
       - id: specific
-        text: A shipped order cannot be cancelled
+        text: A customer cannot cancel a shipped order
         correct: true
         explanation: It names the situation and the behavior that is expected.
       - id: numbered
