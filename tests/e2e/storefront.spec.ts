@@ -139,3 +139,16 @@ test("the host receives requests, images, console messages and storage", async (
       ]),
     );
 });
+
+test("the shop works when the browser denies it storage", async ({ page }) => {
+  await page.addInitScript(`
+    for (const name of ["localStorage", "sessionStorage"]) {
+      Object.defineProperty(window, name, { get() { throw new DOMException("", "SecurityError"); } });
+    }
+  `);
+  await openShop(page);
+
+  await page.getByRole("link", { name: "Orders" }).click();
+
+  await expect(page.getByText("Order 5773")).toBeVisible();
+});

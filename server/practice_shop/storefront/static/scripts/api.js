@@ -1,5 +1,5 @@
 import { postToHost } from "./inspector.js";
-import { readStoredValue, writeStoredValue } from "./storage.js";
+import { localStore, readStoredValue, sessionStore, writeStoredValue } from "./storage.js";
 
 const TOKEN_KEY = "shopToken";
 const TIMEOUT_MS = 15_000;
@@ -9,7 +9,7 @@ const NETWORK_ERROR = {
 };
 
 // Read once, so that opening another shop's link in a second tab does not switch this one.
-let token = readStoredValue(localStorage, TOKEN_KEY);
+let token = readStoredValue(localStore, TOKEN_KEY);
 
 export class ApiError extends Error {
   constructor(status, { code, message, field = null }) {
@@ -19,9 +19,9 @@ export class ApiError extends Error {
 }
 
 export function setToken(newToken) {
-  if (newToken !== token) sessionStorage.clear();
+  if (newToken !== token) sessionStore.clear();
   token = newToken;
-  writeStoredValue(localStorage, TOKEN_KEY, token);
+  writeStoredValue(localStore, TOKEN_KEY, token);
 }
 
 export async function callApi(method, path, body) {

@@ -1,4 +1,4 @@
-/** Reports requests, console messages and storage to the app that shows the shop. */
+/** Reports the page's activity to the app that shows the shop. */
 
 const CONSOLE_LEVELS = ["log", "info", "warn", "error"];
 
@@ -7,15 +7,6 @@ export function postToHost(type, payload) {
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(message);
   // The frame-ancestors directive decides which origins can be the parent.
   else if (window.parent !== window) window.parent.postMessage(message, "*");
-}
-
-export function reportStorage() {
-  const cookies = document.cookie.split("; ").filter(Boolean);
-  postToHost("storage", {
-    localStorage: { ...localStorage },
-    sessionStorage: { ...sessionStorage },
-    cookies: Object.fromEntries(cookies.map((cookie) => cookie.split(/=(.*)/, 2))),
-  });
 }
 
 export function startInspector() {

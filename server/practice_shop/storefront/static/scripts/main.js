@@ -2,7 +2,7 @@ import { ApiError, callApi, setToken } from "./api.js";
 import { setBasketCount, showPracticeNotice } from "./components/site.js";
 import { createMessage } from "./components/layout.js";
 import { createElement } from "./dom.js";
-import { postToHost, reportStorage, startInspector } from "./inspector.js";
+import { postToHost, startInspector } from "./inspector.js";
 import { loadAccountPage } from "./pages/account.js";
 import { loadBasketPage } from "./pages/basket.js";
 import { loadCatalogPage } from "./pages/catalog.js";
@@ -11,6 +11,7 @@ import { loadOrderPage } from "./pages/order.js";
 import { loadOrdersPage } from "./pages/orders.js";
 import { loadProductPage } from "./pages/product.js";
 import { loadToolsPage } from "./pages/tools.js";
+import { reportStorage } from "./storage.js";
 
 const TOKEN_PREFIX = "#token=";
 const ROUTES = [

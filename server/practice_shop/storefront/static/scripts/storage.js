@@ -1,4 +1,35 @@
-import { reportStorage } from "./inspector.js";
+import { postToHost } from "./inspector.js";
+
+/** Holds entries as own properties, like Storage, until the page is unloaded. */
+class MemoryStorage {
+  getItem(key) {
+    return this[key] ?? null;
+  }
+
+  setItem(key, value) {
+    this[key] = value;
+  }
+
+  removeItem(key) {
+    delete this[key];
+  }
+
+  clear() {
+    for (const key of Object.keys(this)) delete this[key];
+  }
+}
+
+function openStorage(name) {
+  try {
+    return window[name];
+  } catch {
+    // The getter throws in a cross-site frame when the browser blocks third-party cookies.
+    return new MemoryStorage();
+  }
+}
+
+export const localStore = openStorage("localStorage");
+export const sessionStore = openStorage("sessionStorage");
 
 export function readStoredValue(storage, key) {
   try {
@@ -15,4 +46,13 @@ export function writeStoredValue(storage, key, value) {
   if (value === null) storage.removeItem(key);
   else storage.setItem(key, JSON.stringify(value));
   reportStorage();
+}
+
+export function reportStorage() {
+  const cookies = document.cookie.split("; ").filter(Boolean);
+  postToHost("storage", {
+    localStorage: { ...localStore },
+    sessionStorage: { ...sessionStore },
+    cookies: Object.fromEntries(cookies.map((cookie) => cookie.split(/=(.*)/, 2))),
+  });
 }

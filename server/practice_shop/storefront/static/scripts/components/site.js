@@ -1,7 +1,7 @@
 /** The parts of index.html that outlive a page: the basket count, the toast and the notice. */
 
 import { formatCount } from "../format.js";
-import { reportStorage } from "../inspector.js";
+import { reportStorage } from "../storage.js";
 
 const TOAST_DURATION_MS = 4000;
 const NOTICE_COOKIE = "practice_notice=dismissed";

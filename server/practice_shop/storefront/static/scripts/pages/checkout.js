@@ -11,7 +11,7 @@ import {
 import { createRow, createTotals } from "../components/totals.js";
 import { createElement } from "../dom.js";
 import { formatMoney } from "../format.js";
-import { readStoredValue, writeStoredValue } from "../storage.js";
+import { readStoredValue, sessionStore, writeStoredValue } from "../storage.js";
 
 const DRAFT_KEY = "checkoutAddress";
 const ADDRESS_FIELDS = [
@@ -56,7 +56,7 @@ function createSummaryCard(basket) {
 }
 
 function createAddressForm(account) {
-  const address = readStoredValue(sessionStorage, DRAFT_KEY) ?? account;
+  const address = readStoredValue(sessionStore, DRAFT_KEY) ?? account;
   const form = createForm(
     placeOrder,
     ADDRESS_FIELDS.map((field) => createField({ ...field, value: address[field.name] })),
@@ -64,7 +64,7 @@ function createAddressForm(account) {
     createNote("You pay on the next page."),
   );
   form.addEventListener("input", () => {
-    writeStoredValue(sessionStorage, DRAFT_KEY, Object.fromEntries(new FormData(form)));
+    writeStoredValue(sessionStore, DRAFT_KEY, Object.fromEntries(new FormData(form)));
   });
   return form;
 }
@@ -72,6 +72,6 @@ function createAddressForm(account) {
 async function placeOrder(address) {
   const order = await callApi("POST", "/orders", address);
   console.info(`Order ${order.id} placed`);
-  writeStoredValue(sessionStorage, DRAFT_KEY, null);
+  writeStoredValue(sessionStore, DRAFT_KEY, null);
   location.replace(`#/orders/${order.id}`);
 }

@@ -4,6 +4,7 @@ import { createButton, createForm } from "../components/forms.js";
 import { createCard, createColumns, createNote } from "../components/layout.js";
 import { showToast } from "../components/site.js";
 import { createElement } from "../dom.js";
+import { sessionStore } from "../storage.js";
 
 export async function loadToolsPage() {
   const resetCard = createCard(
@@ -27,7 +28,7 @@ export async function loadToolsPage() {
 
 async function resetShop() {
   await callApi("POST", "/reset");
-  sessionStorage.clear();
+  sessionStore.clear();
   showToast("The shop is reset.");
   location.hash = "#/";
 }
