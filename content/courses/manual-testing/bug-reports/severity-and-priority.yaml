@@ -11,16 +11,18 @@ steps:
     kind: text
     title: How much harm does it do?
     body: |
-      [Severity](term:severity) is how much harm a [bug](term:defect) does when it happens. The tester usually proposes it. Teams name the levels differently, so learn your team's scale. This is Moonbasket's.
+      [Severity](term:severity) is how much harm a [bug](term:defect) does. The tester usually proposes it. Teams name the levels differently, so learn your team's scale. This is Moonbasket's.
 
       | Severity | Meaning |
       | --- | --- |
-      | Critical | Nobody can buy, or private data is exposed, or data is lost |
-      | High | Money is wrong, or a feature fails with no way around |
-      | Medium | A feature fails, but there is a way around |
-      | Low | It only looks or reads wrong |
+      | Critical | Many cannot buy, large sums go wrong, or private data is exposed |
+      | High | Ordinary orders lose money, or a main feature fails with no way around |
+      | Medium | There is a way around, or the loss is small and rare |
+      | Low | It looks wrong or annoys, and nothing is lost |
 
       A way around, such as typing a date when the calendar will not open, is a [workaround](term:workaround). A bug that affects only appearance is [cosmetic](term:cosmetic).
+
+      Good testers can differ by one level, so give your reason.
   - id: severity-and-priority.priority
     kind: text
     title: How soon should it be fixed?
@@ -33,7 +35,7 @@ steps:
       | --- | --- | --- |
       | Nobody can pay | Critical | Now |
       | Home page says “Moonbucket” | Low | Now |
-      | Yearly report will not open, and is due in 11 months | High | Later |
+      | Yearly tax report will not open, and is due in 11 months | High | Later |
       | A help page icon is crooked | Low | Later |
 
       Priority can change overnight while the bug stays the same. In eleven months, that report will be urgent.
@@ -82,19 +84,19 @@ steps:
       type: match
       prompt: Give each of your four reports its severity on Moonbasket's scale.
       evidence: |
-        - **Critical.** Nobody can buy, private data is exposed, or data is lost.
-        - **High.** Money is wrong, or a feature fails with no workaround.
-        - **Medium.** A feature fails, but has a workaround.
-        - **Low.** It only looks or reads wrong.
+        - **Critical.** Many cannot buy, large sums go wrong, or private data is exposed.
+        - **High.** Ordinary orders lose money, or a main feature has no workaround.
+        - **Medium.** There is a workaround, or the loss is small and rare.
+        - **Low.** It looks wrong or annoys, and nothing is lost.
       pairs:
         - id: address
           left: Order history shows another customer's address
           right: Critical
           explanation: Nothing freezes and people can still buy, but private data is exposed.
         - id: wrap
-          left: Next month's gift wrap offer charges $3 too much
+          left: Next month's gift wrap offer loses $3 on every wrapped order
           right: High
-          explanation: Money is wrong. That the offer starts later affects only its priority.
+          explanation: It loses money on ordinary orders. That the offer starts later affects only its priority.
         - id: search
           left: The search icon does nothing, but the Enter key works
           right: Medium
@@ -105,27 +107,27 @@ steps:
           explanation: Many people will see it, but it stops nobody and costs no money.
       hints:
         - Ask only what harm is done when the bug happens.
-        - Ignore dates, and how many people will notice.
+        - Ignore dates, and how easy the bug is to notice.
         - Look for private data, then for money, then for another route.
-      explanation: Severity follows the harm. When and how often the bug appears will count in the next decision.
+      explanation: Severity follows the harm. The calendar and the size of the audience will count in the next decision.
   - id: severity-and-priority.measure-impact
     kind: task
     task:
       type: typed
-      prompt: Dele asks what the gift wrap bug would do if it were never fixed. By how many dollars would customers be overcharged each day?
-      evidence: When the offer starts, he expects **400** orders a day, and **15%** of them with gift wrap. Each wrapped order is charged **$3** too much.
+      prompt: Dele asks what the gift wrap bug would do if it were never fixed. How many dollars would the shop lose each day?
+      evidence: When the offer starts, he expects **400** orders a day, and **15%** of them with gift wrap. Each wrapped order is charged **$3** too little.
       accepted: ["180", "$180", "180.00", "$180.00", "$ 180", "180$", "180 $", "180 dollars", "180 USD", "$180 a day", "$180 per day"]
       mistakes:
         - answers: ["1200", "$1200", "$1,200"]
           explanation: That counts every order. Only the wrapped ones are affected.
         - answers: ["60", "$60"]
-          explanation: That is the number of wrapped orders. Each is overcharged by $3.
+          explanation: That is the number of wrapped orders. Each loses $3.
         - answers: ["45", "$45"]
           explanation: That counts 15 orders. It is 15 in every hundred.
       hints:
         - First find how many orders meet the bug.
         - Take 15 out of every hundred orders.
-        - Multiply those orders by the extra charge.
+        - Multiply those orders by the loss on each.
       explanation: 15% of 400 is 60 orders, and 60 × $3 is $180 a day. Tonight the amount is zero, because the offer has not started.
   - id: severity-and-priority.choose-two
     kind: task
@@ -149,7 +151,7 @@ steps:
           correct: true
           explanation: It does little harm, but it is the first thing that every reader will see.
         - id: wrap
-          text: The $3 overcharge in the gift wrap offer (high)
+          text: The $3 loss on each order in the gift wrap offer (high)
           explanation: It is more severe than the banner, but nobody can meet it for a month.
         - id: search
           text: The search icon that does nothing (medium)
@@ -170,7 +172,7 @@ steps:
           accepted: [unchanged, the same, same, not changed]
           mistakes:
             - answers: [higher, lower]
-              explanation: Each wrapped order would still be overcharged by the same $3. The harm has not changed.
+              explanation: Each wrapped order would still lose the same $3. The harm has not changed.
           explanation: The bug does the same harm whenever it happens.
         - id: priority
           accepted: [higher, high, raised, increased]

@@ -107,13 +107,13 @@ steps:
 
         - **Prices and payment.** All 38 tests passed.
         - **Free gifts.** 2 failed, and those failures blocked 6 more. 4 were not run.
-        - **MB-451, high, open.** Each edit of the basket adds one more free gift.
+        - **MB-451, critical, open.** Each edit of the basket adds one more free gift.
         - **MB-452, low, open.** The gift's picture is blurred.
       options:
         - id: no-high
           text: No critical or high bug is open in anything released
           correct: true
-          explanation: MB-451 is high, and free gifts are part of this release.
+          explanation: MB-451 is critical, and free gifts are part of this release.
         - id: all-run
           text: Every planned test of a released feature has passed or failed
           correct: true
