@@ -1,5 +1,7 @@
 import { CourseScreen } from "@/app/course/course-screen";
-import { Stack } from "@/app/navigation/stack";
+import { LessonScreen } from "@/app/lesson/lesson-screen";
+import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
+import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
 
@@ -8,10 +10,12 @@ export function SignedInNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Course" component={CourseScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP_OPTIONS} />
+      <Stack.Screen name="Lesson" component={LessonScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen
-        name="Paywall"
-        component={PaywallScreen}
-        options={{ animation: "slide_from_bottom" }}
+        name="LessonSummary"
+        component={LessonSummaryScreen}
+        options={{ animation: "fade" }}
       />
     </Stack.Navigator>
   );

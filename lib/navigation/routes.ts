@@ -12,7 +12,7 @@ export type StackRoutes = {
   CreateAccount: { email: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Course: { courseId: string };
-  Lesson: { lessonId: string };
+  Lesson: { lessonId: string; practiceTaskIds?: string[] };
   LessonSummary: { lessonId: string };
   Paywall: { lessonId?: string } | undefined;
 };

@@ -1,20 +1,11 @@
-export type Option = { id: string; text: string; correct: boolean; explanation: string };
-export type Pair = { id: string; left: string; right: string; explanation: string };
-export type OrderItem = { id: string; text: string; explanation: string };
-export type Mistake = { answers: string[]; explanation: string };
-export type Gap = { id: string; accepted: string[]; mistakes: Mistake[]; explanation: string };
+import type { components } from "@/lib/api/schema.generated";
 
-type BaseTask = { prompt: string; evidence?: string | null; hints: string[]; explanation: string };
+type Schemas = components["schemas"];
 
-export type Task = BaseTask &
-  (
-    | { type: "single"; options: Option[] }
-    | { type: "multi"; options: Option[] }
-    | { type: "match"; pairs: Pair[] }
-    | { type: "order"; items: OrderItem[] }
-    | { type: "gap"; text: string; isCode: boolean; gaps: Gap[] }
-    | { type: "typed"; isCode: boolean; accepted: string[]; mistakes: Mistake[] }
-  );
+export type Task = Schemas["TaskStep"]["task"];
+export type Pair = Schemas["Pair"];
+export type OrderItem = Schemas["OrderItem"];
+export type Mistake = Schemas["Mistake"];
 
 /** Option, pair or item IDs, or typed inputs. The task's schema defines what each index means. */
 export type Answer = string[];

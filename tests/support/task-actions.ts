@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 /** Presses the elements that show `texts`, in order. */
-export function pressTexts(...texts: string[]): void {
-  for (const text of texts) fireEvent.press(screen.getByText(text));
+export async function pressTexts(...texts: string[]): Promise<void> {
+  for (const text of texts) await fireEventAsync.press(screen.getByText(text));
 }
 
 export function typeAnswer(label: string, text: string): void {

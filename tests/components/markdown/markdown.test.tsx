@@ -1,11 +1,13 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, renderAsync, screen } from "@testing-library/react-native";
 
 import { InlineMarkdown } from "@/components/markdown/inline-markdown";
 import { Markdown } from "@/components/markdown/markdown";
 import { OpenTermContext } from "@/components/markdown/term-link";
 
-test("marks only the row of a failing cell, and strips its delimiters", () => {
-  render(<Markdown>{"| A | B |\n| - | - |\n| 1 | x == y |\n| 2 | ==No discount== |"}</Markdown>);
+test("marks only the row of a failing cell, and strips its delimiters", async () => {
+  await renderAsync(
+    <Markdown>{"| A | B |\n| - | - |\n| 1 | x == y |\n| 2 | ==No discount== |"}</Markdown>,
+  );
 
   expect(screen.getAllByLabelText("Failing row")).toHaveLength(1);
   expect(screen.getByText("No discount")).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, renderAsync, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
 import { TaskPlayer } from "@/components/tasks/task-player";
@@ -9,25 +9,30 @@ import { pressTexts, typeAnswer } from "@/tests/support/task-actions";
 
 jest.mock("@/lib/haptics");
 
-function renderTask(task: Task) {
+async function renderTask(task: Task) {
   const onCheck = jest.fn();
   const nextAction = { label: "Continue", onPress: jest.fn() };
-  render(<TaskPlayer task={task} seed="seed" nextAction={nextAction} onCheck={onCheck} />);
+  await renderAsync(
+    <TaskPlayer task={task} seed="seed" nextAction={nextAction} onCheck={onCheck} />,
+  );
   return { onCheck };
 }
 
 beforeEach(() => jest.clearAllMocks());
 
-test.each(Object.values(SAMPLE_TASKS))("disables Check on an unanswered $type task", (task) => {
-  renderTask(task);
+test.each(Object.values(SAMPLE_TASKS))(
+  "disables Check on an unanswered $type task",
+  async (task) => {
+    await renderTask(task);
 
-  expect(screen.getByRole("button", { name: "Check" })).toBeDisabled();
-});
+    expect(screen.getByRole("button", { name: "Check" })).toBeDisabled();
+  },
+);
 
-test("shows only the first hint on request", () => {
-  renderTask(SAMPLE_TASKS.single);
+test("shows only the first hint on request", async () => {
+  await renderTask(SAMPLE_TASKS.single);
 
-  pressTexts("Hint");
+  await pressTexts("Hint");
 
   expect(screen.getByText("Look at the edge.")).toBeOnTheScreen();
   expect(screen.queryByText("Second hint.")).toBeNull();
@@ -36,18 +41,18 @@ test("shows only the first hint on request", () => {
 test.each([
   ["$50.00", "success"],
   ["$25.00", "error"],
-])("checking %s plays the %s haptic", (option, expectedHaptic) => {
-  renderTask(SAMPLE_TASKS.single);
+])("checking %s plays the %s haptic", async (option, expectedHaptic) => {
+  await renderTask(SAMPLE_TASKS.single);
 
-  pressTexts(option, "Check");
+  await pressTexts(option, "Check");
 
   expect(playHaptic).toHaveBeenLastCalledWith(expectedHaptic);
 });
 
-test("announces the result", () => {
-  renderTask(SAMPLE_TASKS.single);
+test("announces the result", async () => {
+  await renderTask(SAMPLE_TASKS.single);
 
-  pressTexts("$50.00", "Check");
+  await pressTexts("$50.00", "Check");
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "That's right. Set up the state, act, then observe.",
@@ -55,82 +60,82 @@ test("announces the result", () => {
 });
 
 describe("single", () => {
-  test("submits the last selected option", () => {
-    const { onCheck } = renderTask(SAMPLE_TASKS.single);
+  test("submits the last selected option", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.single);
 
-    pressTexts("$25.00", "$50.00", "Check");
+    await pressTexts("$25.00", "$50.00", "Check");
 
     expect(onCheck.mock.calls).toEqual([[["edge"]]]);
   });
 
-  test("explains a wrong option without marking the correct one", () => {
-    renderTask(SAMPLE_TASKS.single);
+  test("explains a wrong option without marking the correct one", async () => {
+    await renderTask(SAMPLE_TASKS.single);
 
-    pressTexts("$25.00", "Check");
+    await pressTexts("$25.00", "Check");
 
     expect(screen.getByLabelText("$25.00, wrong, About middle.")).toBeOnTheScreen();
     expect(screen.getByLabelText("$50.00")).not.toBeChecked();
   });
 
-  test("explains every option in the solution", () => {
-    renderTask(SAMPLE_TASKS.single);
+  test("explains every option in the solution", async () => {
+    await renderTask(SAMPLE_TASKS.single);
 
-    pressTexts("$25.00", "Check", "See solution");
+    await pressTexts("$25.00", "Check", "See solution");
 
     expect(screen.getByLabelText("$50.00, right, About edge.")).toBeChecked();
     expect(screen.getByLabelText("$25.00, not an answer, About middle.")).not.toBeChecked();
   });
 
-  test("does not submit the solution as an attempt", () => {
-    const { onCheck } = renderTask(SAMPLE_TASKS.single);
+  test("does not submit the solution as an attempt", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.single);
 
-    pressTexts("$25.00", "Check", "See solution", "Continue");
+    await pressTexts("$25.00", "Check", "See solution", "Continue");
 
     expect(onCheck.mock.calls).toEqual([[["middle"]]]);
   });
 });
 
 describe("multi", () => {
-  test("states how many options are missing", () => {
-    renderTask(SAMPLE_TASKS.multi);
+  test("states how many options are missing", async () => {
+    await renderTask(SAMPLE_TASKS.multi);
 
-    pressTexts("$74.99", "Check");
+    await pressTexts("$74.99", "Check");
 
     expect(screen.getByText("Right so far, but one is missing")).toBeOnTheScreen();
   });
 
-  test("keeps only the correct options for the next try", () => {
-    const { onCheck } = renderTask(SAMPLE_TASKS.multi);
+  test("keeps only the correct options for the next try", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.multi);
 
-    pressTexts("$74.99", "$37.50", "Check", "Try again", "$75.00", "Check");
+    await pressTexts("$74.99", "$37.50", "Check", "Try again", "$75.00", "Check");
 
     expect(onCheck).toHaveBeenLastCalledWith(["below", "edge"]);
   });
 });
 
 describe("order", () => {
-  test("announces the position of a tapped item", () => {
-    renderTask(SAMPLE_TASKS.order);
+  test("announces the position of a tapped item", async () => {
+    await renderTask(SAMPLE_TASKS.order);
 
-    pressTexts("Open the shop", "Add items");
+    await pressTexts("Open the shop", "Add items");
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       "Add items, position 2 of 3",
     );
   });
 
-  test("gives a freed position to the next tapped item", () => {
-    renderTask(SAMPLE_TASKS.order);
+  test("gives a freed position to the next tapped item", async () => {
+    await renderTask(SAMPLE_TASKS.order);
 
-    pressTexts("Apply the coupon", "Add items", "Apply the coupon", "Open the shop");
+    await pressTexts("Apply the coupon", "Add items", "Apply the coupon", "Open the shop");
 
     expect(screen.getByLabelText("Open the shop, position 1 of 3")).toBeOnTheScreen();
   });
 
-  test("marks the misplaced items and explains the correct order", () => {
-    renderTask(SAMPLE_TASKS.order);
+  test("marks the misplaced items and explains the correct order", async () => {
+    await renderTask(SAMPLE_TASKS.order);
 
-    pressTexts("Open the shop", "Apply the coupon", "Add items", "Check");
+    await pressTexts("Open the shop", "Apply the coupon", "Add items", "Check");
 
     expect(screen.getByLabelText("Open the shop, position 1 of 3, right")).toBeOnTheScreen();
     expect(
@@ -140,77 +145,77 @@ describe("order", () => {
     expect(screen.getByText("Set up the state, act, then observe.")).toBeOnTheScreen();
   });
 
-  test("keeps the correctly placed items for the next try", () => {
-    const { onCheck } = renderTask(SAMPLE_TASKS.order);
-    pressTexts("Open the shop", "Apply the coupon", "Add items", "Check");
+  test("keeps the correctly placed items for the next try", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.order);
+    await pressTexts("Open the shop", "Apply the coupon", "Add items", "Check");
 
-    pressTexts("Try again", "Add items", "Apply the coupon", "Check");
+    await pressTexts("Try again", "Add items", "Apply the coupon", "Check");
 
     expect(onCheck).toHaveBeenLastCalledWith(["open", "add", "apply"]);
   });
 });
 
 describe("match", () => {
-  test("is solved with one tap per pair", () => {
-    renderTask(SAMPLE_TASKS.match);
+  test("is solved with one tap per pair", async () => {
+    await renderTask(SAMPLE_TASKS.match);
 
-    pressTexts("OK", "Created", "Not Found", "Check");
+    await pressTexts("OK", "Created", "Not Found", "Check");
 
     expect(screen.getByText("That's right")).toBeOnTheScreen();
   });
 
-  test("announces the pair and its position", () => {
-    renderTask(SAMPLE_TASKS.match);
+  test("announces the pair and its position", async () => {
+    await renderTask(SAMPLE_TASKS.match);
 
-    pressTexts("404", "Not Found");
+    await pressTexts("404", "Not Found");
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       "404, 3 of 3, matched with Not Found",
     );
   });
 
-  test("lets a pair be changed", () => {
-    renderTask(SAMPLE_TASKS.match);
+  test("lets a pair be changed", async () => {
+    await renderTask(SAMPLE_TASKS.match);
 
-    pressTexts("Created", "200", "OK");
+    await pressTexts("Created", "200", "OK");
 
     expect(screen.getByLabelText("200, 1 of 3, matched with OK")).toBeOnTheScreen();
   });
 
-  test("keeps the correct pairs for the next try", () => {
-    const { onCheck } = renderTask(SAMPLE_TASKS.match);
-    pressTexts("Created", "OK", "Not Found", "Check");
+  test("keeps the correct pairs for the next try", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.match);
+    await pressTexts("Created", "OK", "Not Found", "Check");
 
-    pressTexts("Try again", "OK", "Created", "Check");
+    await pressTexts("Try again", "OK", "Created", "Check");
 
     expect(onCheck).toHaveBeenLastCalledWith(["ok", "created", "missing"]);
   });
 });
 
 describe("gap", () => {
-  function submitGaps(command: string, flag: string) {
-    renderTask(SAMPLE_TASKS.gap);
+  async function submitGaps(command: string, flag: string) {
+    await renderTask(SAMPLE_TASKS.gap);
     typeAnswer("Gap 1 of 2", command);
     typeAnswer("Gap 2 of 2", flag);
-    pressTexts("Check");
+    await pressTexts("Check");
   }
 
-  test("explains a listed mistake", () => {
-    submitGaps("log", "-oneline");
+  test("explains a listed mistake", async () => {
+    await submitGaps("log", "-oneline");
 
     expect(screen.getByText("Gap 2. A long flag has two hyphens.")).toBeOnTheScreen();
   });
 
-  test("withholds the explanation that states the answer", () => {
-    submitGaps("show", "--oneline");
+  test("withholds the explanation that states the answer", async () => {
+    await submitGaps("show", "--oneline");
 
     expect(screen.queryByText(/The command is log/)).toBeNull();
   });
 
-  test("locks a correct gap and keeps a wrong one editable for the next try", () => {
-    submitGaps("log", "-oneline");
+  test("locks a correct gap and keeps a wrong one editable for the next try", async () => {
+    await submitGaps("log", "-oneline");
 
-    pressTexts("Try again");
+    await pressTexts("Try again");
 
     expect(screen.getByLabelText("Gap 1 of 2, right")).toHaveProp("readOnly", true);
     expect(screen.getByLabelText("Gap 2 of 2")).toHaveDisplayValue("-oneline");
@@ -218,8 +223,8 @@ describe("gap", () => {
 });
 
 describe("typed", () => {
-  test("turns off autocorrect, capitalization and smart punctuation", () => {
-    renderTask(SAMPLE_TASKS.typed);
+  test("turns off autocorrect, capitalization and smart punctuation", async () => {
+    await renderTask(SAMPLE_TASKS.typed);
 
     expect(screen.getByLabelText("Your answer").props).toMatchObject({
       autoCorrect: false,
@@ -229,8 +234,8 @@ describe("typed", () => {
     });
   });
 
-  test("checks on the return key", () => {
-    renderTask(SAMPLE_TASKS.typed);
+  test("checks on the return key", async () => {
+    await renderTask(SAMPLE_TASKS.typed);
     typeAnswer("Your answer", "Grep ");
 
     fireEvent(screen.getByLabelText("Your answer"), "submitEditing");
@@ -238,8 +243,8 @@ describe("typed", () => {
     expect(screen.getByText("That's right")).toBeOnTheScreen();
   });
 
-  test("ignores the return key on blank input", () => {
-    const { onCheck } = renderTask(SAMPLE_TASKS.typed);
+  test("ignores the return key on blank input", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.typed);
     typeAnswer("Your answer", "  ");
 
     fireEvent(screen.getByLabelText("Your answer"), "submitEditing");
@@ -247,11 +252,11 @@ describe("typed", () => {
     expect(onCheck).not.toHaveBeenCalled();
   });
 
-  test("fills in the solution", () => {
-    renderTask(SAMPLE_TASKS.typed);
+  test("fills in the solution", async () => {
+    await renderTask(SAMPLE_TASKS.typed);
     typeAnswer("Your answer", "find");
 
-    pressTexts("Check", "See solution");
+    await pressTexts("Check", "See solution");
 
     expect(screen.getByLabelText("Your answer, right")).toHaveDisplayValue("grep");
   });

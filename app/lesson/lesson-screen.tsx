@@ -1,0 +1,22 @@
+import { GlossaryProvider } from "@/components/lesson/glossary-provider";
+import { LessonPlayer } from "@/components/lesson/lesson-player";
+import { LessonStatus } from "@/components/lesson/lesson-status";
+import { useLesson } from "@/hooks/use-lesson";
+import type { ScreenProps } from "@/lib/navigation/routes";
+
+export function LessonScreen({ route, navigation }: ScreenProps<"Lesson">) {
+  const { lessonId, practiceTaskIds } = route.params;
+  const result = useLesson(lessonId);
+
+  if (result.status !== "ready") return <LessonStatus lessonId={lessonId} result={result} />;
+  return (
+    <GlossaryProvider>
+      <LessonPlayer
+        key={lessonId}
+        lesson={result.lesson}
+        practiceTaskIds={practiceTaskIds}
+        onFinish={() => navigation.replace("LessonSummary", { lessonId })}
+      />
+    </GlossaryProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { useStreak } from "@/hooks/use-streak";
+import type { LessonProgress } from "@/lib/progress/lesson-progress";
+import { calculateScorePct } from "@/lib/tasks/score";
+
+/** The figures of a finished run. */
+export function SummaryStats({ progress }: { progress: LessonProgress }) {
+  const { t } = useTranslation("lesson");
+  const streakDays = useStreak();
+  const bestScorePct = progress.scorePct;
+  const results = Object.values(progress.firstAttempts);
+  const correctCount = results.filter(Boolean).length;
+  const scorePct = calculateScorePct(correctCount, results.length);
+  return (
+    <View className="w-full flex-row flex-wrap gap-2.5">
+      <Stat value={t("summary.percent", { value: scorePct })} label={t("summary.firstTry")} />
+      {bestScorePct > scorePct ? (
+        <Stat value={t("summary.percent", { value: bestScorePct })} label={t("summary.best")} />
+      ) : (
+        <Stat
+          value={t("summary.fraction", { correctCount, taskCount: results.length })}
+          label={t("summary.tasks")}
+        />
+      )}
+      <Stat value={t("summary.days", { count: streakDays })} label={t("summary.streak")} />
+    </View>
+  );
+}
+
+function Stat({ value, label }: { value: string; label: string }) {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className="min-w-[84px] grow items-center gap-0.5 rounded-card bg-white/12 px-2 py-3"
+    >
+      <Text className="font-bold text-[20px] leading-[26px] text-white">{value}</Text>
+      <Text variant="caption" className="text-hero-muted">
+        {label}
+      </Text>
+    </View>
+  );
+}

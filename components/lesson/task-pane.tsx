@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { TaskPlayer } from "@/components/tasks/task-player";
+import { Badge } from "@/components/ui/badge";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { StatusView } from "@/components/ui/status-view";
+import type { LessonSession } from "@/hooks/use-lesson-session";
+import { isTaskStep } from "@/lib/lesson/steps";
+
+/** The current task, or a preview of the tasks while the learner is still on the theory. */
+export function TaskPane({ session }: { session: LessonSession }) {
+  const { t } = useTranslation("lesson");
+  const { steps, stepIndex, isScored } = session;
+  const step = steps[stepIndex];
+
+  if (step?.kind !== "task") {
+    const skipAction = { label: t("skipToTasks"), onPress: session.skipToTasks };
+    return (
+      <ScreenScroll>
+        <StatusView
+          icon="flashlight"
+          title={t("tasksPreview.title", { count: steps.filter(isTaskStep).length })}
+          message={t("tasksPreview.message")}
+          action={isScored ? { variant: "secondary", ...skipAction } : undefined}
+        />
+      </ScreenScroll>
+    );
+  }
+  const isLastStep = stepIndex === steps.length - 1;
+  return (
+    <>
+      {!isScored && (
+        <View className="w-full max-w-readable flex-row self-center px-4 pt-2">
+          <Badge icon="barbell" label={t("unscored")} />
+        </View>
+      )}
+      <TaskPlayer
+        key={step.id}
+        task={step.task}
+        seed={`${session.seed}:${step.id}`}
+        nextAction={{ label: t(isLastStep ? "finish" : "continue"), onPress: session.advance }}
+        onCheck={(answer) => session.recordAttempt(step.id, answer)}
+      />
+    </>
+  );
+}

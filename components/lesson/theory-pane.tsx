@@ -1,0 +1,81 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { BriefCard } from "@/components/lesson/brief-card";
+import { LessonImage } from "@/components/lesson/lesson-image";
+import { Markdown } from "@/components/markdown/markdown";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import type { LessonSession } from "@/hooks/use-lesson-session";
+import type { Lesson } from "@/lib/content/types";
+import { isTheoryStep, type TheoryStep } from "@/lib/lesson/steps";
+
+interface TheoryPaneProps {
+  lesson: Lesson;
+  session: LessonSession;
+  isSkipOffered: boolean;
+}
+
+/** The brief and the theory steps opened so far. */
+export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) {
+  const { t } = useTranslation("lesson");
+  const { stepIndex, isScored } = session;
+  const steps = session.steps.slice(0, stepIndex + 1).filter(isTheoryStep);
+  // The first step and a finished lesson are read from the top, brief included.
+  const focusedStep = isScored && stepIndex > 0 ? steps[stepIndex] : undefined;
+  const hasUnopenedTheory = steps.length < session.steps.filter(isTheoryStep).length;
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const scrolledStepRef = useRef<TheoryStep>(undefined);
+  useAnnouncement(focusedStep?.title);
+
+  function scrollToFocusedStep(step: TheoryStep, event: LayoutChangeEvent): void {
+    if (step !== focusedStep || step === scrolledStepRef.current) return;
+    scrolledStepRef.current = step;
+    scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y + 1, animated: !isMotionReduced });
+  }
+
+  return (
+    <ScreenScroll ref={scrollRef} className="gap-5 pt-4">
+      <View className="gap-1.5">
+        <Text variant="overline">
+          {t("meta", { topic: lesson.topic, minutes: lesson.minutes })}
+        </Text>
+        <Text variant="title">{lesson.title}</Text>
+      </View>
+      {!isScored && session.steps[stepIndex]?.kind !== "task" && (
+        <Notice
+          tone="success"
+          title={t("finished.title", { scorePct: session.bestScorePct })}
+          message={t(session.canRetake ? "finished.retakeNow" : "finished.retakeLater")}
+        />
+      )}
+      <BriefCard brief={lesson.brief} />
+      {steps.map((step, index) => (
+        <View
+          key={step.id}
+          className={index === 0 ? "gap-3" : "gap-3 border-t border-border pt-5"}
+          onLayout={(event) => scrollToFocusedStep(step, event)}
+        >
+          <Text variant="heading">{step.title}</Text>
+          <Markdown>{step.body}</Markdown>
+          {step.kind === "image" && <LessonImage image={step.image} />}
+        </View>
+      ))}
+      {isSkipOffered && hasUnopenedTheory && (
+        <Button
+          variant="plain"
+          size="compact"
+          icon="play-forward"
+          label={t("skipToTasks")}
+          onPress={session.skipToTasks}
+        />
+      )}
+    </ScreenScroll>
+  );
+}
