@@ -32,7 +32,7 @@ export function LessonResolution({ resolution, children }: LessonResolutionProps
         </Text>
       </View>
       {children}
-      <InlineMarkdown variant="detail" className="px-2 text-center leading-[23px] text-hero-muted">
+      <InlineMarkdown variant="detail" className="px-1 leading-[24px] text-hero-muted">
         {resolution.body}
       </InlineMarkdown>
     </View>

@@ -36,10 +36,15 @@ function Stat({ value, label }: { value: string; label: string }) {
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className="min-w-[84px] grow items-center gap-0.5 rounded-card bg-white/12 px-2 py-3"
+      className="min-w-[84px] flex-1 items-center gap-0.5 rounded-card bg-white/12 px-2 py-3"
     >
-      <Text className="font-bold text-[20px] leading-[26px] text-white">{value}</Text>
-      <Text variant="caption" className="text-hero-muted">
+      <Text
+        maxFontSizeMultiplier={1.5}
+        className="text-center font-bold text-[20px] leading-[26px] text-white"
+      >
+        {value}
+      </Text>
+      <Text variant="caption" className="text-center text-hero-muted">
         {label}
       </Text>
     </View>

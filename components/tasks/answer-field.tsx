@@ -36,7 +36,7 @@ export function AnswerField({
     <View
       className={mergeClasses(
         "max-w-full flex-row items-center rounded-control border-selectable",
-        inlineWidth ? "my-0.5 rounded-[10px] px-2" : "px-3.5",
+        inlineWidth ? "m-0.5 rounded-[10px] px-2" : "px-3.5",
         PART_STYLES[getPartState(mark, isFocused)].frameClass,
         !mark && !isFocused && "border-muted/50 bg-background",
       )}

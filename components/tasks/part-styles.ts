@@ -10,7 +10,7 @@ interface PartStyle {
 
 const IDLE_STYLE: PartStyle = {
   frameClass: "border-border bg-surface",
-  markerClass: "border-selectable border-border bg-background",
+  markerClass: "border-selectable border-muted/40 bg-background",
   explanationClass: "text-muted",
 };
 

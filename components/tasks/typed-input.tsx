@@ -18,7 +18,7 @@ export function TypedInput({
   const { t } = useTranslation("tasks");
   const mark = marks.get(TYPED_INPUT_ID);
   return (
-    <View className="gap-1.5">
+    <View className="gap-2 pt-1">
       <Text aria-hidden variant="label">
         {t("typed.label")}
       </Text>

@@ -11,7 +11,7 @@ export interface ColumnSize {
 }
 
 function getNodeText(node: ASTNode): string {
-  return node.content + node.children.map(getNodeText).join("");
+  return node.children.length > 0 ? node.children.map(getNodeText).join("") : node.content;
 }
 
 /** React Native has no table layout, so columns are sized from the length of their text. */

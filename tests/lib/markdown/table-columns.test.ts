@@ -1,0 +1,14 @@
+import { parser } from "react-native-markdown-display";
+
+import { blockParser } from "@/lib/markdown/parsers";
+import { measureColumns } from "@/lib/markdown/table-columns";
+
+test("measures the longest word and the longest cell of each column, without marks", () => {
+  const source = "| Qty | Result |\n| - | - |\n| **10** | ==No discount== |\n| | `ok` |";
+  const [table] = parser(source, (nodes) => nodes as never, blockParser);
+
+  expect(measureColumns(table)).toEqual([
+    { minLength: 3, maxLength: 3 },
+    { minLength: 8, maxLength: 11 },
+  ]);
+});
