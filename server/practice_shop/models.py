@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from glowbug.core.database import Base
@@ -14,6 +14,11 @@ class ShopRow(Base):
     __tablename__ = "practice_shops"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID | None] = mapped_column(
+        Uuid, ForeignKey("users.id", ondelete="CASCADE"), unique=True
+    )
+    """NULL for a shop that a developer opened without an account."""
+
     scenario_id: Mapped[str | None]
     state: Mapped[dict[str, Any]]
     """A serialized ShopState."""

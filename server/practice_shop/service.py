@@ -1,14 +1,13 @@
 """The interface through which glowbug manages learners' shops.
 
-Each function runs in the caller's transaction. The caller chooses a random `shop_id` per learner
-and keeps the association: a shop holds no reference to an account.
+Each function runs in the caller's transaction.
 """
 
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,6 +37,20 @@ class DefectActivity:
     """When an input that used to fail last gave the correct result, in the current `state`."""
 
 
+async def get_or_create_shop_id(session: AsyncSession, user_id: UUID) -> UUID:
+    """Return the ID of the account's one shop. It is random, so a token reveals no `user_id`."""
+    query = select(ShopRow.id).where(ShopRow.user_id == user_id)
+    if shop_id := await session.scalar(query):
+        return shop_id
+    state = serialize_state(create_initial_state())
+    await session.execute(
+        insert(ShopRow)
+        .values(id=uuid4(), user_id=user_id, state=state, defect_states={})
+        .on_conflict_do_nothing(index_elements=[ShopRow.user_id])
+    )
+    return (await session.scalars(query)).one()
+
+
 async def open_shop(
     session: AsyncSession, settings: Settings, shop_id: UUID, scenario_id: str | None
 ) -> str:
@@ -65,11 +78,6 @@ async def reset_shop(session: AsyncSession, shop_id: UUID) -> None:
     """Restore the initial data. The scenario, the fixes and the observations stay."""
     row = await require_shop_row(session, shop_id)
     row.state = serialize_state(create_initial_state())
-
-
-async def delete_shop(session: AsyncSession, shop_id: UUID) -> None:
-    """Delete the shop and its observations, if it exists. Its link then gets 401."""
-    await session.execute(delete(ShopRow).where(ShopRow.id == shop_id))
 
 
 async def set_defect_state(

@@ -1,13 +1,16 @@
 import asyncio
 
 import pytest
+from sqlalchemy import delete
 
+from glowbug.accounts.models import User
 from practice_shop import service
 from practice_shop.defects.definition import DefectState
 from practice_shop.domain.errors import ShopError
 from practice_shop.domain.shop import Shop, create_initial_state
 from practice_shop.domain.state import Address
 from practice_shop.storage import begin_shop_transaction
+from practice_shop.tokens import InvalidShopTokenError
 from tests.practice_shop import probes
 
 
@@ -119,10 +122,21 @@ async def test_inputs_away_from_boundaries_trigger_nothing(create_shop, call_ser
     assert {entry.first_triggered_at for entry in activity.values()} == {None}
 
 
-async def test_deleted_shop_refuses_its_link(shop, call_service):
-    await call_service(service.delete_shop, shop.shop_id)
+async def test_concurrent_first_calls_create_one_shop(user, call_service):
+    calls = [call_service(service.get_or_create_shop_id, user.id) for _ in range(3)]
 
-    assert (await shop.send_request("GET", "/basket")).status_code == 401
+    assert len(set(await asyncio.gather(*calls))) == 1
+
+
+async def test_shop_is_deleted_with_its_account(user, call_service, database):
+    shop_id = await call_service(service.get_or_create_shop_id, user.id)
+
+    async with database.begin_session() as session:
+        await session.execute(delete(User).where(User.id == user.id))
+
+    with pytest.raises(InvalidShopTokenError):
+        async with begin_shop_transaction(database, shop_id):
+            pass
 
 
 async def test_partial_fix_needs_defect_that_has_one(shop, call_service):
