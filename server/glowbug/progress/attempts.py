@@ -30,6 +30,8 @@ INFERRED_POSITION_TIMESTAMP = datetime.fromtimestamp(0, UTC)
 
 
 async def apply_attempts(context: PushContext, changes: Sequence[AttemptChange]) -> None:
+    for change in changes:
+        change.data.local_date = context.clamp_date(change.data.local_date)
     valid_changes = await validate_changes(context, changes)
     lessons = {(c.lesson_id, c.data.content_version): lesson for c, lesson in valid_changes}
     run_keys = {(change.lesson_id, change.data.run_id) for change, _ in valid_changes}

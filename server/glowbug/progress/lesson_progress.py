@@ -55,8 +55,9 @@ async def apply_progress_changes(
     runs = await read_first_attempts(context.session, context.user.id, run_keys)
 
     for change, lesson in valid_changes:
-        updated_at = context.clamp_timestamp(change.data.updated_at)
-        position = change.data.model_copy(update={"updated_at": updated_at})
+        position = change.data
+        position.updated_at = context.clamp_timestamp(position.updated_at)
+        position.finished_on = position.finished_on and context.clamp_date(position.finished_on)
         record = context.get_record(LessonProgressRecord, change.key)
         progress = merge_position(record.data, position) if record else create_progress(position)
         # A content update can remove the run's last open task, and then no attempt finishes it.

@@ -1,7 +1,6 @@
 """The checks that attempts and progress changes share."""
 
 from collections.abc import Sequence
-from datetime import date
 from typing import TypeVar
 
 from glowbug.billing.service import has_held_plan
@@ -10,7 +9,6 @@ from glowbug.core.errors import ApiError
 from glowbug.progress.errors import UnknownContentError
 from glowbug.progress.schemas import AttemptChange, LessonProgressChange
 from glowbug.sync.context import PushContext
-from glowbug.sync.errors import FutureDateError
 
 ChangeT = TypeVar("ChangeT", AttemptChange, LessonProgressChange)
 
@@ -37,9 +35,6 @@ async def validate_changes(
                 context.user.require_plan(lesson.required_plan)
             if isinstance(change, AttemptChange):
                 _validate_task_id(change.data.task_id, lesson)
-                _validate_date(context, "localDate", change.data.local_date)
-            elif change.data.finished_on:
-                _validate_date(context, "finishedOn", change.data.finished_on)
         except ApiError as error:
             context.reject_change(change, error)
         else:
@@ -50,9 +45,3 @@ async def validate_changes(
 def _validate_task_id(task_id: str, lesson: LessonVersion) -> None:
     if task_id not in lesson.tasks_by_id:
         raise UnknownContentError(f"This version of the lesson has no task {task_id!r}.")
-
-
-def _validate_date(context: PushContext, name: str, value: date) -> None:
-    latest_date = context.latest_allowed_date
-    if value > latest_date:
-        raise FutureDateError(f"{name} must be {latest_date} or earlier, got {value}")

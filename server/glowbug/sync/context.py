@@ -40,6 +40,11 @@ class PushContext:
         """Keep a device with a fast clock from winning every later conflict."""
         return min(timestamp, self.now)
 
+    def clamp_date(self, local_date: date) -> date:
+        """Date work from a device with a wrong calendar today, so that the work is not lost."""
+        latest_date = self.latest_allowed_date
+        return local_date if local_date <= latest_date else latest_date - timedelta(days=1)
+
     def reject_change(self, change: BaseChange, error: ApiError) -> None:
         """Answer `change` with `error`. Call this before writing anything for it."""
         self.rejections[change.change_id] = error

@@ -2,6 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+import time_machine
 from sqlalchemy import event
 
 from glowbug.accounts.plans import Plan
@@ -30,6 +31,13 @@ async def test_summary_keeps_latest_dates(client, run):
         "lastCorrectOn": "2025-03-05",
         "lastWrongOn": "2025-03-03",
     }
+
+
+@time_machine.travel("2026-03-01T12:00:00Z")
+async def test_future_date_becomes_today(client, run):
+    await push_changes(client, [run.build_attempt("typed", localDate="2099-01-01")])
+
+    assert (await pull_summary(client))["lastCorrectOn"] == "2026-03-01"
 
 
 async def test_repeated_push_counts_attempt_once(client, run):
@@ -90,7 +98,6 @@ async def test_attempts_of_other_account_do_not_count(client, other_client, run)
         ({"lessonId": "unknown"}, "unknown_content"),
         ({"taskId": "intro.theory-1"}, "unknown_content"),
         ({"taskId": "tokens.typed"}, "unknown_content"),
-        ({"localDate": "2099-01-01"}, "future_date"),
         ({"answer": ["a\x00"]}, "invalid_change"),
         ({"answer": ["a" * 2001]}, "invalid_change"),
     ],
