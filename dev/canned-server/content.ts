@@ -108,7 +108,14 @@ function buildLesson(courseId: string, id: string, title: string): Lesson {
     steps: [...theorySteps, ...taskSteps],
     resolution: { time: "02:31", title: "Bug found", body: "One missing equals sign." },
     cards: [{ id: `${id}.card`, front: "Where do bugs gather?", back: "At the edges" }],
-    questions: [],
+    questions: [
+      {
+        id: `${id}.question`,
+        prompt: "Which quantity is just past the limit of 10?",
+        evidence: null,
+        options: [buildOption("past", "Eleven", true), buildOption("within", "Nine", false)],
+      },
+    ],
   };
 }
 
@@ -166,11 +173,22 @@ function buildCourse(course: Omit<Course, "modules">, documents: ContentDocument
   const lessons = documents
     .filter((document) => document.kind === "lesson")
     .filter((lesson) => lesson.courseId === course.id)
-    .map(({ id, title, topic, minutes, steps }, index) => {
+    .map(({ id, title, topic, minutes, steps, cards, questions }, index) => {
       const requiredPlan: Plan = course.freeAll || index < FREE_LESSON_COUNT ? "free" : "plus";
       const stepIds = steps.map((step) => step.id);
       const taskCount = steps.filter((step) => step.kind === "task").length;
-      return { id, title, topic, minutes, order: index + 1, requiredPlan, stepIds, taskCount };
+      return {
+        id,
+        title,
+        topic,
+        minutes,
+        order: index + 1,
+        requiredPlan,
+        stepIds,
+        taskCount,
+        cardIds: cards.map((card) => card.id),
+        questionIds: questions.map((question) => question.id),
+      };
     });
   return { ...course, modules: [{ id: `${course.id}-module`, title: "First steps", lessons }] };
 }

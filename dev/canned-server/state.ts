@@ -19,6 +19,7 @@ export interface CannedUser {
   records: Map<string, SyncRecord>;
   appliedChangeIds: Set<string>;
   attempts: ApiSchemas["AttemptChange"][];
+  problemReports: ApiSchemas["ProblemReport"][];
   versionListeners: Set<() => void>;
 }
 
@@ -78,6 +79,7 @@ export function createUser(
     records: new Map(),
     appliedChangeIds: new Set(),
     attempts: [],
+    problemReports: [],
     versionListeners: new Set(),
   };
   putRecord(user, "account", "current", user.account);

@@ -10,6 +10,8 @@ export type DocumentKind = ApiSchemas["DocumentKind"];
 export type Lesson = ApiSchemas["Lesson"];
 export type Step = Lesson["steps"][number];
 export type TaskStep = ApiSchemas["TaskStep"];
+export type Card = ApiSchemas["Card"];
+export type Question = ApiSchemas["Question"];
 export type Glossary = ApiSchemas["Glossary"];
 export type GlossaryTerm = ApiSchemas["GlossaryTerm"];
 

@@ -93,6 +93,7 @@ export function createProgressActions(options: ProgressActionsOptions): Progress
           runId: progress.runId,
           contentVersion: lesson.version,
           answer,
+          isCorrect,
           localDate: getLocalDate(services.clock),
         };
         return [

@@ -3,9 +3,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { type ApiClient, createApiClient } from "@/lib/api/api-client";
 import type { ApiError } from "@/lib/api/api-error";
 import { createReceiptDelivery, type ReceiptDelivery } from "@/lib/billing/receipt-delivery";
+import { type CardActions, createCardActions } from "@/lib/cards/card-actions";
 import { type ContentCache, openContentCache } from "@/lib/content/content-cache";
+import { createNoteActions, type NoteActions } from "@/lib/notes/note-actions";
 import { getEffectivePlan, type Plan } from "@/lib/plans/plan";
 import { createProgressActions, type ProgressActions } from "@/lib/progress/progress-actions";
+import { createReviewActions, type ReviewActions } from "@/lib/review/review-actions";
 import type { Services, Unsubscribe } from "@/lib/services/services";
 import type { Account, Credentials } from "@/lib/session/credentials";
 import { createTimeZoneJob } from "@/lib/session/time-zone-job";
@@ -32,6 +35,9 @@ export interface AccountScope {
   sync: SyncEngine;
   content: ContentCache;
   progress: ProgressActions;
+  cards: CardActions;
+  review: ReviewActions;
+  notes: NoteActions;
   receipts: ReceiptDelivery;
   /** Starts syncing and downloading in the background. */
   start(): void;
@@ -112,6 +118,9 @@ export async function openAccountScope(
     sync,
     content,
     progress,
+    cards: createCardActions(records, services.clock, serverClock),
+    review: createReviewActions(records, services),
+    notes: createNoteActions(records, serverClock, services),
     receipts,
     start,
     close,

@@ -1,5 +1,7 @@
 import type { ApiSchemas } from "@/lib/api/api-client";
+import { toNoteChangeData } from "@/lib/notes/notes";
 import { mergeLessonProgress, toProgressChangeData } from "@/lib/progress/lesson-progress";
+import { mergeReviewResults } from "@/lib/review/review-results";
 import type { Change, StoredRecord } from "@/lib/sync/stored-record";
 
 type ChangeData<Type> = Extract<ApiSchemas["SyncChange"], { type: Type }>["data"];
@@ -7,7 +9,11 @@ type ChangeData<Type> = Extract<ApiSchemas["SyncChange"], { type: Type }>["data"
 /** The data of each record type, as screens see it. */
 export type RecordData = {
   [Record in ApiSchemas["SyncRecord"] as Record["type"]]: Record["data"];
-} & { attempt: ChangeData<"attempt"> };
+} & {
+  /** `isCorrect` stays on the device, which lists mistakes before the server has checked them. */
+  attempt: ChangeData<"attempt"> & { isCorrect: boolean };
+  problemReport: ChangeData<"problemReport">;
+};
 
 export type RecordType = keyof RecordData;
 type EditableType = ApiSchemas["SyncChange"]["type"];
@@ -20,7 +26,7 @@ interface RecordTypeDefinition<Type extends RecordType> {
   isEditable: Type extends EditableType ? true : false;
   /** Predicts the server's merge. Without it, a pending edit hides the server's copy. */
   merge?(serverData: RecordData[Type], pendingData: RecordData[Type]): RecordData[Type];
-  /** Leaves out the fields that only the server sets. Without it, all data is pushed. */
+  /** Converts to the change that the server takes. Without it, all data is pushed. */
   toChangeData?(data: RecordData[Type]): ChangeData<Type>;
 }
 
@@ -28,12 +34,16 @@ interface RecordTypeDefinition<Type extends RecordType> {
 const RECORD_TYPES: { [Type in RecordType]: RecordTypeDefinition<Type> } = {
   account: { isEditable: false },
   activityDay: { isEditable: true },
-  attempt: { isEditable: true },
+  attempt: { isEditable: true, toChangeData: ({ isCorrect, ...attempt }) => attempt },
+  cardState: { isEditable: true },
   lessonProgress: {
     isEditable: true,
     merge: mergeLessonProgress,
     toChangeData: toProgressChangeData,
   },
+  note: { isEditable: true, toChangeData: toNoteChangeData },
+  problemReport: { isEditable: true },
+  reviewResult: { isEditable: true, merge: mergeReviewResults },
   taskSummary: { isEditable: false },
 };
 

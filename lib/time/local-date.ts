@@ -1,6 +1,12 @@
+import dayjs from "dayjs";
+
 import type { Clock } from "@/lib/services/services";
 
 export const ISO_DATE_FORMAT = "YYYY-MM-DD";
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs(date).add(dayCount, "day").format(ISO_DATE_FORMAT);
+}
 
 /** Returns the current calendar date in the device's time zone, as `YYYY-MM-DD`. */
 export function getLocalDate(clock: Clock): string {

@@ -10,6 +10,7 @@ from glowbug.content.cli import cli as content_cli
 from glowbug.core.migrations import migrate_database
 from glowbug.core.settings import DatabaseSettings
 from glowbug.openapi import OPENAPI_PATH, render_openapi_document
+from glowbug.problem_reports.cli import problems_cli
 
 cli = typer.Typer(
     help="Operate a Glowbug server.", no_args_is_help=True, pretty_exceptions_enable=False
@@ -19,6 +20,7 @@ database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 cli.add_typer(content_cli, name="content")
 cli.add_typer(database_cli, name="db")
 cli.add_typer(plans_cli, name="plans")
+cli.add_typer(problems_cli, name="problems")
 
 
 @database_cli.command("migrate")

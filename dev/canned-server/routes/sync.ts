@@ -1,4 +1,5 @@
 import { applyAttempt, applyLessonProgress } from "@/dev/canned-server/progress";
+import { applyCardState, applyNote, applyReviewResult } from "@/dev/canned-server/review";
 import { defineRoute } from "@/dev/canned-server/route";
 import {
   type CannedState,
@@ -34,6 +35,14 @@ function applyChange(state: CannedState, user: CannedUser, change: SyncChange): 
       return applyAttempt(state, user, change);
     case "lessonProgress":
       return applyLessonProgress(state, user, change);
+    case "cardState":
+      return applyCardState(user, change);
+    case "reviewResult":
+      return applyReviewResult(user, change);
+    case "note":
+      return applyNote(user, change);
+    case "problemReport":
+      return void user.problemReports.push(change.data);
   }
 }
 

@@ -7,8 +7,12 @@ from typing_extensions import TypeAliasType
 
 from glowbug.accounts.service import ACCOUNT_RECORD_TYPE
 from glowbug.activity.records import ACTIVITY_DAY_RECORD_TYPE
+from glowbug.notes.records import NOTE_RECORD_TYPE
+from glowbug.problem_reports.records import PROBLEM_REPORT_RECORD_TYPE
 from glowbug.progress.attempts import ATTEMPT_RECORD_TYPE, TASK_SUMMARY_RECORD_TYPE
 from glowbug.progress.lesson_progress import LESSON_PROGRESS_RECORD_TYPE
+from glowbug.review.card_states import CARD_STATE_RECORD_TYPE
+from glowbug.review.results import REVIEW_RESULT_RECORD_TYPE
 from glowbug.sync.record_type import BaseChange, BaseRecord
 
 # A push applies its changes type by type, in this order.
@@ -18,6 +22,10 @@ RECORD_TYPES = (
     ATTEMPT_RECORD_TYPE,
     TASK_SUMMARY_RECORD_TYPE,
     LESSON_PROGRESS_RECORD_TYPE,
+    CARD_STATE_RECORD_TYPE,
+    REVIEW_RESULT_RECORD_TYPE,
+    NOTE_RECORD_TYPE,
+    PROBLEM_REPORT_RECORD_TYPE,
 )
 
 if TYPE_CHECKING:

@@ -34,6 +34,8 @@ class TestCatalog:
             "requiredPlan": "plus",
             "stepIds": ["tokens.theory-3", "tokens.single"],
             "taskCount": 5,
+            "cardIds": [f"tokens.card-{index}" for index in range(5)],
+            "questionIds": [f"tokens.question-{index}" for index in range(5)],
         }
 
     async def test_lists_downloadable_documents(self, client, lesson_versions):

@@ -39,4 +39,6 @@ def _build_summary(course: CourseDirectory, lesson: LessonSource, order: int) ->
         required_plan=get_required_plan(course, order),
         step_ids=[step.id for step in steps],
         task_count=sum(isinstance(step, TaskStepSource) for step in steps),
+        card_ids=[card.id for card in filter_active(lesson.cards)],
+        question_ids=[question.id for question in filter_active(lesson.questions)],
     )

@@ -17,6 +17,8 @@ class LessonSummary(Schema):
     required_plan: Plan
     step_ids: list[str]
     task_count: int
+    card_ids: list[str]
+    question_ids: list[str]
 
 
 class Module(Schema):

@@ -22,6 +22,14 @@
     details there.
   </li>
   <li>
+    <strong>Your notes and reviews:</strong> the notes you write, when each flashcard is due, and
+    the dates you last answered each question. Deleting a note erases its text.
+  </li>
+  <li>
+    <strong>Problems you report</strong> in a task or question. Our editors see your comment, but
+    not your name.
+  </li>
+  <li>
     <strong>Your plan:</strong> the product, its expiry date, whether it is a trial or renews, and
     the store’s ID for the subscription. The store takes the payment; we never see your card.
   </li>

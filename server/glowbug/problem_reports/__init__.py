@@ -1,0 +1,1 @@
+"""Reports of faults in tasks and questions, for content editors."""

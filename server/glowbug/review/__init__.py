@@ -1,0 +1,1 @@
+"""Flashcard schedules and the results of review questions."""
