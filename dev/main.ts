@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { createElement } from "react";
-import { Platform } from "react-native";
+import { Platform, TextInput } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
 import { createFakeStoreBilling } from "@/dev/billing/fake-store-billing";
@@ -26,6 +26,10 @@ function createBrowserStandIns(): Partial<Services> {
     imageCache: createMemoryImageCache((bytes) => URL.createObjectURL(new Blob([bytes]))),
   };
 }
+
+// The bottom sheet's text input calls `currentlyFocusedInput`, which react-native-web lacks.
+if (isBrowser)
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 const apiUrl = getApiUrl();
 const services: Services = {

@@ -1,6 +1,7 @@
 import { CourseScreen } from "@/app/course/course-screen";
 import { LessonScreen } from "@/app/lesson/lesson-screen";
 import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
+import { REVIEW_SCREENS } from "@/app/navigation/review-screens";
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
@@ -17,6 +18,7 @@ export function SignedInNavigator() {
         component={LessonSummaryScreen}
         options={{ animation: "fade" }}
       />
+      {REVIEW_SCREENS}
     </Stack.Navigator>
   );
 }

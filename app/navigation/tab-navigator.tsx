@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HomeScreen } from "@/app/home/home-screen";
 import { ProfileScreen } from "@/app/profile/profile-screen";
+import { ReviewScreen } from "@/app/review/review-screen";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { useTheme } from "@/hooks/use-theme";
 import { playHaptic } from "@/lib/haptics";
@@ -32,7 +33,7 @@ function createTabOptions(
 }
 
 export function TabNavigator() {
-  const { t } = useTranslation(["home", "profile"]);
+  const { t } = useTranslation(["home", "review", "profile"]);
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -51,6 +52,11 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions(t("home:tab"), "home", "home-outline")}
+      />
+      <Tab.Screen
+        name="Review"
+        component={ReviewScreen}
+        options={createTabOptions(t("review:tab"), "albums", "albums-outline")}
       />
       <Tab.Screen
         name="Profile"

@@ -1,3 +1,5 @@
+import { Pressable } from "react-native";
+
 import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
@@ -9,18 +11,26 @@ interface MetricTileProps {
   color: TileColor;
   value: string;
   label: string;
+  onPress?: () => void;
 }
 
-export function MetricTile({ icon, color, value, label }: MetricTileProps) {
+export function MetricTile({ icon, color, value, label, onPress }: MetricTileProps) {
   return (
-    <Card accessible aria-label={`${label}: ${value}`} className="flex-1 p-3 pr-1">
-      <IconTile icon={icon} color={color} size={34} />
-      <Text variant="label" maxFontSizeMultiplier={1.3} className="mt-2">
-        {value}
-      </Text>
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </Card>
+    <Pressable
+      role={onPress && "button"}
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      className={onPress ? "flex-1 active:opacity-60" : "flex-1"}
+    >
+      <Card className="grow p-3 pr-1">
+        <IconTile icon={icon} color={color} size={34} />
+        <Text variant="label" maxFontSizeMultiplier={1.3} className="mt-2">
+          {value}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Card>
+    </Pressable>
   );
 }

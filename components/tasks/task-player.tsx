@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -26,12 +26,14 @@ interface TaskPlayerProps {
   seed: string;
   /** Offered after a correct answer or the solution. */
   nextAction: ButtonProps;
+  /** Icon buttons, shown after the task's type. */
+  accessory?: ReactNode;
   /** Called for every try. The feedback does not wait for it. */
   onCheck: (answer: Answer) => void;
 }
 
 /** One task with its hint, checking and feedback. Give each task its own `key`. */
-export function TaskPlayer({ task, seed, nextAction, onCheck }: TaskPlayerProps) {
+export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskPlayerProps) {
   const attempt = useTaskAttempt(task);
   const { shakeStyle, startShake } = useShake();
   const { bottom } = useSafeAreaInsets();
@@ -74,7 +76,7 @@ export function TaskPlayer({ task, seed, nextAction, onCheck }: TaskPlayerProps)
         style={{ flex: 1 }}
       >
         <View className="w-full max-w-readable gap-3.5 self-center p-4">
-          <TaskPrompt task={task} />
+          <TaskPrompt task={task} accessory={accessory} />
           <Animated.View
             style={shakeStyle}
             onLayout={(event) => {

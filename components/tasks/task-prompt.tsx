@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,13 +10,24 @@ import type { Task } from "@/lib/tasks/types";
 /** A longer prompt takes the smaller heading, to leave room for the input. */
 const MAX_LARGE_PROMPT_LENGTH = 70;
 
-export function TaskPrompt({ task }: { task: Task }) {
+interface TaskPromptProps {
+  task: Task;
+  /** Icon buttons, shown after the task's type. */
+  accessory?: ReactNode;
+}
+
+export function TaskPrompt({ task, accessory }: TaskPromptProps) {
   const { t } = useTranslation("tasks");
   const isLong = task.prompt.length > MAX_LARGE_PROMPT_LENGTH;
   return (
     <View className="gap-3.5">
       <View className="gap-2">
-        <Text variant="overline">{t(`type.${task.type}`)}</Text>
+        <View className="flex-row items-center">
+          <Text variant="overline" className="flex-1">
+            {t(`type.${task.type}`)}
+          </Text>
+          {accessory && <View className="-my-2.5 -mr-2.5 flex-row">{accessory}</View>}
+        </View>
         <InlineMarkdown
           variant="heading"
           className={isLong ? "text-[18px] leading-[24px]" : undefined}

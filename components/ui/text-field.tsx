@@ -1,4 +1,4 @@
-import { useState, type Ref } from "react";
+import { useState, type ComponentType, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 
@@ -14,6 +14,7 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   ref?: Ref<TextInput>;
+  InputComponent?: ComponentType<TextInputProps>;
 }
 
 export function TextField({
@@ -23,6 +24,7 @@ export function TextField({
   secureTextEntry,
   onFocus,
   onBlur,
+  InputComponent = TextInput,
   ...props
 }: TextFieldProps) {
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ export function TextField({
           error && "border-error",
         )}
       >
-        <TextInput
+        <InputComponent
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}

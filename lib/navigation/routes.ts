@@ -1,8 +1,12 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { CardReference } from "@/lib/cards/due-cards";
+import type { ItemReference } from "@/lib/review/quiz-items";
+
 export type TabRoutes = {
   Home: undefined;
+  Review: undefined;
   Profile: undefined;
 };
 
@@ -12,8 +16,16 @@ export type StackRoutes = {
   CreateAccount: { email: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Course: { courseId: string };
-  Lesson: { lessonId: string; practiceTaskIds?: string[] };
+  Lesson: { lessonId: string; stepId?: string; practiceTaskIds?: string[] };
   LessonSummary: { lessonId: string };
+  Decks: undefined;
+  CardSession: { cards: CardReference[] };
+  Questions: undefined;
+  Mistakes: undefined;
+  Quiz: { items: ItemReference[] };
+  Glossary: undefined;
+  Notes: undefined;
+  Search: undefined;
   Paywall: { lessonId?: string } | undefined;
 };
 

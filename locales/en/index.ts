@@ -1,24 +1,32 @@
 import accounts from "@/locales/en/accounts.json";
+import cards from "@/locales/en/cards.json";
 import common from "@/locales/en/common.json";
 import course from "@/locales/en/course.json";
 import errors from "@/locales/en/errors.json";
 import home from "@/locales/en/home.json";
 import lesson from "@/locales/en/lesson.json";
+import notes from "@/locales/en/notes.json";
 import paywall from "@/locales/en/paywall.json";
 import profile from "@/locales/en/profile.json";
+import review from "@/locales/en/review.json";
+import search from "@/locales/en/search.json";
 import tasks from "@/locales/en/tasks.json";
 import welcome from "@/locales/en/welcome.json";
 
 /** One namespace per feature. */
 export const en = {
   accounts,
+  cards,
   common,
   course,
   errors,
   home,
   lesson,
+  notes,
   paywall,
   profile,
+  review,
+  search,
   tasks,
   welcome,
 };

@@ -1,0 +1,18 @@
+import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
+import { CardSessionScreen } from "@/app/review/card-session-screen";
+import { DecksScreen } from "@/app/review/decks-screen";
+import { GlossaryScreen } from "@/app/review/glossary-screen";
+import { MistakesScreen } from "@/app/review/mistakes-screen";
+import { QuestionsScreen } from "@/app/review/questions-screen";
+import { QuizScreen } from "@/app/review/quiz-screen";
+
+export const REVIEW_SCREENS = (
+  <Stack.Group>
+    <Stack.Screen name="Decks" component={DecksScreen} />
+    <Stack.Screen name="CardSession" component={CardSessionScreen} options={SLIDE_UP_OPTIONS} />
+    <Stack.Screen name="Questions" component={QuestionsScreen} />
+    <Stack.Screen name="Mistakes" component={MistakesScreen} />
+    <Stack.Screen name="Quiz" component={QuizScreen} options={SLIDE_UP_OPTIONS} />
+    <Stack.Screen name="Glossary" component={GlossaryScreen} />
+  </Stack.Group>
+);

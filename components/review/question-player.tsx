@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { TaskInput } from "@/components/tasks/task-input";
+import { TaskPrompt } from "@/components/tasks/task-prompt";
+import { ActionBar } from "@/components/ui/action-bar";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { Text } from "@/components/ui/text";
+import { TONE_STYLES } from "@/components/ui/tones";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useShake } from "@/hooks/use-shake";
+import type { Question } from "@/lib/content/types";
+import { playHaptic } from "@/lib/haptics";
+import { convertQuestionToTask } from "@/lib/review/quiz-items";
+import { checkAnswer } from "@/lib/tasks/check-answer";
+import { filterMarks, markAnswer, type Marks, markSolution } from "@/lib/tasks/marks";
+import type { Answer, Task } from "@/lib/tasks/types";
+import { mergeClasses } from "@/lib/theme/merge-classes";
+
+interface QuestionPlayerProps {
+  question: Question;
+  seed: string;
+  nextAction: ButtonProps;
+  /** Icon buttons, shown above the prompt. */
+  accessory?: ReactNode;
+  onCheck: (isCorrect: boolean) => void;
+}
+
+/** Explains every option, and marks a wrong choice beside the correct one. */
+function markEveryOption(task: Task, answer: Answer): Marks {
+  return new Map([...markSolution(task), ...filterMarks(markAnswer(task, answer), "incorrect")]);
+}
+
+function ResultBar({ isCorrect, nextAction }: { isCorrect: boolean; nextAction: ButtonProps }) {
+  const { t } = useTranslation("tasks");
+  const tone = TONE_STYLES[isCorrect ? "success" : "error"];
+  const title = t(isCorrect ? "result.correct" : "result.incorrect");
+  useAnnouncement(title);
+  return (
+    <ActionBar className={mergeClasses("rounded-t-hero pt-4", tone.backgroundClass)}>
+      <View role="alert" className="flex-row items-center gap-2 pb-1">
+        <Icon name={tone.icon} size={22} color={tone.color} />
+        <Text variant="subheading" className={mergeClasses("flex-1", tone.textClass)}>
+          {title}
+        </Text>
+      </View>
+      <Button {...nextAction} />
+    </ActionBar>
+  );
+}
+
+/** One test question, which takes a single answer. Give each question its own `key`. */
+export function QuestionPlayer({
+  question,
+  seed,
+  nextAction,
+  accessory,
+  onCheck,
+}: QuestionPlayerProps) {
+  const { t } = useTranslation("tasks");
+  const { shakeStyle, startShake } = useShake();
+  const [answer, setAnswer] = useState<Answer>([]);
+  const [isChecked, setIsChecked] = useState(false);
+  const task = convertQuestionToTask(question);
+  const isCorrect = checkAnswer(task, answer);
+
+  function submitAnswer(): void {
+    setIsChecked(true);
+    playHaptic(isCorrect ? "success" : "error");
+    if (!isCorrect) startShake();
+    onCheck(isCorrect);
+  }
+
+  return (
+    <>
+      <ScreenScroll className="gap-3.5 pt-4">
+        <TaskPrompt task={task} accessory={accessory} />
+        <Animated.View style={shakeStyle}>
+          <TaskInput
+            task={task}
+            seed={seed}
+            answer={answer}
+            marks={isChecked ? markEveryOption(task, answer) : new Map()}
+            isReadOnly={isChecked}
+            onChange={setAnswer}
+            onSubmit={submitAnswer}
+          />
+        </Animated.View>
+      </ScreenScroll>
+      {isChecked ? (
+        <ResultBar isCorrect={isCorrect} nextAction={nextAction} />
+      ) : (
+        <ActionBar>
+          <Button label={t("check")} disabled={answer.length === 0} onPress={submitAnswer} />
+        </ActionBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { cssInterop } from "nativewind";
+
+import { TextField, type TextFieldProps } from "@/components/ui/text-field";
+
+const SheetInput = cssInterop(BottomSheetTextInput, { className: "style" });
+
+/** A `TextField` that keeps its `Sheet` above the keyboard. */
+export function SheetTextField(props: Omit<TextFieldProps, "ref">) {
+  return <TextField {...props} InputComponent={SheetInput} />;
+}
