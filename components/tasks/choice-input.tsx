@@ -15,6 +15,7 @@ export function ChoiceInput({
   marks,
   isReadOnly,
   onChange,
+  onPartLayout,
 }: TaskInputProps<"single" | "multi">) {
   const isMulti = task.type === "multi";
 
@@ -41,6 +42,7 @@ export function ChoiceInput({
             marker={
               <PartMarker state={state} symbol={OPTION_LETTERS.charAt(index)} isSquare={isMulti} />
             }
+            onLayout={(event) => onPartLayout?.(option.id, event.nativeEvent.layout.y)}
             disabled={isReadOnly}
             onPress={() => selectOption(option.id)}
           />

@@ -22,6 +22,7 @@ export function MatchInput({
   marks,
   isReadOnly,
   onChange,
+  onPartLayout,
 }: TaskInputProps<"match">) {
   const { t } = useTranslation("tasks");
   const [tappedIndex, setTappedIndex] = useState(0);
@@ -51,7 +52,11 @@ export function MatchInput({
         const state = getPartState(mark, isActive);
         const markerState = getPartState(mark, isActive || chosen !== undefined);
         return (
-          <View key={pair.id} className="gap-2">
+          <View
+            key={pair.id}
+            onLayout={(event) => onPartLayout?.(pair.id, event.nativeEvent.layout.y)}
+            className="gap-2"
+          >
             <PartButton
               text={pair.left}
               state={state}

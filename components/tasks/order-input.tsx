@@ -23,6 +23,7 @@ export function OrderInput({
   marks,
   isReadOnly,
   onChange,
+  onPartLayout,
 }: TaskInputProps<"order">) {
   const { t } = useTranslation("tasks");
   const [previousIds, setPreviousIds] = useState(() =>
@@ -56,7 +57,11 @@ export function OrderInput({
         const mark = marks.get(item.id);
         const state = getPartState(mark, isPlaced);
         return (
-          <Animated.View key={item.id} layout={isReadOnly ? undefined : MOVE_TRANSITION}>
+          <Animated.View
+            key={item.id}
+            onLayout={(event) => onPartLayout?.(item.id, event.nativeEvent.layout.y)}
+            layout={isReadOnly ? undefined : MOVE_TRANSITION}
+          >
             <PartButton
               text={item.text}
               state={state}

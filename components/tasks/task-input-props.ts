@@ -10,6 +10,8 @@ export interface TaskInputProps<Type extends Task["type"] = Task["type"]> {
   marks: Marks;
   isReadOnly: boolean;
   onChange: (answer: Answer) => void;
+  /** Reports the offset of an option, pair or item from the top of the input. */
+  onPartLayout?: (partId: string, offset: number) => void;
   /** Called by the return key of the last text input. */
   onSubmit: () => void;
 }

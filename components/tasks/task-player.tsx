@@ -17,6 +17,7 @@ import { useShake } from "@/hooks/use-shake";
 import { useTaskAttempt } from "@/hooks/use-task-attempt";
 import { playHaptic } from "@/lib/haptics";
 import { isAnswerComplete } from "@/lib/tasks/draft-answer";
+import { filterMarks } from "@/lib/tasks/marks";
 import type { Answer, Task } from "@/lib/tasks/types";
 
 const MARGIN = 16;
@@ -39,6 +40,7 @@ export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskP
   const { bottom } = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const inputOffsetRef = useRef(0);
+  const partOffsetsRef = useRef(new Map<string, number>());
   const [actionsHeight, setActionsHeight] = useState(0);
   const [isHintVisible, setIsHintVisible] = useState(false);
   const isAnswering = attempt.phase === "answering";
@@ -46,10 +48,15 @@ export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskP
   // The keyboard covers the bottom inset, so the actions move down by it, less their padding.
   const coveredInset = Math.max(bottom - MARGIN, 0);
 
-  // The feedback panel shrinks the viewport, which can hide the marks.
+  // The feedback panel shrinks the viewport, which can hide the first error.
   useEffect(() => {
-    if (!isAnswering) scrollRef.current?.scrollTo({ y: inputOffsetRef.current - MARGIN });
-  }, [isAnswering, actionsHeight]);
+    if (isAnswering) return;
+    const errorOffsets = [...filterMarks(attempt.marks, "incorrect").keys()].map(
+      (partId) => partOffsetsRef.current.get(partId) ?? 0,
+    );
+    const offset = errorOffsets.length > 0 ? Math.min(...errorOffsets) : 0;
+    scrollRef.current?.scrollTo({ y: inputOffsetRef.current + offset - MARGIN });
+  }, [isAnswering, attempt.marks, actionsHeight]);
 
   function submitAnswer(): void {
     if (!isAnswering || !isAnswerComplete(attempt.answer)) return;
@@ -90,6 +97,7 @@ export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskP
               marks={attempt.marks}
               isReadOnly={!isAnswering}
               onChange={attempt.setAnswer}
+              onPartLayout={(partId, offset) => partOffsetsRef.current.set(partId, offset)}
               onSubmit={submitAnswer}
             />
           </Animated.View>

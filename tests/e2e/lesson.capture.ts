@@ -14,6 +14,7 @@ import {
   solveLesson,
   submitAnswer,
 } from "@/tests/e2e/support/lessons";
+import { runOperatorCommand } from "@/tests/e2e/support/operator-cli";
 
 const LESSON_ID = "what-testers-do";
 const LESSON_URL = `**/v1/content/documents/lesson/${LESSON_ID}`;
@@ -133,7 +134,7 @@ test("failed save", async ({ account, device: { page } }) => {
     };
   });
   await getButton(page, "Continue").click();
-  await waitForText(page, "Save again");
+  await waitForText(page, "Your progress isn't saved");
   await captureScreen(page, "save-failed");
   await getButton(page, "Close").click();
   await captureScreen(page, "leave-unsaved");
@@ -166,4 +167,13 @@ test("image step", async ({ account, openDevice }) => {
   await thumbnail.click();
   await getButton(page, "Zoom in").click();
   await captureScreen(page, "image-zoomed");
+});
+
+test("locked after the plan ends", async ({ account, openDevice }) => {
+  await runOperatorCommand("plans", "grant", account.email, "plus");
+  const { page } = await openDevice({ account });
+  await openLesson(page, await fetchLesson(account, "rest-validation"));
+  await runOperatorCommand("plans", "grant", account.email, "free");
+  await waitForText(page, "This lesson is part of Plus");
+  await captureScreen(page, "locked");
 });
