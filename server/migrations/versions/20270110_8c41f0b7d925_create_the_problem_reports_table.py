@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "8c41f0b7d925"
-down_revision = "006fd0c6d6e2"
+down_revision = "b41c7e90a2d5"
 
 
 def upgrade() -> None:
