@@ -44,6 +44,11 @@ export function startApi(
   );
 }
 
+/** Starts the gRPC sandbox. It and the API read its port from GRPC_PORT. */
+export function startGrpcServer(host: string, options: ProcessOptions = {}): ChildProcess {
+  return startPython(["-m", "dev.grpc_main", "--host", host], options);
+}
+
 export function startWorker(options: ProcessOptions = {}): ChildProcess {
   return startPython(
     ["-m", "celery", "--quiet", "--app", "glowbug.worker", "worker", "--beat", "--pool", "solo"],

@@ -1,4 +1,4 @@
-/** `npm run dev`: prepares the database, then runs the API, the worker and Metro until one exits. */
+/** `npm run dev`: prepares the database, then runs the servers, the worker and Metro until one exits. */
 import type { ChildProcess } from "node:child_process";
 import { parseArgs } from "node:util";
 
@@ -8,6 +8,7 @@ import { startExpo, stopProcess, waitForSuccess } from "./child-processes";
 import {
   assertServerPackagesInstalled,
   startApi,
+  startGrpcServer,
   startPython,
   startWorker,
   waitForServer,
@@ -65,9 +66,12 @@ async function startDevelopment(): Promise<void> {
   assertServerPackagesInstalled();
   const apiPort = await getAvailablePort("API_PORT", 8000, host);
   const metroPort = await getAvailablePort("METRO_PORT", 8081, host);
+  // The API tells clients the gRPC port, so any free one will do.
+  process.env.GRPC_PORT ||= String(await getPort({ port: 50_051, host }));
   await prepareDatabase();
 
   const api = superviseProcess("The API", startApi({ host, port: apiPort, shouldReload: true }));
+  superviseProcess("The gRPC server", startGrpcServer(host));
   superviseProcess("The worker", startWorker());
   await waitForServer(`http://127.0.0.1:${apiPort}/health`, api);
 

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/text";
 import { blockParser } from "@/lib/markdown/parsers";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
-// The library sets `sourceInfo` to a fence's language but omits it from its types.
+// The library sets `sourceInfo` to a fence's language and options but omits it from its types.
 type FenceNode = ASTNode & { sourceInfo: string };
 
 function getTextClasses(parent: ASTNode | undefined): string | undefined {
@@ -75,7 +75,7 @@ const RULES: RenderRules = {
     <CodeBlock
       key={node.key}
       code={node.content.trimEnd()}
-      language={(node as FenceNode).sourceInfo.trim()}
+      language={(node as FenceNode).sourceInfo.trim().replace(/\s.*/, "")}
     />
   ),
   table: (node, children) => (

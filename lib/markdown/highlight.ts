@@ -10,6 +10,9 @@ import "prismjs/components/prism-protobuf";
 import "prismjs/components/prism-sql";
 import "prismjs/components/prism-yaml";
 
+// Lessons write the messages of these protocols as JSON.
+const LANGUAGE_ALIASES: Record<string, string> = { grpc: "json", websocket: "json" };
+
 const TOKEN_NAMES_BY_CATEGORY = {
   comment: ["comment", "prolog", "doctype", "date", "time", "coord"],
   keyword: ["keyword", "tag", "property", "key", "selector", "header-name", "function", "info"],
@@ -44,6 +47,6 @@ function flattenTokens(stream: Prism.TokenStream, inheritedCategory?: CodeCatego
 
 /** Splits `code` into categorized spans. A `language` without a grammar gives one plain span. */
 export function highlightCode(code: string, language: string): CodeSpan[] {
-  const grammar = Prism.languages[language];
+  const grammar = Prism.languages[LANGUAGE_ALIASES[language] ?? language];
   return flattenTokens(grammar ? Prism.tokenize(code, grammar) : code);
 }

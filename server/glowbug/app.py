@@ -15,13 +15,16 @@ from glowbug.core.error_handlers import register_error_handlers
 from glowbug.core.errors import ErrorBody
 from glowbug.core.health import router as health_router
 from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
 from glowbug.pages.router import router as pages_router
+from glowbug.sandboxes.owners import AccountShopOwners
+from glowbug.sandboxes.router import router as sandboxes_router
 from glowbug.services import Services
 from glowbug.sql_console.router import router as sql_console_router
 from glowbug.sql_console.service import ProcessLimiter
-from glowbug.sync.notifications import NotificationListener
 from glowbug.sync.router import router as sync_router
+from practice_shop.sandbox.app import mount_sandboxes
 from practice_shop.storefront.app import mount_storefront
 
 
@@ -54,6 +57,7 @@ def create_api() -> FastAPI:
     app.include_router(pages_router)
     app.include_router(sync_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
+    app.include_router(sandboxes_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")
     app.include_router(sql_console_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
@@ -63,6 +67,7 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     mount_storefront(app)
+    mount_sandboxes(app, AccountShopOwners())
     app.state.settings = settings
     app.state.services = services
     app.state.sql_process_limiter = ProcessLimiter()

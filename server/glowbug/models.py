@@ -6,6 +6,7 @@ import glowbug.content.models
 import glowbug.core.rate_limits
 import glowbug.problem_reports.models
 import glowbug.progress.models
+import glowbug.sandboxes.models
 import glowbug.sync.models
 import practice_shop.models
 from glowbug.core.database import Base

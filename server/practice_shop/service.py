@@ -11,6 +11,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from glowbug.core.notifications import notify_subscribers
 from glowbug.core.settings import Settings
 from practice_shop.defects.definition import DefectState, Outcome
 from practice_shop.defects.registry import DEFECTS_BY_ID, SCENARIO_DEFECTS
@@ -71,6 +72,7 @@ async def open_shop(
             where=ShopRow.scenario_id.is_distinct_from(scenario_id),
         )
     )
+    await notify_subscribers(session, shop_id)
     return build_shop_path(shop_id, settings)
 
 
@@ -78,6 +80,7 @@ async def reset_shop(session: AsyncSession, shop_id: UUID) -> None:
     """Restore the initial data. The scenario, the fixes and the observations stay."""
     row = await require_shop_row(session, shop_id)
     row.state = serialize_state(create_initial_state())
+    await notify_subscribers(session, shop_id)
 
 
 async def set_defect_state(

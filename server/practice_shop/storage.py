@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.core.database import Database
+from glowbug.core.notifications import notify_subscribers
 from practice_shop.defects.definition import DefectState, Observation
 from practice_shop.defects.injector import DefectInjector
 from practice_shop.defects.registry import SCENARIO_DEFECTS
@@ -71,12 +72,15 @@ async def begin_shop_transaction(database: Database, shop_id: UUID) -> AsyncIter
         defects = SCENARIO_DEFECTS[row.scenario_id] if row.scenario_id else ()
         injector = DefectInjector({defect: get_defect_state(row, defect.id) for defect in defects})
         shop = Shop(STATE_ADAPTER.validate_python(row.state), injector.create_policy)
+        initial_sequence = shop.state.events.last_sequence
         try:
             yield shop
         except ShopError as error:
             refusal = error
         else:
             row.state = serialize_state(shop.state)
+            if shop.state.events.last_sequence != initial_sequence:
+                await notify_subscribers(session, shop_id)
         await save_observations(session, shop_id, injector.observations)
     if refusal:
         raise refusal

@@ -4,5 +4,6 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.content",
     "tests.fixtures.live_server",
+    "tests.fixtures.sandbox",
     "tests.fixtures.shop",
 ]

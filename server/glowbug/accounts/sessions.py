@@ -12,8 +12,8 @@ from glowbug.accounts.errors import AccountDeletedError, PlanRequiredError, Unau
 from glowbug.accounts.models import User, UserSession
 from glowbug.accounts.plans import Plan, get_effective_plan
 from glowbug.core.database import Database
+from glowbug.core.notifications import notify_subscribers
 from glowbug.core.settings import Settings
-from glowbug.sync.notifications import notify_account
 
 TOKEN_ALGORITHM = "HS256"
 # Extending the expiry on every request would turn every read into a write.
@@ -117,7 +117,7 @@ async def authenticate_token(
 
 async def revoke_session(session: AsyncSession, user: AuthenticatedUser) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == user.session_id))
-    await notify_account(session, user.id)
+    await notify_subscribers(session, user.id)
 
 
 async def delete_expired_sessions(session: AsyncSession) -> None:

@@ -19,6 +19,9 @@ class Settings(DatabaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     shop_frame_ancestors: str = "'none'"
+    grpc_host: str = "127.0.0.1"
+    grpc_port: PositiveInt = 50051
+    grpc_tls_authority: str | None = None
     session_idle_days: PositiveInt = 90
     sign_up_limit_per_address: PositiveInt = 100
     sign_in_limit_per_address: PositiveInt = 300

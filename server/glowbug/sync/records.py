@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from glowbug.sync.notifications import NOTIFICATION_CHANNEL
+from glowbug.core.notifications import NOTIFICATION_CHANNEL
 from glowbug.sync.record_type import BaseRecord
 
 RecordId = tuple[str, str]

@@ -10,8 +10,8 @@ from glowbug.accounts.errors import AUTHENTICATION_ERRORS, UnauthorizedError
 from glowbug.accounts.sessions import AuthenticatedUser, authenticate_token, decode_session_token
 from glowbug.core.database import Database
 from glowbug.core.error_handlers import is_database_unavailable
+from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
-from glowbug.sync.notifications import NotificationListener
 from glowbug.sync.schemas import SocketAnnouncement, SocketAuthentication
 
 UNAUTHORIZED_CLOSE_CODE = 4401

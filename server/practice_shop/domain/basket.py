@@ -122,14 +122,14 @@ class BasketService:
         lines.append(BasketLine(product_id, quantity))
 
     def set_quantity(self, product_id: int, quantity: int) -> None:
-        index = self._get_line_index(product_id)
+        index = self.get_line_index(product_id)
         self.policy.check_quantity(quantity)
         self.policy.check_stock(self.catalog.get_product(product_id), quantity)
         self.state.basket.lines[index] = BasketLine(product_id, quantity)
 
     def remove_product(self, product_id: int) -> None:
         basket = self.state.basket
-        basket.lines = self.policy.remove_line(basket.lines, self._get_line_index(product_id))
+        basket.lines = self.policy.remove_line(basket.lines, self.get_line_index(product_id))
         if not basket.lines:
             basket.coupon_code = None
 
@@ -185,7 +185,7 @@ class BasketService:
         self.pricing.check_coupon_expiry(coupon, self.state.now.date())
         self.pricing.check_coupon_unused(coupon, used_codes)
 
-    def _get_line_index(self, product_id: int) -> int:
+    def get_line_index(self, product_id: int) -> int:
         for index, line in enumerate(self.state.basket.lines):
             if line.product_id == product_id:
                 return index

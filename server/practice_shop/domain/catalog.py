@@ -124,6 +124,7 @@ class CatalogService:
     def change_stock(self, product_id: int, unit_count: int) -> None:
         changes = self.state.stock_changes
         changes[product_id] = changes.get(product_id, 0) + unit_count
+        self.state.events.record_stock(self.get_product(product_id))
 
     def _apply_stock_change(self, product: Product) -> Product:
         return replace(product, stock=product.stock + self.state.stock_changes.get(product.id, 0))

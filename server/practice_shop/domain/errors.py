@@ -13,6 +13,11 @@ class ErrorKind(StrEnum):
     PAYMENT_DECLINED = "payment_declined"
     UNAVAILABLE = "unavailable"
     INTERNAL = "internal"
+    MALFORMED = "malformed"
+    UNSUPPORTED_MEDIA_TYPE = "unsupported_media_type"
+    PRECONDITION_FAILED = "precondition_failed"
+    TOO_LARGE = "too_large"
+    RATE_LIMITED = "rate_limited"
 
 
 class ShopError(Exception):

@@ -73,6 +73,7 @@ class OrderService:
             OrderItem(order.id, line.product.id, line.quantity, line.product.price_cents)
             for line in basket.lines
         ]
+        self.state.events.record_order(order)
         for item in items:
             self.catalog.change_stock(item.product_id, -item.quantity)
         details = OrderDetails(order, items, parsed_address)
@@ -96,7 +97,7 @@ class OrderService:
                 created_at=self.state.create_timestamp(),
             )
         )
-        details.order = replace(details.order, status=status)
+        self._set_status(details, status)
         return details
 
     def apply_action(self, order_id: int, action: ActionWithoutPayment) -> OrderDetails:
@@ -110,13 +111,17 @@ class OrderService:
         if action is OrderAction.DELIVER and shipment:
             details.shipment = replace(shipment, delivered_at=self.state.create_timestamp())
 
-        details.order = replace(details.order, status=status)
+        self._set_status(details, status)
         if self.policy.should_restock(status):
             for item in details.items:
                 self.catalog.change_stock(item.product_id, item.quantity)
         if details.payments and self.policy.should_refund(status):
             details.payments = [refund_payment(payment) for payment in details.payments]
         return details
+
+    def _set_status(self, details: OrderDetails, status: OrderStatus) -> None:
+        details.order = replace(details.order, status=status)
+        self.state.events.record_order(details.order)
 
     def _create_shipment(self, order: Order) -> Shipment:
         return Shipment(

@@ -1,7 +1,7 @@
 """Product reviews and ratings."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import ROUND_HALF_UP, Decimal
 
 from practice_shop.dataset.tables import Dataset
@@ -84,6 +84,27 @@ class ReviewService:
         )
         self.state.reviews.append(review)
         return review
+
+    def get_review(self, review_id: int) -> Review:
+        for review in (*self.dataset.reviews, *self.state.reviews):
+            if review.id == review_id:
+                return review
+        raise ShopError(ErrorKind.NOT_FOUND, "review_not_found", "We can't find that review.")
+
+    def get_own_review(self, review_id: int) -> Review:
+        review = self.get_review(review_id)
+        if review not in self.state.reviews:
+            message = "That review belongs to another customer."
+            raise ShopError(ErrorKind.FORBIDDEN, "review_forbidden", message)
+        return review
+
+    def update_review(self, review_id: int, rating: int, comment: str | None) -> Review:
+        review = self.get_own_review(review_id)
+        self.policy.check_rating(rating)
+        parsed_comment = None if comment is None else self.policy.parse_comment(comment)
+        updated_review = replace(review, rating=rating, comment=parsed_comment)
+        self.state.reviews[self.state.reviews.index(review)] = updated_review
+        return updated_review
 
     def delete_review(self, review_id: int) -> None:
         """Delete one of the customer's own reviews."""

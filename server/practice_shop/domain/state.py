@@ -12,6 +12,7 @@ from practice_shop.domain.entities import (
     Review,
     Shipment,
 )
+from practice_shop.domain.events import EventLog
 
 
 @dataclass(frozen=True)
@@ -45,6 +46,17 @@ class OrderDetails:
     shipment: Shipment | None = None
 
 
+@dataclass(frozen=True)
+class IdempotencyRecord:
+    """The response that a request with `key` got."""
+
+    key: str
+    fingerprint: str
+    status_code: int
+    headers: dict[str, str]
+    body: str
+
+
 @dataclass
 class ShopState:
     now: datetime
@@ -54,6 +66,9 @@ class ShopState:
     reviews: list[Review] = field(default_factory=list)
     stock_changes: dict[int, int] = field(default_factory=dict)
     """Units added to the data set's stock, by product ID. Negative after a sale."""
+
+    events: EventLog = field(default_factory=EventLog)
+    idempotency_records: list[IdempotencyRecord] = field(default_factory=list)
 
     def create_timestamp(self) -> datetime:
         """Advance the clock by a minute, so that consecutive events have distinct times."""

@@ -3,7 +3,7 @@
 from sqlalchemy import delete
 
 from glowbug.accounts.models import User
-from glowbug.sync.notifications import notify_account
+from glowbug.core.notifications import notify_subscribers
 from tests.support.http import post_json
 
 PASSWORD = "correct horse battery"
@@ -22,4 +22,4 @@ async def sign_in(client, **overrides):
 async def delete_user(database, user):
     async with database.begin_session() as session:
         await session.execute(delete(User).where(User.id == user.id))
-        await notify_account(session, user.id)
+        await notify_subscribers(session, user.id)

@@ -14,6 +14,7 @@ import {
   assertServerPackagesInstalled,
   DATABASE_URL,
   startApi,
+  startGrpcServer,
   startPython,
   startWorker,
   waitForServer,
@@ -42,14 +43,15 @@ async function serveDirectory(directory: string): Promise<string> {
   return `http://${HOST}:${(server.address() as AddressInfo).port}`;
 }
 
-/** Serves the app and starts the API and the worker on a new database. Returns the teardown. */
+/** Serves the app and starts the servers and the worker on a new database. Returns the teardown. */
 export default async function setUpEnvironment(): Promise<() => Promise<void>> {
   assertServerPackagesInstalled();
   const appUrl = await serveDirectory(await exportWebBundle());
 
   mkdirSync(path.dirname(SERVER_LOG_PATH), { recursive: true });
   const logFile = openSync(SERVER_LOG_PATH, "a");
-  const env = { DATABASE_URL: createDatabaseUrl(), ...RATE_LIMITS };
+  const grpcPort = await getPort({ host: HOST });
+  const env = { DATABASE_URL: createDatabaseUrl(), GRPC_PORT: String(grpcPort), ...RATE_LIMITS };
   const serverOptions: ProcessOptions = { env, stdio: ["ignore", logFile, logFile] };
   const children: ChildProcess[] = [];
 
@@ -65,7 +67,7 @@ export default async function setUpEnvironment(): Promise<() => Promise<void>> {
     const port = await getPort({ host: HOST });
     const apiUrl = `http://${HOST}:${port}`;
     const api = startApi({ host: HOST, port }, serverOptions);
-    children.push(api, startWorker(serverOptions));
+    children.push(api, startGrpcServer(HOST, serverOptions), startWorker(serverOptions));
     await waitForServer(`${apiUrl}/health`, api);
 
     // Test workers inherit this process's environment.

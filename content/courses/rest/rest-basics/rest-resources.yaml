@@ -46,8 +46,14 @@ steps:
     body: |
       Requests follow [HTTP](term:http), the web's rules for messages. The path names a thing, and the [method](term:method) in front of it names the action.
 
-      ```http
+      ```http run
       GET /v1/products/104
+      ```
+
+      The answer, shortened:
+
+      ```json
+      {"id": 104, "name": "Camp lantern"}
       ```
 
       | Method | Action |

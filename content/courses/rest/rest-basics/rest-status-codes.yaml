@@ -11,7 +11,16 @@ steps:
     kind: text
     title: A response has three parts
     body: |
-      A [method](term:method) with a path, such as `POST /v1/orders`, is called an [endpoint](term:endpoint). Here is that endpoint's [response](term:response) when all goes well, shortened.
+      A [method](term:method) with a path, such as `POST /v1/orders`, is called an [endpoint](term:endpoint). Here is an order for one lantern and its [response](term:response), shortened.
+
+      ```http run
+      POST /v1/orders
+      Content-Type: application/json
+
+      {"items": [
+        {"product_id": 104, "quantity": 1}
+      ]}
+      ```
 
       ```http
       HTTP/1.1 201 Created
@@ -21,7 +30,7 @@ steps:
       {"id": 6001, "status": "placed"}
       ```
 
-      The first line holds the [status code](term:status-code), `201`, which says how the [request](term:request) ended.
+      The response's first line holds the [status code](term:status-code), `201`, which says how the [request](term:request) ended.
 
       Each following line is a [header](term:header), a note about the response. `Location` says where the new order is.
 
@@ -65,13 +74,17 @@ steps:
     body: |
       A status code gives only the kind of problem. Moonbasket explains each refusal in two fields.
 
+      ```http run
+      GET /v1/products/999
+      ```
+
       ```http
       HTTP/1.1 404 Not Found
       Content-Type: application/json
 
       {
         "code": "product_not_found",
-        "message": "No such product."
+        "message": "We can't find that product."
       }
       ```
 

@@ -13,7 +13,7 @@ steps:
     body: |
       To add something to a basket, a [client](term:client) must say what and how many. That goes in the [body](term:body) of the [request](term:request), often called the [payload](term:payload).
 
-      ```http
+      ```http run
       POST /v1/basket/items
       Content-Type: application/json
 
@@ -21,6 +21,11 @@ steps:
         "product_id": 104,
         "quantity": 2
       }
+      ```
+
+      ```http
+      HTTP/1.1 201 Created
+      Location: /v1/basket/items/104
       ```
 
       The `Content-Type` [header](term:header) tells the [server](term:server) to read the body as [JSON](term:json).
@@ -62,15 +67,22 @@ steps:
     body: |
       Moonbasket answers `400` when it cannot read the JSON. When it can read it but a value breaks a rule, the [status code](term:status-code) is `422 Unprocessable Content`. Some APIs use `400` for both, so check your team's rules.
 
-      Here is the body of a `422` for a quantity of 11.
+      Here is a quantity of 11 and the body of its `422`, shortened.
+
+      ```http run
+      POST /v1/basket/items
+      Content-Type: application/json
+
+      {"product_id": 104, "quantity": 11}
+      ```
 
       ```json
       {
         "code": "invalid_quantity",
-        "message": "Check the quantity.",
         "details": [{
           "field": "quantity",
-          "message": "Must be 10 or less."
+          "message":
+            "You can buy 1 to 10 of each product."
         }]
       }
       ```

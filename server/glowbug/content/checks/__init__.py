@@ -6,6 +6,7 @@ from glowbug.content.checks.exercises import check_exercises
 from glowbug.content.checks.glossary import check_glossary
 from glowbug.content.checks.hints import check_hints
 from glowbug.content.checks.lessons import check_lessons
+from glowbug.content.checks.sandboxes import check_sandboxes
 from glowbug.content.checks.scenarios import check_scenarios
 from glowbug.content.checks.structure import check_structure
 from glowbug.content.source.errors import InvalidContentError
@@ -17,6 +18,7 @@ CHECKS = (
     check_exercises,
     check_hints,
     check_glossary,
+    check_sandboxes,
     check_scenarios,
 )
 

@@ -21,6 +21,7 @@ YAML_PATTERNS = (
     "glossary/*.yaml",
     "courses/*/course.yaml",
     "courses/*/*/*.yaml",
+    "sandboxes/*.yaml",
     "scenarios/*.yaml",
 )
 
@@ -51,6 +52,9 @@ def list_item_ids(tree: SourceTree) -> Iterator[Occurrence]:
         for exam in course.exams:
             for index, question in enumerate(exam.value):
                 yield exam, (index, "id"), question.id
+    for sandbox in tree.sandboxes:
+        for index, challenge in enumerate(sandbox.value.challenges):
+            yield sandbox, ("challenges", index, "id"), challenge.id
     for scenario in tree.scenarios:
         yield scenario, ("id",), scenario.value.id
         for index, requirement in enumerate(scenario.value.requirements):

@@ -11,6 +11,7 @@ from glowbug.content.schemas.documents import (
     Glossary,
     ImageStep,
     Lesson,
+    Sandbox,
     Scenario,
     ScenarioSolution,
     Step,
@@ -55,6 +56,12 @@ def build_exam_banks(tree: SourceTree) -> BuiltDocuments:
         yield ExamBank(id=course.file.value.id, questions=[*questions]), Plan.PLUS
 
 
+def build_sandboxes(tree: SourceTree) -> BuiltDocuments:
+    for source in (file.value for file in tree.sandboxes):
+        sandbox = Sandbox(id=source.id, examples=source.examples, challenges=source.challenges)
+        yield sandbox, Plan.PLUS
+
+
 def build_scenarios(tree: SourceTree) -> BuiltDocuments:
     for source in (file.value for file in tree.scenarios):
         scenario = Scenario(
@@ -63,6 +70,7 @@ def build_scenarios(tree: SourceTree) -> BuiltDocuments:
             order=source.order,
             difficulty=source.difficulty,
             topic=source.topic,
+            protocol=source.protocol,
             mission=_build_brief(tree, source.mission),
             requirements=[*source.requirements],
             defect_count=len(source.defects),
@@ -72,11 +80,18 @@ def build_scenarios(tree: SourceTree) -> BuiltDocuments:
             defects=source.defects,
             boundaries_by_requirement={item.id: item.boundaries for item in source.requirements},
         )
-        yield scenario, Plan.FREE
-        yield solution, Plan.FREE
+        required_plan = Plan.PLUS if source.protocol else Plan.FREE
+        yield scenario, required_plan
+        yield solution, required_plan
 
 
-DOCUMENT_BUILDERS = (build_lessons, build_glossary, build_exam_banks, build_scenarios)
+DOCUMENT_BUILDERS = (
+    build_lessons,
+    build_glossary,
+    build_exam_banks,
+    build_sandboxes,
+    build_scenarios,
+)
 
 
 def _build_brief(tree: SourceTree, source: BriefSource) -> Brief:

@@ -22,6 +22,7 @@ from glowbug.content.schemas.lessons import (
     TaskStep,
     TextStep,
 )
+from glowbug.content.schemas.sandboxes import Challenge, SandboxExample
 from glowbug.content.schemas.scenarios import (
     BoundaryValue,
     DefectDescription,
@@ -29,6 +30,7 @@ from glowbug.content.schemas.scenarios import (
     Requirement,
 )
 from glowbug.content.schemas.tasks import Task
+from practice_shop.sandbox.exchanges import SandboxProtocol
 
 
 class BaseDocument(ContentSchema):
@@ -91,6 +93,14 @@ class ExamBank(BaseDocument):
     questions: list[ExamQuestion]
 
 
+class Sandbox(BaseDocument):
+    """An API sandbox's examples and challenges, under its protocol's name. Server-only."""
+
+    kind: Literal["sandbox"] = "sandbox"
+    examples: list[SandboxExample]
+    challenges: list[Challenge]
+
+
 class Scenario(BaseDocument):
     """What a learner reads before testing the practice shop."""
 
@@ -99,6 +109,9 @@ class Scenario(BaseDocument):
     order: int
     difficulty: Difficulty
     topic: PlainText
+    protocol: SandboxProtocol | None = Field(
+        description="The API to test; null for the storefront."
+    )
     mission: Brief
     requirements: list[Requirement] = Field(description="Shown numbered from 1, in this order.")
     defect_count: int

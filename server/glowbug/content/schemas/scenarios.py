@@ -6,6 +6,7 @@ from pydantic import Field
 
 from glowbug.content.schemas.fields import ContentId, ContentSchema, Markdown, PlainText
 from glowbug.content.schemas.sources import BriefSource
+from practice_shop.sandbox.exchanges import SandboxProtocol
 
 Difficulty = Literal["easy", "medium", "hard"]
 Severity = Literal["low", "medium", "high", "critical"]
@@ -19,6 +20,9 @@ DefectKind = Literal[
     "layout",
     "accessibility",
     "error-handling",
+    "authorization",
+    "contract",
+    "performance",
 ]
 
 
@@ -61,6 +65,7 @@ class ScenarioSource(ContentSchema):
     order: int
     difficulty: Difficulty
     topic: PlainText
+    protocol: SandboxProtocol | None = None
     mission: BriefSource
     requirements: list[RequirementSource] = Field(min_length=1)
     defects: list[DefectDescription] = Field(min_length=1)

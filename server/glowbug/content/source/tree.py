@@ -7,6 +7,7 @@ from typing import TypeVar
 from pydantic import TypeAdapter
 
 from glowbug.content.schemas.lessons import GlossaryTerm
+from glowbug.content.schemas.sandboxes import SandboxSource
 from glowbug.content.schemas.scenarios import ScenarioSource
 from glowbug.content.schemas.sources import (
     CastMember,
@@ -29,6 +30,7 @@ COURSE_ADAPTER = TypeAdapter(CourseSource)
 MODULE_ADAPTER = TypeAdapter(ModuleSource)
 LESSON_ADAPTER = TypeAdapter(LessonSource)
 EXAM_ADAPTER = TypeAdapter(list[ExamQuestionSource])
+SANDBOX_ADAPTER = TypeAdapter(SandboxSource)
 SCENARIO_ADAPTER = TypeAdapter(ScenarioSource)
 
 
@@ -70,6 +72,7 @@ class SourceTree:
     cast: SourceFile[list[CastMember]] | None = None
     glossaries: list[SourceFile[list[GlossaryTerm]]] = field(default_factory=list)
     courses: list[CourseDirectory] = field(default_factory=list)
+    sandboxes: list[SourceFile[SandboxSource]] = field(default_factory=list)
     scenarios: list[SourceFile[ScenarioSource]] = field(default_factory=list)
     # Keyed by the path relative to images/.
     images: dict[str, ImageFile] = field(default_factory=dict)
@@ -100,6 +103,9 @@ def load_tree(directory: Path) -> SourceTree:
         if course := _load_course(tree, path):
             tree.courses.append(course)
     tree.courses.sort(key=lambda course: course.file.value.order)
+    for path in sorted(directory.glob("sandboxes/[!.]*.yaml")):
+        if sandbox := _try_load_file(tree, path, SANDBOX_ADAPTER):
+            tree.sandboxes.append(sandbox)
     for path in sorted(directory.glob("scenarios/[!.]*.yaml")):
         if scenario := _try_load_file(tree, path, SCENARIO_ADAPTER):
             tree.scenarios.append(scenario)

@@ -1,4 +1,4 @@
-"""Fan-out of "this account changed" between workers, through PostgreSQL LISTEN/NOTIFY."""
+"""Fan-out of "this account or shop changed" between processes, through PostgreSQL LISTEN/NOTIFY."""
 
 import asyncio
 import logging
@@ -13,16 +13,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.core.database import CONNECT_TIMEOUT_SECONDS
 
-NOTIFICATION_CHANNEL = "account_changed"
+NOTIFICATION_CHANNEL = "subject_changed"
 RECONNECT_DELAY_SECONDS = 0.5
 KEEPALIVE_INTERVAL_SECONDS = 15
 
 logger = logging.getLogger(__name__)
 
 
-async def notify_account(session: AsyncSession, user_id: UUID) -> None:
-    """Make the account's sockets recheck their session and version once `session` commits."""
-    await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, str(user_id))))
+async def notify_subscribers(session: AsyncSession, subject_id: UUID) -> None:
+    """Wake the subscribers of `subject_id` in every process once `session` commits."""
+    await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, str(subject_id))))
 
 
 class NotificationListener:
@@ -30,20 +30,23 @@ class NotificationListener:
 
     def __init__(self, database_url: str) -> None:
         self._database_url = database_url
-        self._events_by_user_id: dict[str, set[asyncio.Event]] = defaultdict(set)
+        self._events_by_subject_id: dict[str, set[asyncio.Event]] = defaultdict(set)
 
     @contextmanager
-    def subscribe(self, user_id: UUID) -> Iterator[asyncio.Event]:
-        """Yield an event that is set whenever the account may have changed."""
+    def subscribe(self, subject_id: UUID) -> Iterator[asyncio.Event]:
+        """Yield an event that is set whenever the subject may have changed."""
         event = asyncio.Event()
-        events = self._events_by_user_id[str(user_id)]
+        events = self._events_by_subject_id[str(subject_id)]
         events.add(event)
         try:
             yield event
         finally:
             events.remove(event)
             if not events:
-                del self._events_by_user_id[str(user_id)]
+                del self._events_by_subject_id[str(subject_id)]
+
+    def count_subscribers(self, subject_id: UUID) -> int:
+        return len(self._events_by_subject_id.get(str(subject_id), ()))
 
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
@@ -70,8 +73,8 @@ class NotificationListener:
             connection.add_termination_listener(lambda _: terminated.set())
             await connection.add_listener(NOTIFICATION_CHANNEL, self._handle_notification)
             # Notifications sent while there was no connection are lost.
-            for user_id in self._events_by_user_id:
-                self._set_events(user_id)
+            for subject_id in self._events_by_subject_id:
+                self._set_events(subject_id)
             while not terminated.is_set():
                 # A dropped network path is only noticed on a write.
                 await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
@@ -85,6 +88,6 @@ class NotificationListener:
     ) -> None:
         self._set_events(payload)
 
-    def _set_events(self, user_id: str) -> None:
-        for event in self._events_by_user_id.get(user_id, ()):
+    def _set_events(self, subject_id: str) -> None:
+        for event in self._events_by_subject_id.get(subject_id, ()):
             event.set()
