@@ -5,7 +5,6 @@ import { Keyboard, useWindowDimensions, View } from "react-native";
 import { LessonHeader } from "@/components/lesson/lesson-header";
 import { SaveFailure } from "@/components/lesson/save-failure";
 import { TaskPane } from "@/components/lesson/task-pane";
-import { TheoryActions } from "@/components/lesson/theory-actions";
 import { TheoryPane } from "@/components/lesson/theory-pane";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
@@ -51,7 +50,6 @@ export function LessonPlayer(props: LessonSessionOptions) {
       <View className="flex-1 flex-row">
         <View className="flex-1" style={{ display: isTheoryVisible ? "flex" : "none" }}>
           <TheoryPane lesson={props.lesson} session={session} isSkipOffered={!isWide} />
-          {!isOnTask && <TheoryActions session={session} />}
           {isTheoryOverTask && (
             <ActionBar>
               <Button label={t("backToTask")} onPress={toggleTheory} />

@@ -4,7 +4,13 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import type { LessonSession } from "@/hooks/use-lesson-session";
 
-export function TheoryActions({ session }: { session: LessonSession }) {
+interface TheoryActionsProps {
+  session: LessonSession;
+  /** Given while the current step ends below the viewport, so that no tap skips unread text. */
+  onReadOn?: () => void;
+}
+
+export function TheoryActions({ session, onReadOn }: TheoryActionsProps) {
   const { t } = useTranslation("lesson");
   const { steps, stepIndex, isScored, canRetake } = session;
 
@@ -12,7 +18,11 @@ export function TheoryActions({ session }: { session: LessonSession }) {
     const isBeforeTasks = steps[stepIndex + 1]?.kind === "task";
     return (
       <ActionBar>
-        <Button label={t(isBeforeTasks ? "startTasks" : "continue")} onPress={session.advance} />
+        {onReadOn ? (
+          <Button icon="arrow-down" label={t("readOn")} onPress={onReadOn} />
+        ) : (
+          <Button label={t(isBeforeTasks ? "startTasks" : "continue")} onPress={session.advance} />
+        )}
       </ActionBar>
     );
   }

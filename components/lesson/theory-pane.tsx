@@ -1,10 +1,10 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View, type LayoutChangeEvent } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { View, type LayoutChangeEvent } from "react-native";
 
 import { BriefCard } from "@/components/lesson/brief-card";
 import { LessonImage } from "@/components/lesson/lesson-image";
+import { TheoryActions } from "@/components/lesson/theory-actions";
 import { Markdown } from "@/components/markdown/markdown";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -12,6 +12,7 @@ import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { LessonSession } from "@/hooks/use-lesson-session";
+import { usePagedScroll } from "@/hooks/use-paged-scroll";
 import type { Lesson } from "@/lib/content/types";
 import { isTheoryStep, type TheoryStep } from "@/lib/lesson/steps";
 
@@ -21,7 +22,7 @@ interface TheoryPaneProps {
   isSkipOffered: boolean;
 }
 
-/** The brief and the theory steps opened so far. */
+/** The brief and the theory steps opened so far, above their actions. */
 export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) {
   const { t } = useTranslation("lesson");
   const { stepIndex, isScored } = session;
@@ -29,53 +30,63 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
   // The first step and a finished lesson are read from the top, brief included.
   const focusedStep = isScored && stepIndex > 0 ? steps[stepIndex] : undefined;
   const hasUnopenedTheory = steps.length < session.steps.filter(isTheoryStep).length;
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
+  const isOnTheory = session.steps[stepIndex]?.kind !== "task";
+  const { scrollRef, ...scroll } = usePagedScroll();
   const scrolledStepRef = useRef<TheoryStep>(undefined);
   useAnnouncement(focusedStep?.title);
 
-  function scrollToFocusedStep(step: TheoryStep, event: LayoutChangeEvent): void {
+  function handleStepLayout(step: TheoryStep, event: LayoutChangeEvent): void {
+    const { y, height } = event.nativeEvent.layout;
+    if (step === steps.at(-1)) scroll.setTextEnd(y + height);
     if (step !== focusedStep || step === scrolledStepRef.current) return;
     scrolledStepRef.current = step;
-    scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y + 1, animated: !isMotionReduced });
+    scroll.scrollToOffset(y + 1);
   }
 
   return (
-    <ScreenScroll ref={scrollRef} className="gap-5 pt-4">
-      <View className="gap-1.5">
-        <Text variant="overline">
-          {t("meta", { topic: lesson.topic, minutes: lesson.minutes })}
-        </Text>
-        <Text variant="title">{lesson.title}</Text>
-      </View>
-      {!isScored && session.steps[stepIndex]?.kind !== "task" && (
-        <Notice
-          tone="success"
-          title={t("finished.title", { scorePct: session.bestScorePct })}
-          message={t(session.canRetake ? "finished.retakeNow" : "finished.retakeLater")}
-        />
-      )}
-      <BriefCard brief={lesson.brief} />
-      {steps.map((step, index) => (
-        <View
-          key={step.id}
-          className={index === 0 ? "gap-3" : "gap-3 border-t border-border pt-5"}
-          onLayout={(event) => scrollToFocusedStep(step, event)}
-        >
-          <Text variant="heading">{step.title}</Text>
-          <Markdown>{step.body}</Markdown>
-          {step.kind === "image" && <LessonImage image={step.image} />}
+    <>
+      <ScreenScroll ref={scrollRef} {...scroll.scrollProps} className="gap-5 pt-4">
+        <View className="gap-1.5">
+          <Text variant="overline">
+            {t("meta", { topic: lesson.topic, minutes: lesson.minutes })}
+          </Text>
+          <Text variant="title">{lesson.title}</Text>
         </View>
-      ))}
-      {isSkipOffered && hasUnopenedTheory && (
-        <Button
-          variant="plain"
-          size="compact"
-          icon="play-forward"
-          label={t("skipToTasks")}
-          onPress={session.skipToTasks}
+        {!isScored && isOnTheory && (
+          <Notice
+            tone="success"
+            title={t("finished.title", { scorePct: session.bestScorePct })}
+            message={t(session.canRetake ? "finished.retakeNow" : "finished.retakeLater")}
+          />
+        )}
+        <BriefCard brief={lesson.brief} />
+        {steps.map((step, index) => (
+          <View
+            key={step.id}
+            className={index === 0 ? "gap-3" : "gap-3 border-t border-border pt-5"}
+            onLayout={(event) => handleStepLayout(step, event)}
+          >
+            <Text variant="heading">{step.title}</Text>
+            <Markdown>{step.body}</Markdown>
+            {step.kind === "image" && <LessonImage image={step.image} />}
+          </View>
+        ))}
+        {isSkipOffered && hasUnopenedTheory && (
+          <Button
+            variant="plain"
+            size="compact"
+            icon="play-forward"
+            label={t("skipToTasks")}
+            onPress={session.skipToTasks}
+          />
+        )}
+      </ScreenScroll>
+      {isOnTheory && (
+        <TheoryActions
+          session={session}
+          onReadOn={scroll.hasTextBelow ? scroll.scrollByPage : undefined}
         />
       )}
-    </ScreenScroll>
+    </>
   );
 }

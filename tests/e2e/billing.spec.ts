@@ -1,8 +1,8 @@
 import { createAccount } from "@/tests/e2e/support/accounts";
 import { expect, test } from "@/tests/e2e/support/fixtures";
+import { getButton, openNextStep } from "@/tests/e2e/support/lessons";
 import {
   expectLessonPlayer,
-  getButton,
   getPaidLessonRow,
   openPaidCourse,
   openPaidLesson,
@@ -138,7 +138,7 @@ test("a lapse relocks the lesson and keeps its progress", async ({ account, open
   const { page } = await openDevice({ account, prepareContext: store.prepareContext });
   await openPaidLesson(page);
   await getButton(page, "Start 7-day free trial").click();
-  await getButton(page, "Continue").click();
+  await openNextStep(page);
   await expect(page.getByRole("progressbar", { name: /^Step 2 of/ })).toBeVisible();
   await getButton(page, "Close").click();
 

@@ -11,6 +11,7 @@ import {
   getButton,
   openCourse,
   openLesson,
+  openNextStep,
   skipToTask,
   solveLesson,
   submitAnswer,
@@ -119,9 +120,23 @@ test("Continue scrolls the next step into view", async ({ account, device: { pag
   const lesson = await fetchLesson(account, LESSON_ID);
   await openLesson(page, lesson);
 
-  await getButton(page, "Continue").click();
+  await openNextStep(page);
 
   await expect(page.getByRole("heading", { name: lesson.theorySteps[1]?.title })).toBeInViewport();
+});
+
+test("the main button scrolls through a long step instead of leaving it", async ({
+  account,
+  openDevice,
+}) => {
+  const { page } = await openDevice({ account, viewport: { width: 320, height: 568 } });
+  const lesson = await fetchLesson(account, LESSON_ID);
+  await openLesson(page, lesson);
+
+  await getButton(page, "Read on").click();
+
+  await expect(page.getByRole("heading", { name: lesson.theorySteps[0]?.title })).toBeInViewport();
+  await expect(page.getByRole("heading", { name: lesson.theorySteps[1]?.title })).toBeHidden();
 });
 
 test("the last gap and Check fit above a keyboard at 320 x 568", async ({

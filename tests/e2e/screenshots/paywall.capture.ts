@@ -4,8 +4,8 @@ import { createAccount, grantPlan } from "@/tests/e2e/support/accounts";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { getApiUrl } from "@/tests/e2e/support/environment";
 import { expect, test } from "@/tests/e2e/support/fixtures";
+import { getButton } from "@/tests/e2e/support/lessons";
 import {
-  getButton,
   openPaidCourse,
   getPaidLessonRow,
   openPaidLesson,

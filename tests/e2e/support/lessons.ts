@@ -28,7 +28,7 @@ export async function fetchLesson({ api }: TestAccount, id: string): Promise<Cou
   };
 }
 
-export function getButton(page: Page, name: string): Locator {
+export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole("button", { name, exact: true });
 }
 
@@ -48,6 +48,12 @@ export async function openCourse(page: Page, lesson: CourseLesson): Promise<void
 export async function openLesson(page: Page, lesson: CourseLesson): Promise<void> {
   await openCourse(page, lesson);
   await page.getByRole("button", { name: lesson.title }).click();
+}
+
+/** Scrolls to the end of the current theory step and opens the next step. */
+export async function openNextStep(page: Page): Promise<void> {
+  await getButton(page, "Skip to the tasks").scrollIntoViewIfNeeded();
+  await getButton(page, "Continue").click();
 }
 
 /** Matches an accessible name that is the text of `markdown`, alone or before a comma. */

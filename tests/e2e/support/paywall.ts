@@ -1,10 +1,8 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
+
+import { getButton } from "@/tests/e2e/support/lessons";
 
 export const PAID_LESSON_TITLE = "The order for minus two lanterns";
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
-}
 
 export function getPaidLessonRow(page: Page): Locator {
   return getButton(page, new RegExp(`^${PAID_LESSON_TITLE},`));

@@ -10,6 +10,7 @@ import {
   fetchLesson,
   getButton,
   openLesson,
+  openNextStep,
   skipToTask,
   solveLesson,
   submitAnswer,
@@ -28,7 +29,7 @@ test("theory", async ({ account, device: { page } }) => {
   await openLesson(page, await fetchLesson(account, LESSON_ID));
   await waitForText(page, "Skip to the tasks");
   await captureScreen(page, "brief");
-  await getButton(page, "Continue").click();
+  await openNextStep(page);
   await captureScreen(page, "theory-list");
   await page.getByRole("link", { name: "defect" }).click();
   await expect(page.getByRole("dialog")).toBeInViewport();
@@ -37,7 +38,7 @@ test("theory", async ({ account, device: { page } }) => {
 
 test("code", async ({ account, device: { page } }) => {
   await openLesson(page, await fetchLesson(account, "rest-status-codes"));
-  await getButton(page, "Continue").click();
+  await openNextStep(page);
   await captureScreen(page, "theory-code");
 });
 
@@ -133,7 +134,7 @@ test("failed save", async ({ account, device: { page } }) => {
       throw new Error("ENOSPC");
     };
   });
-  await getButton(page, "Continue").click();
+  await openNextStep(page);
   await waitForText(page, "Your progress isn't saved");
   await captureScreen(page, "save-failed");
   await getButton(page, "Close").click();
