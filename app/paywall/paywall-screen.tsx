@@ -24,7 +24,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
 
   const lessonId = route.params?.lessonId;
   const lessons = catalog.status === "ready" ? catalog.catalog.courses.flatMap(listLessons) : [];
-  const lockedLesson = lessons.find((lesson) => lesson.id === lessonId);
+  const lockedItem = route.params?.feature ?? lessons.find((lesson) => lesson.id === lessonId);
   const isUpgraded = !isPlanSufficient(initialPlan, plan);
 
   // This watches the plan, not the checkout: an approval or a retried receipt also raises it.
@@ -51,7 +51,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
           />
         }
       />
-      <PaywallBody lockedLesson={lockedLesson} checkout={checkout} />
+      <PaywallBody lockedItem={lockedItem} checkout={checkout} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { CheckoutNotice } from "@/components/paywall/checkout-notice";
 import { LegalLinks } from "@/components/paywall/legal-links";
-import { LockedLessonLine } from "@/components/paywall/locked-lesson-line";
+import { LockedItemLine } from "@/components/paywall/locked-item-line";
 import { PaywallHeading } from "@/components/paywall/paywall-heading";
 import { ProductPicker } from "@/components/paywall/product-picker";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
@@ -16,21 +16,21 @@ import { useIsOnline } from "@/hooks/use-is-online";
 import { usePlan } from "@/hooks/use-plan";
 import { useProducts } from "@/hooks/use-products";
 import { findClosestProduct } from "@/lib/billing/find-product";
-import type { LessonSummary } from "@/lib/content/types";
+import type { LockedItem } from "@/lib/plans/plan";
 
 interface PaywallBodyProps {
-  lockedLesson: LessonSummary | undefined;
+  lockedItem: LockedItem | undefined;
   checkout: Checkout;
 }
 
-export function PaywallBody({ lockedLesson, checkout }: PaywallBodyProps) {
+export function PaywallBody({ lockedItem, checkout }: PaywallBodyProps) {
   const { t } = useTranslation(["paywall", "common"]);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const plan = usePlan();
   const products = useProducts();
   const catalog = useCatalog();
-  const heading = <PaywallHeading lockedLesson={lockedLesson} />;
+  const heading = <PaywallHeading lockedItem={lockedItem} />;
   const defaultTier = plan === "free" ? "plus" : "pro";
   const defaultProduct = findClosestProduct(products.data ?? [], {
     tier: defaultTier,
@@ -91,7 +91,7 @@ export function PaywallBody({ lockedLesson, checkout }: PaywallBodyProps) {
       {checkout.outcome && <CheckoutNotice outcome={checkout.outcome} />}
       {unavailableStatus ? (
         <>
-          {lockedLesson && <LockedLessonLine lesson={lockedLesson} />}
+          {lockedItem && <LockedItemLine item={lockedItem} />}
           <StatusView {...unavailableStatus} />
           <LegalLinks />
         </>

@@ -1,17 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { LockedLessonLine } from "@/components/paywall/locked-lesson-line";
+import { LockedItemLine } from "@/components/paywall/locked-item-line";
 import { Mascot } from "@/components/ui/mascot";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { usePlan } from "@/hooks/use-plan";
 import { describePlanStatus } from "@/lib/billing/plan-status";
-import type { LessonSummary } from "@/lib/content/types";
+import type { LockedItem } from "@/lib/plans/plan";
 
 const COMPACT_MAX_WIDTH = 360;
 
-export function PaywallHeading({ lockedLesson }: { lockedLesson: LessonSummary | undefined }) {
+export function PaywallHeading({ lockedItem }: { lockedItem: LockedItem | undefined }) {
   const { t } = useTranslation("paywall");
   const plan = usePlan();
   const account = useAccount();
@@ -27,7 +27,7 @@ export function PaywallHeading({ lockedLesson }: { lockedLesson: LessonSummary |
           {plan !== "free" && <Text variant="caption">{describePlanStatus(t, plan, account)}</Text>}
         </View>
       </View>
-      {lockedLesson && <LockedLessonLine lesson={lockedLesson} />}
+      {lockedItem && <LockedItemLine item={lockedItem} />}
     </View>
   );
 }

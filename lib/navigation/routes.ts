@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CardReference } from "@/lib/cards/due-cards";
+import type { LockedItem } from "@/lib/plans/plan";
 import type { ItemReference } from "@/lib/review/quiz-items";
 
 export type TabRoutes = {
@@ -26,7 +27,7 @@ export type StackRoutes = {
   Glossary: undefined;
   Notes: undefined;
   Search: undefined;
-  Paywall: { lessonId?: string } | undefined;
+  Paywall: { lessonId?: string; feature?: LockedItem } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

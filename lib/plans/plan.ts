@@ -3,6 +3,12 @@ import type { ApiSchemas } from "@/lib/api/api-client";
 export type Plan = ApiSchemas["Plan"];
 type PlanGrant = Pick<ApiSchemas["Account"], "plan" | "planExpiresAt" | "planRenews">;
 
+/** A lesson or feature that the paywall names as the reason for its appearance. */
+export interface LockedItem {
+  title: string;
+  requiredPlan: Plan;
+}
+
 const PLAN_RANKS: Record<Plan, number> = { free: 0, plus: 1, pro: 2 };
 const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
 
