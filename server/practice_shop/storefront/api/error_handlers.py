@@ -7,18 +7,9 @@ from pydantic.alias_generators import to_camel
 
 from glowbug.core import error_handlers
 from practice_shop.domain.errors import ErrorKind, ShopError
+from practice_shop.http_status import STATUS_CODES
 from practice_shop.storefront.api.dependencies import MAX_TEXT_LENGTH
 
-STATUS_CODES = {
-    ErrorKind.UNAUTHENTICATED: 401,
-    ErrorKind.PAYMENT_DECLINED: 402,
-    ErrorKind.FORBIDDEN: 403,
-    ErrorKind.NOT_FOUND: 404,
-    ErrorKind.CONFLICT: 409,
-    ErrorKind.INVALID_INPUT: 422,
-    ErrorKind.INTERNAL: 500,
-    ErrorKind.UNAVAILABLE: 503,
-}
 VALIDATION_MESSAGES = {
     "int_parsing": "Enter a whole number.",
     "int_parsing_size": "That number is too large.",
