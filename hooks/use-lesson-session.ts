@@ -4,12 +4,14 @@ import { useLessonProgress, useProgressActions } from "@/hooks/use-progress";
 import { useSaveQueue } from "@/hooks/use-save-queue";
 import { useToday } from "@/hooks/use-today";
 import type { Lesson, Step } from "@/lib/content/types";
-import { findResumeIndex, isTaskStep, isTheoryStep } from "@/lib/lesson/steps";
+import { findNextIndex, findResumeIndex, isTaskStep, isTheoryStep } from "@/lib/lesson/steps";
 import { canRetakeLesson } from "@/lib/progress/lesson-progress";
 import type { Answer } from "@/lib/tasks/types";
 
 export interface LessonSessionOptions {
   lesson: Lesson;
+  /** Opens at this step. The saved position changes only when the learner moves on. */
+  initialStepId?: string;
   /** Limits the practice of a finished lesson to these tasks, and starts at the first. */
   practiceTaskIds?: string[];
   /** Called after the last step, once everything is saved. */
@@ -19,6 +21,9 @@ export interface LessonSessionOptions {
 export interface LessonSession {
   steps: Step[];
   stepIndex: number;
+  /** The theory step to scroll to. */
+  focusedStepId: string | undefined;
+  isLastStep: boolean;
   /** The step count that the header shows. `position` starts at 1. */
   position: number;
   total: number;
@@ -38,7 +43,7 @@ export interface LessonSession {
 
 /** One visit to a lesson. Its position is local state, so a sync never moves the learner. */
 export function useLessonSession(options: LessonSessionOptions): LessonSession {
-  const { lesson, practiceTaskIds, onFinish } = options;
+  const { lesson, initialStepId, practiceTaskIds, onFinish } = options;
   const progress = useLessonProgress(lesson.id);
   const actions = useProgressActions();
   const today = useToday();
@@ -48,15 +53,23 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     (step) => isTheoryStep(step) || (practiceTaskIds?.includes(step.id) ?? true),
   );
   const firstTaskIndex = steps.findIndex(isTaskStep);
+  const initialIndex = steps.findIndex((step) => step.id === initialStepId);
 
   const [seed] = useState(today);
   const [isScored, setIsScored] = useState(!progress?.finishedOn);
   const [isFinishing, setIsFinishing] = useState(false);
   const [stepIndex, setStepIndex] = useState(() => {
     if (practiceTaskIds) return firstTaskIndex;
-    if (!isScored) return firstTaskIndex - 1;
+    if (!isScored) return Math.max(initialIndex, firstTaskIndex - 1);
+    if (initialIndex >= 0) return initialIndex;
     return findResumeIndex(steps, progress?.lastStepId, progress?.firstAttempts ?? {});
   });
+  const [attemptedIds, setAttemptedIds] = useState(Object.keys(progress?.firstAttempts ?? {}));
+  // Without a jump, the first step and a finished lesson are read from the top, brief included.
+  const [focusedStepId, setFocusedStepId] = useState(
+    steps[initialIndex]?.id ?? (isScored && stepIndex > 0 ? steps[stepIndex]?.id : undefined),
+  );
+  const nextIndex = isScored ? findNextIndex(steps, stepIndex, attemptedIds) : stepIndex + 1;
 
   const finishSession = useEffectEvent(onFinish);
   useEffect(() => {
@@ -67,12 +80,14 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     const step = steps[index];
     if (!step) return setIsFinishing(true);
     setStepIndex(index);
+    setFocusedStepId(step.id);
     if (isSaved) enqueueSave(() => actions.saveStep(lesson, step.id));
   }
 
   function startRetake(): void {
     enqueueSave(() => actions.startRun(lesson));
     setIsScored(true);
+    setAttemptedIds([]);
     openStep(firstTaskIndex, true);
   }
 
@@ -80,6 +95,8 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
   return {
     steps,
     stepIndex,
+    focusedStepId,
+    isLastStep: !steps[nextIndex],
     position: stepIndex + 1 - uncountedStepCount,
     total: steps.length - uncountedStepCount,
     isScored,
@@ -87,11 +104,13 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     bestScorePct: progress?.scorePct ?? 0,
     seed,
     hasSaveFailed: status === "failed",
-    advance: () => openStep(stepIndex + 1),
+    advance: () => openStep(nextIndex),
     skipToTasks: () => openStep(firstTaskIndex),
     startRetake,
-    recordAttempt: (taskId, answer) =>
-      enqueueSave(() => actions.recordAttempt(lesson, taskId, answer)),
+    recordAttempt(taskId, answer) {
+      setAttemptedIds([...attemptedIds, taskId]);
+      enqueueSave(() => actions.recordAttempt(lesson, taskId, answer));
+    },
     retrySave: retrySaves,
   };
 }

@@ -4,6 +4,7 @@ import { CatalogGate } from "@/components/course/catalog-gate";
 import { CourseHeader } from "@/components/course/course-header";
 import { ModuleSection } from "@/components/course/module-section";
 import { PassMarkCard } from "@/components/course/pass-mark-card";
+import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
@@ -27,10 +28,18 @@ function CourseOutline({ course }: { course: Course }) {
 }
 
 export function CourseScreen({ navigation, route }: ScreenProps<"Course">) {
-  const { t } = useTranslation("course");
+  const { t } = useTranslation(["course", "search"]);
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader
+        trailing={
+          <IconButton
+            icon="search"
+            label={t("search:title")}
+            onPress={() => navigation.navigate("Search")}
+          />
+        }
+      />
       <ScreenScroll className="pt-0">
         <CatalogGate>
           {({ courses }) => {

@@ -5,7 +5,7 @@ import { useLesson } from "@/hooks/use-lesson";
 import type { ScreenProps } from "@/lib/navigation/routes";
 
 export function LessonScreen({ route, navigation }: ScreenProps<"Lesson">) {
-  const { lessonId, practiceTaskIds } = route.params;
+  const { lessonId, stepId, practiceTaskIds } = route.params;
   const result = useLesson(lessonId);
 
   if (result.status !== "ready") return <LessonStatus lessonId={lessonId} result={result} />;
@@ -14,6 +14,7 @@ export function LessonScreen({ route, navigation }: ScreenProps<"Lesson">) {
       <LessonPlayer
         key={lessonId}
         lesson={result.lesson}
+        initialStepId={stepId}
         practiceTaskIds={practiceTaskIds}
         onFinish={() => navigation.replace("LessonSummary", { lessonId })}
       />

@@ -59,7 +59,7 @@ export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSu
         </View>
         <ScreenScroll>
           <LessonResolution resolution={resolution}>
-            {progress?.finishedOn && <SummaryStats progress={progress} />}
+            {progress?.finishedOn && <SummaryStats lessonId={lessonId} progress={progress} />}
           </LessonResolution>
         </ScreenScroll>
         <ActionBar>

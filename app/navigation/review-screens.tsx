@@ -1,10 +1,12 @@
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
+import { NotesScreen } from "@/app/notes/notes-screen";
 import { CardSessionScreen } from "@/app/review/card-session-screen";
 import { DecksScreen } from "@/app/review/decks-screen";
 import { GlossaryScreen } from "@/app/review/glossary-screen";
 import { MistakesScreen } from "@/app/review/mistakes-screen";
 import { QuestionsScreen } from "@/app/review/questions-screen";
 import { QuizScreen } from "@/app/review/quiz-screen";
+import { SearchScreen } from "@/app/search/search-screen";
 
 export const REVIEW_SCREENS = (
   <Stack.Group>
@@ -14,5 +16,7 @@ export const REVIEW_SCREENS = (
     <Stack.Screen name="Mistakes" component={MistakesScreen} />
     <Stack.Screen name="Quiz" component={QuizScreen} options={SLIDE_UP_OPTIONS} />
     <Stack.Screen name="Glossary" component={GlossaryScreen} />
+    <Stack.Screen name="Notes" component={NotesScreen} />
+    <Stack.Screen name="Search" component={SearchScreen} />
   </Stack.Group>
 );

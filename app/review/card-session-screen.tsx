@@ -49,10 +49,9 @@ function CardSessionView({ cards }: { cards: SessionCard[] }) {
 }
 
 export function CardSessionScreen({ route }: ScreenProps<"CardSession">) {
-  const { cards } = route.params;
   return (
-    <LessonsGate lessonIds={cards.map((card) => card.lessonId)}>
-      {(lessons) => <CardSessionView cards={resolveCards(cards, lessons)} />}
+    <LessonsGate references={route.params.cards} resolveItems={resolveCards}>
+      {(cards) => <CardSessionView cards={cards} />}
     </LessonsGate>
   );
 }

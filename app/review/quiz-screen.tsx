@@ -82,12 +82,11 @@ function Quiz({ items }: { items: QuizItem[] }) {
 }
 
 export function QuizScreen({ route }: ScreenProps<"Quiz">) {
-  const { items } = route.params;
   return (
-    <LessonsGate lessonIds={items.map((item) => item.lessonId)}>
-      {(lessons) => (
+    <LessonsGate references={route.params.items} resolveItems={resolveQuizItems}>
+      {(items) => (
         <GlossaryProvider>
-          <Quiz items={resolveQuizItems(items, lessons)} />
+          <Quiz items={items} />
         </GlossaryProvider>
       )}
     </LessonsGate>

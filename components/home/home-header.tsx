@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
@@ -13,15 +15,30 @@ function getDayPeriod(hour: number): "morning" | "afternoon" | "evening" {
 }
 
 export function HomeHeader() {
-  const { t } = useTranslation("home");
+  const { t } = useTranslation(["home", "notes", "search"]);
+  const navigation = useNavigation();
   const { displayName } = useAccount();
   const dayPeriod = getDayPeriod(dayjs(useServices().clock.getTime()).hour());
   return (
-    <View>
-      <Text variant="caption" numberOfLines={1}>
-        {t(`greeting.${dayPeriod}`, { name: displayName })}
-      </Text>
-      <Text variant="title">{t("title")}</Text>
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="caption" numberOfLines={1}>
+          {t(`greeting.${dayPeriod}`, { name: displayName })}
+        </Text>
+        <Text variant="title">{t("title")}</Text>
+      </View>
+      <IconButton
+        isOutlined
+        icon="search"
+        label={t("search:title")}
+        onPress={() => navigation.navigate("Search")}
+      />
+      <IconButton
+        isOutlined
+        icon="document-text-outline"
+        label={t("notes:title")}
+        onPress={() => navigation.navigate("Notes")}
+      />
     </View>
   );
 }

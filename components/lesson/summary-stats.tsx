@@ -2,14 +2,24 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { useActiveCards } from "@/hooks/use-cards";
 import { useStreak } from "@/hooks/use-streak";
 import type { LessonProgress } from "@/lib/progress/lesson-progress";
 import { calculateScorePct } from "@/lib/tasks/score";
 
 /** The figures of a finished run. */
-export function SummaryStats({ progress }: { progress: LessonProgress }) {
+export function SummaryStats({
+  lessonId,
+  progress,
+}: {
+  lessonId: string;
+  progress: LessonProgress;
+}) {
   const { t } = useTranslation("lesson");
   const streakDays = useStreak();
+  const newCards = useActiveCards().filter(
+    (card) => card.lessonId === lessonId && card.dueOn === null,
+  );
   const bestScorePct = progress.scorePct;
   const results = Object.values(progress.firstAttempts);
   const correctCount = results.filter(Boolean).length;
@@ -17,15 +27,22 @@ export function SummaryStats({ progress }: { progress: LessonProgress }) {
   return (
     <View className="w-full flex-row flex-wrap gap-2.5">
       <Stat value={t("summary.percent", { value: scorePct })} label={t("summary.firstTry")} />
-      {bestScorePct > scorePct ? (
+      {bestScorePct > scorePct && (
         <Stat value={t("summary.percent", { value: bestScorePct })} label={t("summary.best")} />
-      ) : (
+      )}
+      {bestScorePct <= scorePct && newCards.length === 0 && (
         <Stat
           value={t("summary.fraction", { correctCount, taskCount: results.length })}
           label={t("summary.tasks")}
         />
       )}
       <Stat value={t("summary.days", { count: streakDays })} label={t("summary.streak")} />
+      {newCards.length > 0 && (
+        <Stat
+          value={`+${newCards.length}`}
+          label={t("summary.newCards", { count: newCards.length })}
+        />
+      )}
     </View>
   );
 }

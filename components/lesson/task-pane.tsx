@@ -1,17 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { NoteButton } from "@/components/notes/note-button";
+import { ReportProblemButton } from "@/components/review/report-problem-button";
 import { TaskPlayer } from "@/components/tasks/task-player";
 import { Badge } from "@/components/ui/badge";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { StatusView } from "@/components/ui/status-view";
 import type { LessonSession } from "@/hooks/use-lesson-session";
+import type { Lesson } from "@/lib/content/types";
 import { isTaskStep } from "@/lib/lesson/steps";
 
 /** The current task, or a preview of the tasks while the learner is still on the theory. */
-export function TaskPane({ session }: { session: LessonSession }) {
+export function TaskPane({ lesson, session }: { lesson: Lesson; session: LessonSession }) {
   const { t } = useTranslation("lesson");
-  const { steps, stepIndex, isScored } = session;
+  const { steps, stepIndex, isScored, isLastStep } = session;
   const step = steps[stepIndex];
 
   if (step?.kind !== "task") {
@@ -27,7 +30,6 @@ export function TaskPane({ session }: { session: LessonSession }) {
       </ScreenScroll>
     );
   }
-  const isLastStep = stepIndex === steps.length - 1;
   return (
     <>
       {!isScored && (
@@ -40,6 +42,12 @@ export function TaskPane({ session }: { session: LessonSession }) {
         task={step.task}
         seed={`${session.seed}:${step.id}`}
         nextAction={{ label: t(isLastStep ? "finish" : "continue"), onPress: session.advance }}
+        accessory={
+          <>
+            <ReportProblemButton itemId={step.id} contentVersion={lesson.version} />
+            <NoteButton lessonId={lesson.id} stepId={step.id} stepTitle={lesson.topic} />
+          </>
+        }
         onCheck={(answer) => session.recordAttempt(step.id, answer)}
       />
     </>

@@ -6,6 +6,7 @@ import { BriefCard } from "@/components/lesson/brief-card";
 import { LessonImage } from "@/components/lesson/lesson-image";
 import { TheoryActions } from "@/components/lesson/theory-actions";
 import { Markdown } from "@/components/markdown/markdown";
+import { NoteButton } from "@/components/notes/note-button";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
@@ -27,8 +28,7 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
   const { t } = useTranslation("lesson");
   const { stepIndex, isScored } = session;
   const steps = session.steps.slice(0, stepIndex + 1).filter(isTheoryStep);
-  // The first step and a finished lesson are read from the top, brief included.
-  const focusedStep = isScored && stepIndex > 0 ? steps[stepIndex] : undefined;
+  const focusedStep = steps.find((step) => step.id === session.focusedStepId);
   const hasUnopenedTheory = steps.length < session.steps.filter(isTheoryStep).length;
   const isOnTheory = session.steps[stepIndex]?.kind !== "task";
   const { scrollRef, ...scroll } = usePagedScroll();
@@ -66,7 +66,14 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
             className={index === 0 ? "gap-3" : "gap-3 border-t border-border pt-5"}
             onLayout={(event) => handleStepLayout(step, event)}
           >
-            <Text variant="heading">{step.title}</Text>
+            <View className="flex-row items-start">
+              <Text variant="heading" className="flex-1">
+                {step.title}
+              </Text>
+              <View className="-my-2.5 -mr-2.5">
+                <NoteButton lessonId={lesson.id} stepId={step.id} stepTitle={step.title} />
+              </View>
+            </View>
             <Markdown>{step.body}</Markdown>
             {step.kind === "image" && <LessonImage image={step.image} />}
           </View>

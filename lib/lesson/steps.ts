@@ -34,6 +34,20 @@ export function findResumeIndex(
   return index < 0 ? steps.length - 1 : index;
 }
 
+/**
+ * The index that follows `stepIndex` in an unfinished run, or -1 at its end. It passes over
+ * attempted tasks, and returns to those that a jump skipped.
+ */
+export function findNextIndex(steps: Step[], stepIndex: number, attemptedIds: string[]): number {
+  const isOpenTask = (step: Step) => isTaskStep(step) && !attemptedIds.includes(step.id);
+  const nextIndex = steps.findIndex(
+    (step, index) => index > stepIndex && (isTheoryStep(step) || isOpenTask(step)),
+  );
+  return nextIndex >= 0
+    ? nextIndex
+    : steps.findIndex((step, index) => index < stepIndex && isOpenTask(step));
+}
+
 /** The lesson after `lessonId` in its course. */
 export function findNextLesson(catalog: Catalog, lessonId: string): LessonSummary | undefined {
   for (const course of catalog.courses) {

@@ -29,11 +29,29 @@ export const blockParser = MarkdownIt("zero")
   .enable([...INLINE_RULES, "blockquote", "fence", "list", "table"])
   .use(markFailingCells);
 
+function joinInlineText(tokens: { type: string; content: string }[]): string {
+  return tokens.map((token) => (token.type === "softbreak" ? " " : token.content)).join("");
+}
+
 /** The text of inline markdown without its marks, for accessibility labels and announcements. */
 export function stripMarkdown(source: string): string {
-  return inlineParser
-    .parseInline(source, {})
-    .flatMap((token) => token.children ?? [])
-    .map((token) => (token.type === "softbreak" ? " " : token.content))
-    .join("");
+  return joinInlineText(
+    inlineParser.parseInline(source, {}).flatMap((token) => token.children ?? []),
+  );
+}
+
+/** The text of markdown with tables, lists and code, on one line. A dot separates table cells. */
+export function stripBlockMarkdown(source: string): string {
+  return blockParser
+    .parse(source, {})
+    .map((token, index, tokens) => {
+      const isNextCell =
+        token.type === "td_open" ||
+        (token.type === "th_open" && tokens[index - 1]?.type === "th_close");
+      if (isNextCell) return "·";
+      return token.children ? joinInlineText(token.children) : token.content;
+    })
+    .join(" ")
+    .replace(/\s+/g, " ")
+    .trim();
 }

@@ -32,6 +32,12 @@ describe("summary", () => {
     expect(screen.getByLabelText("Streak: 1 day")).toBeVisible();
   });
 
+  test("shows the cards that the lesson adds", async () => {
+    await finishLesson();
+
+    expect(screen.getByLabelText("New card: +1")).toBeVisible();
+  });
+
   test("retrying the missed task leaves the score unchanged", async () => {
     await finishLesson({ isFirstMissed: true });
 
