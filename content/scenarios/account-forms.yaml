@@ -65,6 +65,12 @@ defects:
       expected: The address is refused with a message beside the Email field.
       actual: The shop says "Your details are saved." and keeps robin.example as the email.
     after_incomplete_fix: An address without @ is refused, but one with no domain or no name, such as robin@, is still saved.
+    signature:
+      subject: email
+      condition: not @, not at, not sign, not symbol, not domain, not dot, invalid, malformed, wrong email, wrong format, not validation, any text
+      wrong: accepted, not validation, not check
+      correct: refused
+      unless: plus, uppercase, capital, subdomain, not exist
   - id: name-rejects-punctuation
     requirement: account-forms.name
     kind: validation
@@ -82,6 +88,12 @@ defects:
       expected: The name is saved.
       actual: The shop refuses it with "Enter a name of up to 50 letters." Ana Smith-Jones is refused too.
     after_incomplete_fix: Apostrophes are accepted, but a name with a hyphen, such as Ana Smith-Jones, is still refused.
+    signature:
+      subject: name, surname
+      condition: apostrophe, hyphen, hyphenated, dash, punctuation, o'*, d'*, jones
+      wrong: refused, is invalid, enter name
+      correct: accepted
+      unless: digit, number, underscore, emoji, 51, @
   - id: phone-accepts-letters
     requirement: account-forms.phone
     kind: validation
@@ -98,6 +110,12 @@ defects:
         - Tap Save details.
       expected: The number is refused with a message that asks for 10 digits.
       actual: The details are saved with "call me" as the phone number.
+    signature:
+      subject: phone
+      condition: letter, text, word, alphabetic, abc*, call me, not numeric, not digit
+      wrong: accepted, not validation, not check
+      correct: refused, only digits
+      unless: dash, bracket, parentheses, empty
   - id: password-rejects-spaces
     requirement: account-forms.password
     kind: validation
@@ -114,6 +132,12 @@ defects:
         - Tap Change password.
       expected: The password is changed, because it has 16 characters and spaces are allowed.
       actual: The shop says "This password isn't allowed." Without the spaces it is accepted.
+    signature:
+      subject: password
+      condition: space, passphrase
+      wrong: refused, is invalid
+      correct: accepted, change
+      unless: short, 5, 6, 7, not match
   - id: password-confirmation-ignored
     requirement: account-forms.confirmation
     kind: validation
@@ -131,6 +155,12 @@ defects:
         - Tap Change password.
       expected: The shop refuses and says that the passwords don't match.
       actual: The shop says "Your password is changed."
+    signature:
+      subject: password
+      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm
+      wrong: accepted, change, update, ignore, not check, not compare, not validate
+      correct: refused
+      unless: old password, current password
   - id: zip-code-rejects-leading-zero
     requirement: account-forms.zip-code
     kind: validation
@@ -147,3 +177,9 @@ defects:
         - Tap Place order.
       expected: The order is placed.
       actual: The shop says "Enter a ZIP code of 5 digits." and no order is placed. 97205 works.
+    signature:
+      subject: zip, zipcode, postal, postcode, post code
+      condition: 0????, leading 0, start 0, begin 0, first 0, 0 start, 0 beginning, 0 first
+      wrong: refused, is invalid, enter zip, not order, not place
+      correct: accepted, order placed
+      unless: 4 digit, 6 digit, 9 digit, letter, dash, hyphen

@@ -53,6 +53,12 @@ defects:
       expected: The subtotal is $36.50.
       actual: The subtotal is $26.50, the sum of the first three lines. With three products it is correct.
     after_incomplete_fix: Four products add up correctly, but the fifth and any later ones are still left out.
+    signature:
+      subject: total
+      condition: 4, fourth, fifth, 5 product, more than 3, after third, first 3, only 3
+      wrong: missing, ignore, exclude, leave out, left out, wrong, lower, less, free, first 3, only 3, not count, not add, not change, not increase
+      correct: include, sum of all, all 4
+      unless: delivery, coupon
   - id: apartment-loses-letter
     requirement: checkout-complaints.address
     kind: validation
@@ -69,6 +75,12 @@ defects:
         - Read the Delivery section of the order.
       expected: The address says "Apartment 4B".
       actual: The address says "Apartment 4". An apartment with digits only is kept correctly.
+    signature:
+      subject: apartment, apt, flat
+      condition: letter, [0-9]*[a-z]
+      wrong: missing, drop, strip, cut, remove, truncate, only digit, only number, not letter, not save, [0-9], [0-9][0-9]
+      correct: keep, kept, exactly, [0-9]*[a-z]
+      unless: 60, 61, long, empty, optional
   - id: charge-ignores-discount
     requirement: checkout-complaints.charge
     kind: calculation
@@ -85,6 +97,12 @@ defects:
         - Pay with the card ending 4242 and read Payments.
       expected: The card is charged $45.00.
       actual: The card is charged $55.00. Orders without a coupon are charged correctly.
+    signature:
+      subject: charge, payment, paid, pay
+      condition: coupon
+      wrong: ignore, not coupon, full price, 55, more, higher, overcharge, wrong, not match, not accepted
+      correct: 45, same, equal, with coupon applied
+      unless: 49.99, under 50, below 50
   - id: declined-card-accepted
     requirement: checkout-complaints.failed-payment
     kind: error-handling
@@ -101,6 +119,10 @@ defects:
         - Tap Pay.
       expected: The shop says that the card was declined, and the order stays Placed.
       actual: The order becomes Paid, with a charge to card 0002.
+    signature:
+      subject: declined, 0002
+      wrong: accepted, paid, charge
+      correct: error, reject, refuse, fail, is declined, be declined, was declined, stay placed, remain placed, keep placed, still placed
   - id: basket-kept-after-express
     requirement: checkout-complaints.empty-basket
     kind: state
@@ -117,6 +139,11 @@ defects:
         - Open the basket.
       expected: The basket is empty.
       actual: Camp lantern is still in it. With Standard delivery the basket is emptied.
+    signature:
+      subject: basket
+      condition: express
+      wrong: still, stay, remain, keep, kept, left in, not remove
+      correct: empty, clear, clean
   - id: history-oldest-first
     requirement: checkout-complaints.history
     kind: sorting-and-paging
@@ -132,3 +159,7 @@ defects:
         - Read the dates from top to bottom.
       expected: The newest order is at the top.
       actual: The oldest, order 5768 from Aug 26, is at the top, and the newest is at the bottom.
+    signature:
+      subject: orders, history
+      wrong: oldest first, oldest top, old first, old top, start oldest, oldest to newest, old to new, newest bottom, newest last, newest end, new bottom, latest bottom, ascending, reverse, wrong sort, sort wrong, in wrong order
+      correct: newest first, newest top, new first, new top, latest first, latest top, recent first, recent top, newest to oldest, descending

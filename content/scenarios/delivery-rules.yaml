@@ -54,6 +54,12 @@ defects:
         - Choose Express.
       expected: Express delivery is $12.00 and the total is $36.99.
       actual: Express delivery is free and the total is $24.99.
+    signature:
+      subject: express
+      condition: member, membership
+      wrong: free, 0, nothing, not charge, not fee, not pay
+      correct: 12
+      unless: not member
   - id: express-free-over-threshold
     requirement: delivery-rules.express
     kind: calculation
@@ -70,6 +76,12 @@ defects:
       expected: Express delivery is $12.00 and the total is $112.00.
       actual: Express delivery is free and the total is $100.00.
     after_incomplete_fix: Express costs $12.00 without a coupon, but is still free when a basket comes to $75.00 or more after NIGHT10.
+    signature:
+      subject: express
+      condition: 75, 100, large, big, over, above, threshold, not member
+      wrong: free, 0, nothing, not charge, not fee, not pay
+      correct: 12
+      unless: member
   - id: threshold-ignores-discount
     requirement: delivery-rules.threshold
     kind: calculation
@@ -85,6 +97,12 @@ defects:
         - Open the basket, keep Standard and apply NIGHT10.
       expected: The amount after the coupon is $65.00, so delivery is $5.00 and the total is $70.00.
       actual: Delivery is free and the total is $65.00.
+    signature:
+      subject: delivery
+      condition: coupon
+      wrong: free, 0, ignore coupon, not coupon, not charge, not fee, not pay
+      correct: 5, free missing, missing free, remove free, cancel free
+      unless: express, member, 85
   - id: coupon-cancels-member-delivery
     requirement: delivery-rules.members
     kind: calculation
@@ -101,6 +119,12 @@ defects:
         - Open the basket, keep Standard and apply NIGHT10.
       expected: Delivery stays free and the total is $40.00.
       actual: Delivery changes to $5.00 and the total is $45.00.
+    signature:
+      subject: delivery, 5
+      condition: member, membership
+      wrong: 5, charge, pay, paid, fee, free missing, missing free, remove free, cancel free, break free, free remove
+      correct: free, free of charge, 0
+      unless: express, not member, spring5
   - id: coupon-reusable
     requirement: delivery-rules.coupon-once
     kind: state
@@ -117,6 +141,13 @@ defects:
         - Open the basket and apply NIGHT10.
       expected: The shop refuses, because the coupon has been used.
       actual: The coupon takes $10.00 off again.
+    signature:
+      subject: coupon
+      condition: again, second, reuse, reusable, multiple, many times, several, more than once, more than 1, 2 times, 2 orders, already used, every order, unlimited
+      wrong: accepted, reuse, reusable, 10 off, use again
+      correct: refused, only once, once per
+      unless: spring5, expired, same order, same basket, cancel
+      unless_steps: cancel
   - id: expired-coupon-accepted
     requirement: delivery-rules.coupon-expiry
     kind: validation
@@ -133,3 +164,8 @@ defects:
         - Open the basket and apply SPRING5.
       expected: The shop refuses and says that the coupon has expired.
       actual: The coupon is applied and takes $5.00 off.
+    signature:
+      subject: coupon, spring5
+      condition: spring5, spring, expire, outdated, ended
+      wrong: accepted, 5 off, still give
+      correct: refused

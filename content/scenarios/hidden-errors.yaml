@@ -51,6 +51,12 @@ defects:
         - Open the request in the inspector.
       expected: The review is posted with status 201.
       actual: The page says "Something went wrong." POST /shop/api/products/104/reviews answers 500. "It is very bright" works.
+    signature:
+      subject: review
+      condition: apostrophe, quote, contraction, it's
+      wrong: 500, refused, crash, break, went wrong
+      correct: 201, accepted
+      unless: 422, 501, short
   - id: unknown-coupon-silent
     requirement: hidden-errors.coupons
     kind: error-handling
@@ -67,6 +73,11 @@ defects:
         - Open the request in the inspector.
       expected: The status is 422, and a message says that the coupon is unknown.
       actual: Nothing changes on the page. POST /shop/api/basket/coupon answers 200 with a null coupon.
+    signature:
+      subject: coupon, code
+      condition: unknown, invalid, fake, nonexistent, wrong, made up, random, night99, abc*, not exist, not existent, not real
+      wrong: 200, silent*, nothing, ignore, not feedback, not happen
+      correct: 422, message, error
   - id: star-wheel-image-missing
     requirement: hidden-errors.images
     kind: content
@@ -82,6 +93,11 @@ defects:
         - Look at Star wheel and open the inspector.
       expected: The picture loads like the others.
       actual: The picture is broken. /shop/images/products/124.sgv fails with 404, while the other pictures end in .svg.
+    signature:
+      subject: picture
+      condition: wheel, 124*, sgv, 404
+      wrong: 404, sgv, broken, blank, missing, refused, not show, not display, not picture
+      correct: load, 200
   - id: bank-timeout-shows-exception
     requirement: hidden-errors.payments
     kind: error-handling
@@ -97,6 +113,11 @@ defects:
         - Choose the card ending 0119 and tap Pay.
       expected: The status is 503, with a plain message that the bank didn't answer and nothing was charged.
       actual: The status is 500, and the page shows a SocketTimeoutException from BankClient.java:212.
+    signature:
+      subject: bank, timeout, 0119, payment, card
+      condition: 0119, timeout, time out, *exception, not answer, not respond
+      wrong: 500, *exception, stack, stacktrace, trace, technical, java, raw
+      correct: 503, plain, friendly
   - id: orders-page-script-error
     requirement: hidden-errors.pages
     kind: error-handling
@@ -112,6 +133,11 @@ defects:
         - Open the console in the inspector.
       expected: The list of orders appears, with no console error.
       actual: The page says "Something went wrong". GET /shop/api/orders answers 200, but the console shows a RangeError about an invalid language tag.
+    signature:
+      subject: orders page, page orders, orders history, orders list, list of orders, orders tab, orders icon, my orders, your orders, open orders, rangeerror
+      wrong: rangeerror, error, crash, broken, fail, went wrong, not load, not open, not show, not accepted
+      correct: list appear, list show, show list, see list
+      unless: 402, 404, 409, 422, 503, card, pay, cancel, return
   - id: phone-not-saved
     requirement: hidden-errors.account
     kind: state
@@ -128,3 +154,8 @@ defects:
         - Go to the home page, then open Account again.
       expected: The response and the Phone field hold 5035550142.
       actual: The request has the number and gets 200, but phone is null in the response and the field is empty again.
+    signature:
+      subject: phone
+      wrong: null, empty, blank, missing, clear, reset
+      correct: accepted, keep, kept, persist, remain, still there
+      unless: 422, letter, 9 digit, 11 digit, short, optional, leave empty, dash

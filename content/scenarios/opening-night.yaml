@@ -48,6 +48,11 @@ defects:
         - Read the banner at the top.
       expected: The banner says "Free delivery from $75.00".
       actual: The banner says "Free delivery from $57.00".
+    signature:
+      subject: banner, home page, homepage, main page, free delivery
+      condition: 57
+      wrong: 57, wrong, swap, transpose
+      correct: 75
   - id: lantern-wrong-image
     requirement: opening-night.pictures
     kind: content
@@ -63,6 +68,10 @@ defects:
         - Find Camp lantern and open it.
       expected: The card and the product page show a lantern.
       actual: Both show the picture of the Cast-iron teapot.
+    signature:
+      subject: picture, teapot
+      condition: camp, lantern, lamp, teapot
+      wrong: teapot, pot, kettle, wrong picture, picture wrong, picture another product, not match
   - id: price-sort-reversed
     requirement: opening-night.sorting
     kind: sorting-and-paging
@@ -78,6 +87,12 @@ defects:
         - 'Choose "Price: low to high" in the sort menu.'
       expected: The list starts with the cheapest product, Glow-in-the-dark stars at $4.99.
       actual: The list starts with Beginner's telescope at $189.00, and prices go down.
+    signature:
+      subject: sort, low high
+      condition: low high, lowest highest, ascending, asc
+      wrong: expensive first, expensive top, first expensive, start expensive, highest first, high to low, reverse, opposite, descending, backwards, invert, upside down, 189, telescope, wrong
+      correct: cheap first, cheapest, lowest first, 4.99
+      unless: name, equal price, same price
   - id: line-total-ignores-quantity
     requirement: opening-night.line-total
     kind: calculation
@@ -94,6 +109,12 @@ defects:
         - Open the basket.
       expected: The line total and the subtotal are $50.00.
       actual: The line total and the subtotal are $25.00, with a quantity of 2.
+    signature:
+      subject: total, price, charge
+      condition: quantity, multiple, several, more than 1, 2, 3, 4, 5
+      wrong: ignore, same, stay, remain, for 1, of 1, only 1, single, unit price, 25, wrong, not change, not update, not increase, not count, not calculate
+      correct: multiply, times, 50, 75
+      unless: delivery, coupon, tax
   - id: badge-counts-lines
     requirement: opening-night.basket-count
     kind: calculation
@@ -110,6 +131,10 @@ defects:
         - Look at the basket icon.
       expected: The icon shows 3.
       actual: The icon shows 1.
+    signature:
+      subject: icon, badge, counter, bubble, basket count, number on basket, basket number
+      wrong: show 1, says 1, display 1, only 1, is 1, stay 1, different, distinct, unique, kind, type, count lines, count positions, count products, number of products, number of lines, ignore, not quantity, not items, not count, wrong
+      correct: show 3, says 3, display 3, is 3, be 3, show 4, show 5, every item, all items, count items, number of items, total quantity
   - id: remove-deletes-wrong-line
     requirement: opening-night.remove
     kind: state
@@ -127,3 +152,8 @@ defects:
       expected: Brass storm lantern is removed and Paper moon lantern stays.
       actual: Paper moon lantern is removed and Brass storm lantern stays.
     after_incomplete_fix: The first two lines are removed correctly, but Remove on the third or a later line deletes the second.
+    signature:
+      subject: remove
+      wrong: wrong, first, top, another product, different product, not chosen, not selected
+      correct: chosen, selected, first stay, first remain, second remove, third remove
+      unless: confirmation, undo

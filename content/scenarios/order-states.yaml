@@ -53,6 +53,11 @@ defects:
       expected: The shop refuses, and the order stays Shipped.
       actual: The order becomes Cancelled and the payment is refunded.
     after_incomplete_fix: A shipped order can't be cancelled, but a delivered one still can.
+    signature:
+      subject: cancel
+      condition: ship
+      wrong: accepted, cancel, refund
+      correct: refused, stay shipped, remain shipped, cancel button
   - id: unpaid-order-packable
     requirement: order-states.sequence
     kind: state
@@ -68,6 +73,11 @@ defects:
         - On the order's page, tap Pack.
       expected: The shop refuses, and the order stays Placed.
       actual: The order becomes Packed while Payments says "Nothing has been charged."
+    signature:
+      subject: pack, ship
+      condition: unpaid, not pay, not paid, not payment, not charge, skip pay, skip paid, skip payment, from placed, placed to packed
+      wrong: accepted, pack
+      correct: refused, stay placed, remain placed, pack button
   - id: packed-order-not-cancellable
     requirement: order-states.cancel
     kind: state
@@ -84,6 +94,13 @@ defects:
         - Tap Cancel.
       expected: The order becomes Cancelled and is refunded.
       actual: The shop says "You can't cancel an order that is packed."
+    signature:
+      subject: cancel
+      condition: pack
+      wrong: refused, not cancel, stay packed, remain packed
+      correct: accepted, become cancelled, is cancelled, be cancelled
+      unless: ship, delivered
+      unless_steps: ship
   - id: paid-order-charged-again
     requirement: order-states.payment
     kind: state
@@ -100,6 +117,12 @@ defects:
         - Tap Pay again.
       expected: The second payment is refused, and one charge is listed.
       actual: Payments lists two charges of $29.99.
+    signature:
+      subject: pay, paid, payment, charge
+      condition: again, duplicate, second, 2 charge, 2 payments, 2 times, multiple, many times, already paid, more than once
+      wrong: accepted, duplicate, charge again, 2 charge, 2 payments, 2 times, second charge, charge second
+      correct: refused, only once, charge once, 1 charge, 1 payment
+      unless: declined, timeout, 0002, 0119, refund
   - id: cancel-does-not-restock
     requirement: order-states.stock
     kind: state
@@ -116,6 +139,11 @@ defects:
         - Open Camp lantern again.
       expected: The page says "25 in stock".
       actual: The page says "24 in stock".
+    signature:
+      subject: stock, restock
+      condition: cancel, cancellation
+      wrong: stay, remain, still, 24, lower, wrong, lost, not put, not come, not go, not add, not update, not change, not release
+      correct: restore, restock, back, increase, return, 25
   - id: return-not-refunded
     requirement: order-states.refund
     kind: state
@@ -132,3 +160,9 @@ defects:
         - Read the Payments section.
       expected: The order is Returned and $33.00 is shown as refunded.
       actual: The order is Returned, but the payment still says "Charged to card 4242".
+    signature:
+      subject: refund, money, payment, charge
+      condition: return
+      wrong: still charge, stay charge, remain charge, says charge, keep money, not money, not back
+      correct: refund, money back
+      unless: 31, 5768, more than 30, not delivered, delivery fee

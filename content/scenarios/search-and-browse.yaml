@@ -57,6 +57,12 @@ defects:
       expected: The same 3 products as for "lantern".
       actual: The page says "No products found".
     after_incomplete_fix: A capital first letter works, but capitals anywhere else, as in LANTERN, still find nothing.
+    signature:
+      subject: search
+      condition: capital, capitalized, uppercase, upper case, case sensitive, big letter, caps
+      wrong: sensitive, nothing, empty, 0, refused, not result, not product, not accepted, only lowercase, only small
+      correct: find, found, same, insensitive, 3
+      unless: description, misspelled, typo
   - id: search-keeps-outer-spaces
     requirement: search-and-browse.spaces
     kind: validation
@@ -72,6 +78,12 @@ defects:
         - Type lantern followed by one space, and tap Search.
       expected: The space is ignored and 3 products are found.
       actual: The page says "No products found".
+    signature:
+      subject: search
+      condition: space, blank, not trim
+      wrong: nothing, empty, 0, break, refused, not result, not product, not accepted
+      correct: find, found, same, ignore, trim, 3
+      unless: middle, between, inside
   - id: in-stock-filter-hides-last-unit
     requirement: search-and-browse.in-stock
     kind: boundary
@@ -87,6 +99,12 @@ defects:
         - Turn on In stock only.
       expected: Wildflower honey stays in the list.
       actual: Wildflower honey disappears, and the count drops from 7 products to 6.
+    signature:
+      subject: in stock, stock filter, filter
+      condition: 1, last, honey, available
+      wrong: missing, remove, exclude, filter out, not list
+      correct: stay, show, shown, remain, visible
+      unless: sold out, out of stock, 0
   - id: price-sorted-as-text
     requirement: search-and-browse.sorting
     kind: sorting-and-paging
@@ -103,6 +121,12 @@ defects:
         - Read the first five prices.
       expected: Prices rise from the cheapest, $4.99.
       actual: The prices are $10.00, $11.00, $11.50, $119.00 and $12.00.
+    signature:
+      subject: sort, low high, high low
+      condition: price
+      wrong: text, string, alphabet*, lexicograph*, first digit, 119, wrong, mixed, random, not order, not correct, not accepted
+      correct: numeric*, 4.99, ascending, cheapest first
+      unless: name, equal price, same price
   - id: page-repeats-product
     requirement: search-and-browse.page-size
     kind: sorting-and-paging
@@ -118,6 +142,11 @@ defects:
         - Tap Next.
       expected: Page 2 has 12 products and starts with Constellation mug.
       actual: Page 2 has 13 products and starts with Cast-iron teapot again.
+    signature:
+      subject: page, pagination
+      condition: product, teapot
+      wrong: duplicate, again, same product, same teapot, both pages, on 2 pages, overlap, 13
+      correct: once, only 1 page, unique
   - id: last-page-missing
     requirement: search-and-browse.all-pages
     kind: sorting-and-paging
@@ -133,3 +162,9 @@ defects:
         - Tap Next until it is disabled.
       expected: There are 4 pages, and the last ends with Moon phase calendar.
       actual: The list stops at "Page 3 of 3" with Dream journal. The last 4 products never appear.
+    signature:
+      subject: page, pagination, next, catalog
+      condition: 3, 4, 36, 40, last, fourth
+      wrong: missing, 36, 3 of 3, only 3 pages, stop 3, end 3, disable 3, unreachable, not reach, not appear, not 4, not fourth, not page
+      correct: 4 pages, 4 of 4, all 40
+      unless: 4 of 4, only 4, filter, search, category

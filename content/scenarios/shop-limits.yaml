@@ -73,6 +73,12 @@ defects:
         - Enter NIGHT10 and tap Apply.
       expected: The coupon takes $10.00 off.
       actual: The shop says "NIGHT10 needs a subtotal of $50.00 or more." and gives no discount.
+    signature:
+      subject: coupon
+      condition: 50, exact, boundary, threshold, at minimum
+      wrong: refused, needs subtotal, is invalid, not coupon, nothing
+      correct: accepted, 10 off, 40, 45
+      unless: 49, 49.*, 54.99, 24.99, under 50, below 50, less 50, almost, brass, spring5, already used, second order
   - id: delivery-charged-at-threshold
     requirement: shop-limits.delivery
     kind: boundary
@@ -89,6 +95,12 @@ defects:
       expected: Delivery is free and the total is $75.00.
       actual: Delivery is $5.00 and the total is $80.00.
     after_incomplete_fix: A subtotal of $75.00 ships free, but $85.00 with NIGHT10, which is $75.00 after the coupon, still pays $5.00.
+    signature:
+      subject: delivery
+      condition: 75, exact, boundary, threshold
+      wrong: 5, 80, charge, fee, pay, paid, refused, not accepted
+      correct: free, free of charge, 0
+      unless: 74, 74.*, 84.99, 65, under 75, below 75, less 75, almost, blanket, express, coupon
   - id: quantity-eleven-accepted
     requirement: shop-limits.quantity
     kind: boundary
@@ -105,6 +117,12 @@ defects:
       expected: The shop refuses and says that the limit is 10.
       actual: 11 lanterns are added. A quantity of 12 is refused.
     after_incomplete_fix: A quantity of 11 is refused, but now so is 10, which the rule allows.
+    signature:
+      subject: quantity, basket, product, limit, 11 lanterns
+      condition: 11, more than 10, over 10, above 10
+      wrong: accepted, exceed, basket 11, 11 basket, not enforce
+      correct: refused
+      unless: different products, characters
   - id: last-unit-refused
     requirement: shop-limits.stock
     kind: boundary
@@ -120,6 +138,12 @@ defects:
         - Set the quantity to 3 and tap Add to basket.
       expected: All 3 are added.
       actual: The shop says "We have only 3 of Red-light headlamp in stock." and adds nothing. 2 can be added.
+    signature:
+      subject: stock, headlamp, left, last quantity, last product
+      condition: 3, last, equal, all, exact, remaining
+      wrong: refused, have only, only 2, not buy, not order, nothing
+      correct: accepted
+      unless: 4, 5, more than stock, more than left, is sold out, marked sold out
   - id: password-length-off-by-one
     requirement: shop-limits.password
     kind: boundary
@@ -137,6 +161,11 @@ defects:
       expected: The shop refuses with "Use 8 to 64 characters."
       actual: The password is changed. One of 65 characters is accepted too, while 6 and 66 are refused.
     after_incomplete_fix: Seven characters are refused, but 65 are still accepted.
+    signature:
+      subject: password
+      condition: 7, 65, less than 8, under 8, shorter than 8, more than 64, over 64, longer than 64
+      wrong: accepted, change, update, not enforce
+      correct: refused
   - id: return-refused-on-last-day
     requirement: shop-limits.returns
     kind: boundary
@@ -153,3 +182,9 @@ defects:
         - Tap Return.
       expected: The order becomes Returned and is refunded.
       actual: The shop says "Orders can be returned for 30 days after delivery." and the order stays Delivered.
+    signature:
+      subject: return
+      condition: 30, last day, final day, 5773
+      wrong: refused, not return, stay delivered, only 29
+      correct: accepted, refund, become returned, is returned
+      unless: 31, 32, 35, 40, 45, 5768, more than 30, over 30, older than 30, not delivered

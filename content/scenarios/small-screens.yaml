@@ -47,6 +47,11 @@ defects:
         - Read the name on the first product card.
       expected: The card shows "Paper moon lantern" in full.
       actual: The name is cut off in its second word. Most other cards are the same.
+    signature:
+      subject: name, title
+      wrong: cut, truncate, clip, crop, chop, ellipsis, incomplete, half, partly, partial, only part, not fit, not visible
+      correct: full, fully, wrap, next line, second line, 2 lines, whole, complete, completely
+      unless: category, categories
   - id: checkout-overflows
     requirement: small-screens.width
     kind: layout
@@ -63,6 +68,11 @@ defects:
       expected: The order summary and the address form fit the screen.
       actual: Both run past the right edge. The total appears only after scrolling sideways.
     after_incomplete_fix: The address form fits, but the order summary above it still runs off the screen.
+    signature:
+      subject: checkout, check out, address form, order summary
+      wrong: wide, wider, overflow, sideways, horizontal*, off screen, out of screen, outside, right edge, scroll right, swipe right, cut
+      correct: fit
+      unless: category, categories, vertical*, scroll down
   - id: price-low-contrast
     requirement: small-screens.contrast
     kind: accessibility
@@ -78,6 +88,11 @@ defects:
         - Look at the price under its name.
       expected: The price is dark on the light background, with a contrast of at least 4.5 to 1.
       actual: The price is pale beige on cream and almost invisible.
+    signature:
+      subject: price
+      wrong: pale, faint, faded, beige, blend, invisible, unreadable, barely, low contrast, contrast low, poor contrast, bad contrast, hard read, hard see, difficult read, difficult see, too light, very light, not read, not see, not contrast, not visible, not enough
+      correct: dark, readable, clearly, 4.5
+      unless: checkout
   - id: stepper-too-small
     requirement: small-screens.targets
     kind: accessibility
@@ -93,6 +108,11 @@ defects:
         - Try to tap the plus button with a thumb.
       expected: The quantity buttons are at least 44 points square, as on the product page.
       actual: They are less than half that size, and taps easily land on the wrong control.
+    signature:
+      subject: plus, minus, stepper, quantity
+      condition: basket
+      wrong: small, smaller, tiny, little, hard tap, hard press, hard hit, difficult, less 44, under 44, below 44, smaller 44
+      correct: 44, big, bigger, large, larger
   - id: account-labels-hidden
     requirement: small-screens.labels
     kind: accessibility
@@ -108,6 +128,12 @@ defects:
         - Look at the fields under Your details and Change password.
       expected: Each field has a label, such as Phone or New password.
       actual: No field has a label, so the three empty ones can't be told apart.
+    signature:
+      subject: label, caption, field, input, unlabeled, unlabelled
+      condition: account, profile, password
+      wrong: not label, not caption, not name, not title, label missing, missing label, unlabeled, unlabelled
+      correct: have label, has label, visible label
+      unless: placeholder, checkout
   - id: image-description-is-filename
     requirement: small-screens.image-text
     kind: accessibility
@@ -123,3 +149,7 @@ defects:
         - Touch the picture with a screen reader on, or open GET /shop/api/products/104 in the inspector.
       expected: The picture's description is "Camp lantern".
       actual: The description is "IMG_0104_final.png". Every product has one like it.
+    signature:
+      subject: alt, description, screen reader, voiceover, talkback
+      wrong: filename, file, file name, name of file, img_*, png
+      correct: product name, name of product

@@ -56,6 +56,11 @@ defects:
         - In the basket, lower the quantity to 1.
       expected: The discount is gone, and the total is $30.00 with standard delivery.
       actual: $10.00 is still taken off the $25.00 subtotal, and the total is $20.00.
+    signature:
+      subject: coupon
+      condition: below, under, less, drop, lower, reduce, remove, decrease, 25
+      wrong: stay, still, remain, keep, kept, not recalculate, not recheck
+      correct: missing, remove, cancel, not coupon
   - id: add-again-replaces-quantity
     requirement: unscripted-shopping.add
     kind: state
@@ -72,6 +77,12 @@ defects:
         - Open the basket.
       expected: The basket holds 5 lanterns.
       actual: The basket holds 3.
+    signature:
+      subject: quantity, add, basket
+      condition: again, second, same product, already, more, 2 times
+      wrong: replace, overwrite, overwritten, override, reset, only last, only 3, has 3, is 3, show 3, not add
+      correct: 5, sum, increase, accumulate, add up
+      unless: 11, more than 10, limit
   - id: blank-review-accepted
     requirement: unscripted-shopping.review-length
     kind: validation
@@ -87,6 +98,12 @@ defects:
         - Type 12 spaces as the review and tap Post review.
       expected: The shop refuses with "Write 10 to 500 characters."
       actual: The review is posted with no text.
+    signature:
+      subject: review
+      condition: space, blank, empty
+      wrong: accepted, publish
+      correct: refused
+      unless: trim, leading, trailing, beginning, at start, at end
   - id: second-review-accepted
     requirement: unscripted-shopping.one-review
     kind: state
@@ -102,6 +119,13 @@ defects:
         - Post another 5-star review, "Still bright".
       expected: The second is refused, because the product has already been reviewed.
       actual: Both reviews are listed, and both count toward the rating.
+    signature:
+      subject: review
+      condition: again, second, duplicate, 2 review, 2 times, multiple, more than 1, more than once, several, many, both, same product
+      wrong: accepted, duplicate, both, publish
+      correct: refused, only 1
+      unless: remove, different product, another product, other customers
+      unless_steps: remove
   - id: review-characters-corrupted
     requirement: unscripted-shopping.review-text
     kind: content
@@ -119,6 +143,12 @@ defects:
       expected: The review says "Lit our café".
       actual: The review says "Lit our caf?". Emoji become question marks too.
     after_incomplete_fix: Accented letters and other alphabets are kept, but most emoji still turn into question marks.
+    signature:
+      subject: review
+      condition: emoji, smiley, accent, unicode, cyrillic, russian, chinese, umlaut, special, café, é, language, not english, not latin, not ascii
+      wrong: question mark, corrupt, garble, mangle, replace, broken, turn, become, missing, caf
+      correct: exactly, as written, as typed, same
+      unless: html, tag
   - id: average-rating-rounded-down
     requirement: unscripted-shopping.average
     kind: calculation
@@ -135,3 +165,8 @@ defects:
         - Read the rating beside the price.
       expected: The rating is 3.9.
       actual: The rating is 3.0. Every rating in the catalog ends in .0.
+    signature:
+      subject: rating, average, score
+      wrong: round down, rounded down, floor, truncate, cut, whole, integer, 3.0, 4.0, wrong, lower
+      correct: 3.9, decimal
+      unless: 2 decimal, half

@@ -106,6 +106,7 @@ function buildLesson(courseId: string, id: string, title: string): Lesson {
       message: "Third complaint tonight. Can you look?",
     },
     steps: [...theorySteps, ...taskSteps],
+    scenarioId: null,
     resolution: { time: "02:31", title: "Bug found", body: "One missing equals sign." },
     cards: [{ id: `${id}.card`, front: "Where do bugs gather?", back: "At the edges" }],
     questions: [

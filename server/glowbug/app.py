@@ -18,6 +18,7 @@ from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
 from glowbug.pages.router import router as pages_router
+from glowbug.practice.router import router as practice_router
 from glowbug.sandboxes.owners import AccountShopOwners
 from glowbug.sandboxes.router import router as sandboxes_router
 from glowbug.services import Services
@@ -59,6 +60,7 @@ def create_api() -> FastAPI:
     app.include_router(accounts_router, prefix="/v1")
     app.include_router(sandboxes_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")
+    app.include_router(practice_router, prefix="/v1")
     app.include_router(sql_console_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
     return app

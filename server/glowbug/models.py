@@ -4,6 +4,7 @@ import glowbug.accounts.models
 import glowbug.billing.models
 import glowbug.content.models
 import glowbug.core.rate_limits
+import glowbug.practice.models
 import glowbug.problem_reports.models
 import glowbug.progress.models
 import glowbug.sandboxes.models

@@ -74,3 +74,10 @@ async def test_solution_cannot_be_downloaded(client, scenario, publish_content):
     response = await client.get("/v1/content/documents/scenarioSolution/account-forms")
 
     assert response.status_code == 422
+
+
+def test_lesson_must_link_to_existing_scenario(content):
+    lesson = next(file for file in content.files.values() if "resolution" in file)
+    lesson["scenario"] = "nowhere"
+
+    assert get_causes(content) == ["scenario 'nowhere' is not in scenarios/"]

@@ -2,6 +2,7 @@ id: bug-life-cycle
 title: “That's not a bug”
 topic: Life cycle, trackers and disputed bugs
 minutes: 10
+scenario: shop-limits
 brief:
   time: "23:45"
   sender: developer

@@ -2,6 +2,7 @@ id: bug-report-anatomy
 title: “Basket broken”, and a day lost
 topic: Anatomy and titles
 minutes: 9
+scenario: opening-night
 brief:
   time: "22:15"
   sender: developer

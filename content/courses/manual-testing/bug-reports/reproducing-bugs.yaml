@@ -2,6 +2,7 @@ id: reproducing-bugs
 title: The parcel that went to the old address
 topic: Reproducing and isolating
 minutes: 10
+scenario: checkout-complaints
 brief:
   time: "00:25"
   sender: support

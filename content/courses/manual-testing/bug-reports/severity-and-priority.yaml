@@ -2,6 +2,7 @@ id: severity-and-priority
 title: Four bugs and one Tomas
 topic: Severity and priority
 minutes: 9
+scenario: order-states
 brief:
   time: "02:30"
   sender: product-manager

@@ -2,6 +2,7 @@ id: boundary-values
 title: The coupon that failed at exactly $50
 topic: Boundary values
 minutes: 9
+scenario: shop-limits
 brief:
   time: "02:14"
   sender: support

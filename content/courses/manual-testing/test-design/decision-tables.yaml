@@ -2,6 +2,7 @@ id: decision-tables
 title: The members who got express for nothing
 topic: Decision tables
 minutes: 10
+scenario: delivery-rules
 brief:
   time: "00:40"
   sender: warehouse

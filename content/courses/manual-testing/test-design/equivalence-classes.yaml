@@ -2,6 +2,7 @@ id: equivalence-classes
 title: Six baskets passed. Is that enough?
 topic: Equivalence classes
 minutes: 9
+scenario: account-forms
 brief:
   time: "22:10"
   sender: product-manager

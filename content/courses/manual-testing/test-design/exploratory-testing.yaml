@@ -2,6 +2,7 @@ id: exploratory-testing
 title: Every test passed, and nobody feels safe
 topic: Exploratory and negative testing
 minutes: 10
+scenario: unscripted-shopping
 brief:
   time: "04:10"
   sender: test-lead

@@ -2,6 +2,7 @@ id: pairwise
 title: Too many ways to pay, and one hour
 topic: Pairwise testing
 minutes: 10
+scenario: delivery-rules
 brief:
   time: "01:00"
   sender: test-lead

@@ -2,6 +2,7 @@ id: state-transitions
 title: Cancelled, refunded and on the truck
 topic: State transitions
 minutes: 10
+scenario: order-states
 brief:
   time: "03:05"
   sender: warehouse

@@ -2,6 +2,7 @@ id: test-cases
 title: The test that only Maren could run
 topic: Test cases and checklists
 minutes: 9
+scenario: search-and-browse
 brief:
   time: "23:20"
   sender: support

@@ -14,6 +14,7 @@ def check_scenarios(tree: SourceTree) -> Iterator[ContentViolation]:
     yield from check_unique(
         "scenario order", [(file, ("order",), str(file.value.order)) for file in tree.scenarios]
     )
+    yield from _check_lesson_links(tree)
     for file in tree.scenarios:
         scenario = file.value
         sender = scenario.mission.sender
@@ -29,6 +30,14 @@ def check_scenarios(tree: SourceTree) -> Iterator[ContentViolation]:
         else:
             yield from _check_requirements(file)
             yield from _check_seeded_defects(file)
+
+
+def _check_lesson_links(tree: SourceTree) -> Iterator[ContentViolation]:
+    for lesson in tree.active_lessons:
+        scenario_id = lesson.value.scenario
+        if scenario_id and not (tree.directory / "scenarios" / f"{scenario_id}.yaml").is_file():
+            cause = f"scenario '{scenario_id}' is not in scenarios/"
+            yield lesson.create_violation(("scenario",), cause)
 
 
 def _check_requirements(file: SourceFile[ScenarioSource]) -> Iterator[ContentViolation]:

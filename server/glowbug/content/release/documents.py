@@ -112,6 +112,7 @@ def _build_lesson(tree: SourceTree, source: LessonSource, course_id: str, module
         brief=_build_brief(tree, source.brief),
         steps=[_build_step(tree, step) for step in filter_active(source.steps)],
         resolution=source.resolution,
+        scenario_id=source.scenario,
         cards=[*filter_active(source.cards)],
         questions=[*filter_active(source.questions)],
     )

@@ -73,6 +73,9 @@ class Lesson(BaseDocument):
     brief: Brief
     steps: list[Step]
     resolution: Resolution
+    scenario_id: ContentId | None = Field(
+        default=None, description="The scenario that practices this lesson."
+    )
     cards: list[Card]
     questions: list[Question]
 

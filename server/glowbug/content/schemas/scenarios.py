@@ -48,6 +48,17 @@ class ModelReport(ContentSchema):
     actual: PlainText
 
 
+class Signature(ContentSchema):
+    """How reports word a defect. A field holds comma-separated alternative phrases."""
+
+    subject: PlainText
+    condition: str = ""
+    wrong: PlainText
+    correct: str = ""
+    unless: str = ""
+    unless_steps: str = ""
+
+
 class DefectDescription(ContentSchema):
     id: ContentId
     requirement: ContentId
@@ -57,6 +68,7 @@ class DefectDescription(ContentSchema):
     severity_reason: PlainText
     report: ModelReport
     after_incomplete_fix: PlainText | None = None
+    signature: Signature | None = None
 
 
 class ScenarioSource(ContentSchema):

@@ -117,5 +117,6 @@ class LessonSource(Retirable):
     brief: BriefSource
     steps: list[StepSource]
     resolution: Resolution
+    scenario: ContentId | None = None
     cards: list[CardSource]
     questions: list[QuestionSource]

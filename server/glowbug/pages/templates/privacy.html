@@ -30,6 +30,10 @@
     not your name.
   </li>
   <li>
+    <strong>Your practice work:</strong> your bug reports, with the device details that you leave in
+    them, your test cases, and the hints you asked for.
+  </li>
+  <li>
     <strong>Your plan:</strong> the product, its expiry date, whether it is a trial or renews, and
     the store’s ID for the subscription. The store takes the payment; we never see your card.
   </li>

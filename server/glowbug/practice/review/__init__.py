@@ -1,0 +1,1 @@
+"""The review of a bug report. Nothing here reads the database."""

@@ -1,0 +1,180 @@
+"""Compares a report with one defect's signature.
+
+The title, the actual result and the expected result each vote on whether the reporter saw the
+defect's wrong behavior or the correct one. The votes tell "11 is accepted" from "11 is refused",
+which share every keyword.
+"""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from enum import IntEnum
+from itertools import takewhile
+
+from glowbug.content.schemas.scenarios import DefectDescription, Signature
+from glowbug.practice.review import vocabulary
+from glowbug.practice.review.phrases import (
+    find_mentions,
+    is_affirmed,
+    is_mentioned,
+)
+from glowbug.practice.review.text import Clause, extract_content_words, get_stems
+
+CONTRAST_WORDS = frozenset({"instead", "rather"})
+# For a defect without a signature: the share of its title's words that a report must use.
+MIN_TITLE_OVERLAP = 0.5
+
+
+class Fit(IntEnum):
+    """How far a report describes a defect, worst first."""
+
+    UNRELATED = 0
+    NO_RESULT = 1
+    CORRECT_BEHAVIOR = 2
+    NO_CONDITION = 3
+    COMPLETE = 4
+
+
+@dataclass(frozen=True)
+class ParsedReport:
+    title: list[Clause]
+    steps: list[Clause]
+    expected: list[Clause]
+    actual: list[Clause]
+
+    @property
+    def claims(self) -> list[Clause]:
+        return [*self.title, *self.expected, *self.actual]
+
+    @property
+    def clauses(self) -> list[Clause]:
+        return [*self.claims, *self.steps]
+
+
+@dataclass(frozen=True)
+class Match:
+    defect: DefectDescription
+    fit: Fit
+    score: float = 0
+    """Ranks matches of equal `fit`."""
+
+
+def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
+    signature = defect.signature
+    if signature is None:
+        return match_model_report(report, defect)
+    if not is_mentioned(signature.subject, report.claims):
+        return Match(defect, Fit.UNRELATED)
+
+    title_vote, actual_vote, expected_vote = collect_votes(report, signature)
+    vote_total = title_vote + actual_vote + expected_vote
+    score = (
+        vote_total
+        + is_mentioned(signature.subject, report.title)
+        + is_affirmed(signature.condition, report.title)
+        + 2 * measure_overlap(defect.report.title, report.claims)
+    )
+    if vote_total < 0 or describes_excluded_case(report, signature):
+        return Match(defect, Fit.CORRECT_BEHAVIOR, score)
+    if vote_total == 0 or max(title_vote, actual_vote) < 1:
+        return Match(defect, Fit.NO_RESULT, score)
+    if signature.condition and not is_affirmed(signature.condition, report.clauses):
+        return Match(defect, Fit.NO_CONDITION, score)
+    return Match(defect, Fit.COMPLETE, score)
+
+
+def match_model_report(report: ParsedReport, defect: DefectDescription) -> Match:
+    """Match by shared words. The actual result must not be nearer to the model's expected one."""
+    model = defect.report
+    overlap = measure_overlap(model.title, report.clauses)
+    if overlap < MIN_TITLE_OVERLAP:
+        return Match(defect, Fit.UNRELATED)
+    failure = f"{model.title} {model.actual}"
+    failure_stems = get_stems(extract_content_words(failure))
+    success_stems = get_stems(extract_content_words(model.expected))
+    actual_stems, expected_stems = collect_stems(report.actual), collect_stems(report.expected)
+    agreement = sum(
+        (stem in actual_stems) - (stem in expected_stems) for stem in failure_stems - success_stems
+    ) + sum(
+        (stem in expected_stems) - (stem in actual_stems) for stem in success_stems - failure_stems
+    )
+    if agreement == 0:
+        return Match(defect, Fit.NO_RESULT, overlap)
+    fit = Fit.COMPLETE if agreement > 0 else Fit.CORRECT_BEHAVIOR
+    return Match(defect, fit, 4 * overlap + 2 * measure_overlap(failure, report.claims))
+
+
+def collect_votes(report: ParsedReport, signature: Signature) -> tuple[int, int, int]:
+    """Return the votes of title, actual and expected: 1 for the defect, -1 against, or 0."""
+    observation_ends = CONTRAST_WORDS | vocabulary.OBLIGATION_WORDS
+    return (
+        classify_field(truncate_clauses(report.title, observation_ends), signature),
+        classify_field(truncate_clauses(report.actual, observation_ends), signature),
+        -classify_field(truncate_clauses(report.expected, CONTRAST_WORDS), signature),
+    )
+
+
+def truncate_clauses(clauses: list[Clause], end_words: Collection[str]) -> list[Clause]:
+    return [list(takewhile(lambda token: token.word not in end_words, item)) for item in clauses]
+
+
+def classify_field(clauses: list[Clause], signature: Signature) -> int:
+    """Return the class of the clause that is most about the defect, among those that have one."""
+    ordered_clauses = sorted(
+        clauses,
+        key=lambda clause: (
+            is_affirmed(signature.unless, [clause]),
+            not is_affirmed(signature.condition, [clause]),
+            not is_mentioned(signature.subject, [clause]),
+        ),
+    )
+    for clause in ordered_clauses:
+        [main_clause] = truncate_clauses([clause], vocabulary.SUBORDINATING_WORDS)
+        if vote := classify_clause(main_clause, signature) or classify_clause(clause, signature):
+            return vote
+    return 0
+
+
+def classify_clause(clause: Clause, signature: Signature) -> int:
+    """Return 1 if `clause` states the wrong behavior, -1 for the correct one, and 0 for neither.
+
+    A negated mention decides, as in "saving does not work". Otherwise the last one does, because
+    the predicate follows the subject, as in "adding 3 is refused".
+    """
+    votes = {
+        (item.is_negated, item.end_index, item.term_count): vote if item.is_affirmed else -vote
+        for source, vote in ((signature.correct, -1), (signature.wrong, 1))
+        for item in find_mentions(source, clause)
+        if item.is_negated or not is_reporter_action(clause, item.start_index)
+    }
+    return votes[max(votes)] if votes else 0
+
+
+def is_reporter_action(clause: Clause, index: int) -> bool:
+    is_function_word = clause[index].word in vocabulary.FUNCTION_WORDS
+    return (
+        index > 0 and not is_function_word and clause[index - 1].word in vocabulary.ACTION_PREFIXES
+    )
+
+
+def describes_excluded_case(report: ParsedReport, signature: Signature) -> bool:
+    """A report that leads with the condition may still name an excluded case for comparison."""
+    if is_affirmed(signature.unless_steps, report.steps):
+        return True
+    for clause in report.title:
+        if is_affirmed(signature.unless, [clause]):
+            return True
+        if is_affirmed(signature.condition, [clause]):
+            return is_affirmed(signature.unless, report.steps) and not is_affirmed(
+                signature.condition, report.steps
+            )
+    return is_affirmed(signature.unless, [*report.steps, *report.actual[:1]])
+
+
+def collect_stems(clauses: list[Clause]) -> set[str]:
+    return {token.stem for clause in clauses for token in clause}
+
+
+def measure_overlap(text: str, clauses: list[Clause]) -> float:
+    """Return the share of the content words of `text` that `clauses` use."""
+    words = set(extract_content_words(text))
+    return sum(is_mentioned(word, clauses) for word in words) / len(words)

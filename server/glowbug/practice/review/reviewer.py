@@ -1,0 +1,118 @@
+"""Decides the outcome of a bug report."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from glowbug.content.schemas.scenarios import DefectDescription
+from glowbug.practice.review import vocabulary
+from glowbug.practice.review.matcher import Fit, ParsedReport, match_defect
+from glowbug.practice.review.phrases import is_affirmed
+from glowbug.practice.review.text import (
+    SENTENCE_END,
+    SpellingCorrector,
+    extract_words,
+    parse_clauses,
+)
+from glowbug.practice.schemas import Outcome, Reason, ReportText
+
+MAX_CONTENT_WORD_RUN = 7
+MIN_MEASURED_WORD_COUNT = 15
+MIN_FUNCTION_WORD_SHARE = 0.06
+# A rival match with at least this score is described as fully as a report's only defect.
+MIN_RIVAL_SCORE = 4.5
+MAX_DESCRIBED_DEFECT_COUNT = 2
+# An untriggered defect is chosen over a triggered one only if its score is higher by this much.
+TRIGGERED_BONUS = 1.5
+
+GENERAL_WORDS = frozenset().union(
+    vocabulary.FUNCTION_WORDS,
+    vocabulary.CLAUSE_CONJUNCTIONS,
+    vocabulary.OBLIGATION_WORDS,
+    vocabulary.ACTION_PREFIXES,
+    vocabulary.NEGATIONS,
+    vocabulary.TRANSPARENT_VERBS,
+    vocabulary.EXISTENCE_VERBS,
+    vocabulary.VAGUE_WORDS,
+    vocabulary.SYNONYMS,
+    *map(str.split, vocabulary.SYNONYMS.values()),
+)
+
+UNMATCHED_VERDICTS: dict[Fit, tuple[Outcome, Reason]] = {
+    Fit.UNRELATED: ("not_reproduced", "no_match"),
+    Fit.NO_RESULT: ("needs_more_detail", "no_result"),
+    Fit.CORRECT_BEHAVIOR: ("not_reproduced", "as_required"),
+    Fit.NO_CONDITION: ("needs_more_detail", "no_condition"),
+}
+
+
+@dataclass(frozen=True)
+class Verdict:
+    outcome: Outcome
+    reason: Reason | None = None
+    defect: DefectDescription | None = None
+    """Set when `outcome` is confirmed or duplicate."""
+
+
+def review_report(
+    report: ReportText,
+    defects: Sequence[DefectDescription],
+    triggered_ids: Collection[str],
+    confirmed_ids: Collection[str] = (),
+) -> Verdict:
+    """Review `report` against one scenario's `defects`."""
+    if is_keyword_list(report):
+        return Verdict("needs_more_detail", "keyword_list")
+    if extract_words(report.expected) == extract_words(report.actual):
+        return Verdict("needs_more_detail", "same_results")
+    parsed_report = parse_report(report, defects)
+    if is_affirmed(vocabulary.WISH_PHRASES, [*parsed_report.title, *parsed_report.expected[:1]]):
+        return Verdict("not_reproduced", "wish")
+
+    matches = [match_defect(parsed_report, defect) for defect in defects]
+    described_count = sum(
+        match.fit is Fit.COMPLETE and match.score >= MIN_RIVAL_SCORE for match in matches
+    )
+    if described_count > MAX_DESCRIBED_DEFECT_COUNT:
+        return Verdict("needs_more_detail", "several_defects")
+    best_match = max(
+        matches,
+        key=lambda match: (
+            match.fit,
+            match.score + TRIGGERED_BONUS * (match.defect.id in triggered_ids),
+        ),
+    )
+    defect = best_match.defect
+    if best_match.fit is not Fit.COMPLETE:
+        return Verdict(*UNMATCHED_VERDICTS[best_match.fit])
+    if defect.id in confirmed_ids:
+        return Verdict("duplicate", defect=defect)
+    if defect.id not in triggered_ids:
+        return Verdict("not_reproduced", "not_triggered")
+    return Verdict("confirmed", defect=defect)
+
+
+def parse_report(report: ReportText, defects: Sequence[DefectDescription]) -> ParsedReport:
+    scenario_text = " ".join(defect.model_dump_json() for defect in defects)
+    corrector = SpellingCorrector(GENERAL_WORDS.union(extract_words(scenario_text)))
+    fields = (report.title, report.steps, report.expected, report.actual)
+    return ParsedReport(*(parse_clauses(text, corrector) for text in fields))
+
+
+def is_keyword_list(report: ReportText) -> bool:
+    """Even terse sentences have function words between their keywords."""
+    claims = f"{report.title}\n{report.expected}\n{report.actual}"
+    sentences = [
+        [word in vocabulary.FUNCTION_WORDS for word in extract_words(sentence) if word.isalpha()]
+        for sentence in SENTENCE_END.split(claims)
+    ]
+    has_long_run = any(
+        not is_function_word and len(list(run)) > MAX_CONTENT_WORD_RUN
+        for sentence in sentences
+        for is_function_word, run in groupby(sentence)
+    )
+    word_count = sum(map(len, sentences))
+    return has_long_run or (
+        word_count >= MIN_MEASURED_WORD_COUNT
+        and sum(map(sum, sentences)) / word_count < MIN_FUNCTION_WORD_SHARE
+    )
