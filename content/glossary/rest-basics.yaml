@@ -87,11 +87,6 @@
   definition: A value that is either true or false.
   lesson: rest-validation
   clue: Either true or false
-- id: "null"
-  term: "null"
-  definition: A marker that means there is no value. It is not the same as zero or empty text.
-  lesson: rest-validation
-  clue: No value at all, not even zero
 - id: validation
   term: validation
   definition: Checking incoming data against the rules, and refusing data that breaks them.

@@ -22,7 +22,8 @@ class Block:
 def list_blocks(markdown):
     blocks = []
     for token in PARSER.parse(markdown):
-        if token.type == "fence":
+        # tests/sql_console/test_lesson_queries.py runs the SQL blocks, on two databases.
+        if token.type == "fence" and not token.info.startswith("sql"):
             language, *words = token.info.split() or [""]
             options = dict(word.partition("=")[::2] for word in words)
             blocks.append(Block(language, options, token.content))

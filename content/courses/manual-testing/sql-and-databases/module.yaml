@@ -1,0 +1,4 @@
+id: sql-and-databases
+title: SQL and databases
+order: 6
+lessons: [sql-select, sql-where, sql-join, sql-aggregates]
