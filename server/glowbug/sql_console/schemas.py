@@ -2,6 +2,7 @@
 
 from pydantic import Field
 
+from glowbug.content.schemas.sandboxes import SandboxExample
 from glowbug.core.schemas import Schema
 from glowbug.core.text import StorableText
 from practice_shop.sql.runner import Cell
@@ -27,8 +28,17 @@ class SqlSchema(Schema):
     tables: list[SqlTable]
 
 
+class SqlExampleList(Schema):
+    examples: list[SandboxExample]
+
+
 class RunSqlRequest(Schema):
     script: StorableText = Field(description="Statements separated by semicolons, as typed.")
+    scenario_id: StorableText | None = Field(
+        default=None,
+        description="A scenario whose `protocol` is `sql`. Without one, the data is that of the "
+        "lessons and challenges.",
+    )
 
 
 class SqlStatementResult(Schema):
@@ -60,3 +70,6 @@ class SqlRun(Schema):
     results: list[SqlStatementResult] = Field(description="One per statement before `error`.")
     error: SqlError | None
     duration_ms: int
+    completed_challenge_ids: list[str] = Field(
+        description="Those that this run was first to solve."
+    )

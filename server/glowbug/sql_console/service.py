@@ -7,17 +7,24 @@ from contextlib import asynccontextmanager
 from uuid import UUID
 from weakref import WeakValueDictionary
 
+from glowbug.core.database import Database
+from glowbug.core.errors import NotFoundError
 from glowbug.sql_console import schemas
+from glowbug.sql_console.challenges import complete_challenges
 from glowbug.sql_console.errors import (
     MAX_SCRIPT_CHARACTERS,
     MAX_STATEMENT_COUNT,
     ScriptTooLongError,
 )
+from practice_shop.defects.registry import DATA_SCENARIO_DEFECTS
+from practice_shop.service import get_or_create_shop_id, require_shop_row
+from practice_shop.sql.data_faults import build_setup_script, observe_defects
 from practice_shop.sql.database import LESSON_FAULTS_SCRIPT, count_rows
 from practice_shop.sql.diagnostics import diagnose_failure
-from practice_shop.sql.runner import TIMEOUT_MESSAGE, Failure, execute_statements
+from practice_shop.sql.runner import TIMEOUT_MESSAGE, Execution, Failure, execute_statements
 from practice_shop.sql.schema import metadata
 from practice_shop.sql.script import Statement, split_script
+from practice_shop.storage import get_defect_state, save_observations
 
 MAX_PROCESS_COUNT = 4
 
@@ -58,12 +65,42 @@ def describe_schema() -> schemas.SqlSchema:
     return schemas.SqlSchema(tables=tables)
 
 
-async def run_script(limiter: ProcessLimiter, user_id: UUID, script: str) -> schemas.SqlRun:
+async def run_on_lesson_data(
+    database: Database, limiter: ProcessLimiter, user_id: UUID, script: str
+) -> schemas.SqlRun:
     statements = parse_script(script)
     async with limiter.acquire_slot(user_id):
-        start_time = time.monotonic()
-        [execution] = await execute_statements(statements, [LESSON_FAULTS_SCRIPT])
-        duration_ms = round((time.monotonic() - start_time) * 1000)
+        execution, run = await execute_script(script, statements, LESSON_FAULTS_SCRIPT)
+    async with database.begin_session() as session:
+        run.completed_challenge_ids = await complete_challenges(session, user_id, execution)
+    return run
+
+
+async def run_on_scenario_data(
+    database: Database, limiter: ProcessLimiter, user_id: UUID, script: str, scenario_id: str
+) -> schemas.SqlRun:
+    """Run on the learner's state of the scenario. No connection is held while the script runs."""
+    defects = DATA_SCENARIO_DEFECTS.get(scenario_id)
+    if defects is None:
+        raise NotFoundError(f"scenarioId {scenario_id!r} is not a SQL scenario.")
+    statements = parse_script(script)
+    async with database.begin_session() as session:
+        shop = await require_shop_row(session, await get_or_create_shop_id(session, user_id))
+    defect_states = {defect: get_defect_state(shop, defect.id) for defect in defects}
+    async with limiter.acquire_slot(user_id):
+        execution, run = await execute_script(script, statements, build_setup_script(defect_states))
+        observations = await observe_defects(statements, execution, defect_states)
+    async with database.begin_session() as session:
+        await save_observations(session, shop.id, observations)
+    return run
+
+
+async def execute_script(
+    script: str, statements: list[Statement], setup_script: str
+) -> tuple[Execution, schemas.SqlRun]:
+    start_time = time.monotonic()
+    [execution] = await execute_statements(statements, [setup_script])
+    duration_ms = round((time.monotonic() - start_time) * 1000)
     results = [
         schemas.SqlStatementResult(
             command=statement.command, line=get_line(script, statement.offset), **vars(result)
@@ -72,7 +109,9 @@ async def run_script(limiter: ProcessLimiter, user_id: UUID, script: str) -> sch
     ]
     failure = execution.failure
     error = describe_failure(script, statements[len(results)], failure) if failure else None
-    return schemas.SqlRun(results=results, error=error, duration_ms=duration_ms)
+    return execution, schemas.SqlRun(
+        results=results, error=error, duration_ms=duration_ms, completed_challenge_ids=[]
+    )
 
 
 def parse_script(script: str) -> list[Statement]:

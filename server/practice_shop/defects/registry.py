@@ -4,6 +4,7 @@ from practice_shop.defects.definition import Defect
 from practice_shop.defects.scenarios import (
     account_forms,
     checkout_complaints,
+    data_audit,
     delivery_rules,
     graphql_api,
     grpc_api,
@@ -38,6 +39,7 @@ SANDBOX_SCENARIO_DEFECTS: dict[str, tuple[Defect, ...]] = {
     "websocket-api": websocket_api.DEFECTS,
     "soap-api": soap_api.DEFECTS,
 }
-SCENARIO_DEFECTS = STOREFRONT_SCENARIO_DEFECTS | SANDBOX_SCENARIO_DEFECTS
+DATA_SCENARIO_DEFECTS: dict[str, tuple[Defect, ...]] = {"data-audit": data_audit.DEFECTS}
+SCENARIO_DEFECTS = STOREFRONT_SCENARIO_DEFECTS | SANDBOX_SCENARIO_DEFECTS | DATA_SCENARIO_DEFECTS
 
 DEFECTS_BY_ID = {defect.id: defect for defects in SCENARIO_DEFECTS.values() for defect in defects}

@@ -139,10 +139,10 @@ class Execution:
 def main() -> None:
     request = json.loads(sys.stdin.buffer.readline())
     image = sys.stdin.buffer.read()
-    # SIGPROF's default action ends the process, even inside a single long SQLite call.
-    signal.setitimer(signal.ITIMER_PROF, MAX_CPU_SECONDS)
     outcomes = []
     for setup_script in request["setup_scripts"]:
+        # SIGPROF's default action ends the process, even inside a single long SQLite call.
+        signal.setitimer(signal.ITIMER_PROF, MAX_CPU_SECONDS)
         with closing(open_guarded_copy(image, setup_script)) as connection:
             outcomes.append(Execution(connection).run_statements(request["statements"]))
     signal.setitimer(signal.ITIMER_PROF, 0)

@@ -2,22 +2,20 @@ import asyncio
 
 import pytest
 
+from tests.support.sql_console import get_last_rows, run_sql
+
 ENDLESS_ROWS = "WITH RECURSIVE n(x) AS (SELECT 1 UNION ALL SELECT x + 1 FROM n)"
 
 
-async def run_sql(client, script):
-    response = await client.post("/v1/sql/runs", json={"script": script})
-    assert response.status_code == 200, response.text
-    return response.json()
-
-
-async def get_last_rows(client, script):
-    run = await run_sql(client, script)
-    assert run["error"] is None
-    return run["results"][-1]["rows"]
-
-
-@pytest.mark.parametrize(("method", "path"), [("GET", "/v1/sql/schema"), ("POST", "/v1/sql/runs")])
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        ("GET", "/v1/sql/schema"),
+        ("GET", "/v1/sql/examples"),
+        ("GET", "/v1/sql/challenges"),
+        ("POST", "/v1/sql/runs"),
+    ],
+)
 async def test_anonymous_caller_is_refused(anonymous_client, method, path):
     response = await anonymous_client.request(method, path, json={"script": "SELECT 1"})
 

@@ -17,6 +17,7 @@ from glowbug.content.schemas.documents import (
     Step,
     StepImage,
 )
+from glowbug.content.schemas.sandboxes import SQL_SANDBOX_ID, SandboxId
 from glowbug.content.schemas.sources import (
     BriefSource,
     ImageStepSource,
@@ -59,7 +60,7 @@ def build_exam_banks(tree: SourceTree) -> BuiltDocuments:
 def build_sandboxes(tree: SourceTree) -> BuiltDocuments:
     for source in (file.value for file in tree.sandboxes):
         sandbox = Sandbox(id=source.id, examples=source.examples, challenges=source.challenges)
-        yield sandbox, Plan.PLUS
+        yield sandbox, _get_sandbox_plan(source.id)
 
 
 def build_scenarios(tree: SourceTree) -> BuiltDocuments:
@@ -80,7 +81,7 @@ def build_scenarios(tree: SourceTree) -> BuiltDocuments:
             defects=source.defects,
             boundaries_by_requirement={item.id: item.boundaries for item in source.requirements},
         )
-        required_plan = Plan.PLUS if source.protocol else Plan.FREE
+        required_plan = _get_sandbox_plan(source.protocol) if source.protocol else Plan.FREE
         yield scenario, required_plan
         yield solution, required_plan
 
@@ -92,6 +93,10 @@ DOCUMENT_BUILDERS = (
     build_sandboxes,
     build_scenarios,
 )
+
+
+def _get_sandbox_plan(sandbox_id: SandboxId) -> Plan:
+    return Plan.FREE if sandbox_id == SQL_SANDBOX_ID else Plan.PLUS
 
 
 def _build_brief(tree: SourceTree, source: BriefSource) -> Brief:

@@ -22,7 +22,7 @@ from glowbug.content.schemas.lessons import (
     TaskStep,
     TextStep,
 )
-from glowbug.content.schemas.sandboxes import Challenge, SandboxExample
+from glowbug.content.schemas.sandboxes import Challenge, SandboxExample, SandboxId
 from glowbug.content.schemas.scenarios import (
     BoundaryValue,
     DefectDescription,
@@ -30,7 +30,6 @@ from glowbug.content.schemas.scenarios import (
     Requirement,
 )
 from glowbug.content.schemas.tasks import Task
-from practice_shop.sandbox.exchanges import SandboxProtocol
 
 
 class BaseDocument(ContentSchema):
@@ -112,8 +111,8 @@ class Scenario(BaseDocument):
     order: int
     difficulty: Difficulty
     topic: PlainText
-    protocol: SandboxProtocol | None = Field(
-        description="The API to test; null for the storefront."
+    protocol: SandboxId | None = Field(
+        description="The API to test, `sql` for the SQL console, or null for the storefront."
     )
     mission: Brief
     requirements: list[Requirement] = Field(description="Shown numbered from 1, in this order.")

@@ -1,12 +1,15 @@
 """The examples and challenges of an API sandbox."""
 
 import json
-from typing import Annotated
+from typing import Annotated, Final, Literal
 
 from pydantic import AfterValidator, Field
 
 from glowbug.content.schemas.fields import ContentId, ContentSchema, Markdown, PlainText
 from practice_shop.sandbox.exchanges import SandboxProtocol
+
+SQL_SANDBOX_ID: Final = "sql"
+SandboxId = SandboxProtocol | Literal["sql"]
 
 
 def validate_json_text(text: str) -> str:
@@ -29,6 +32,8 @@ class ChallengeGoal(ContentSchema):
     status: PlainText | None = None
     features: list[PlainText] = Field(default_factory=list)
     response: Annotated[str, AfterValidator(validate_json_text)] | None = None
+    rows: list[list[PlainText]] | None = None
+    """The SQL console's only condition: what a query must return."""
 
 
 class ChallengeText(ContentSchema):
@@ -45,6 +50,6 @@ class Challenge(ChallengeText):
 
 
 class SandboxSource(ContentSchema):
-    id: SandboxProtocol
+    id: SandboxId
     examples: list[SandboxExample] = Field(min_length=1)
     challenges: list[Challenge]

@@ -5,8 +5,8 @@ from typing import Literal
 from pydantic import Field
 
 from glowbug.content.schemas.fields import ContentId, ContentSchema, Markdown, PlainText
+from glowbug.content.schemas.sandboxes import SandboxId
 from glowbug.content.schemas.sources import BriefSource
-from practice_shop.sandbox.exchanges import SandboxProtocol
 
 Difficulty = Literal["easy", "medium", "hard"]
 Severity = Literal["low", "medium", "high", "critical"]
@@ -77,7 +77,7 @@ class ScenarioSource(ContentSchema):
     order: int
     difficulty: Difficulty
     topic: PlainText
-    protocol: SandboxProtocol | None = None
+    protocol: SandboxId | None = None
     mission: BriefSource
     requirements: list[RequirementSource] = Field(min_length=1)
     defects: list[DefectDescription] = Field(min_length=1)

@@ -1,0 +1,72 @@
+import pytest
+
+from tests.support.lesson_sql import REPOSITORY, load_yaml
+from tests.support.sql_console import get_last_rows, run_sql
+
+SANDBOX = load_yaml(REPOSITORY / "content/sandboxes/sql.yaml")
+SOLD_OUT_QUERY = "SELECT name FROM products WHERE stock = 0"
+each_challenge = pytest.mark.parametrize(
+    "challenge", SANDBOX["challenges"], ids=lambda challenge: challenge["id"]
+)
+
+
+@pytest.fixture(autouse=True)
+async def _publish_sandbox(content, publish_content):
+    content.files["sandboxes/sql.yaml"] = SANDBOX
+    await publish_content()
+
+
+async def solve(client, script, scenario_id=None):
+    run = await run_sql(client, script, scenario_id)
+    assert run["error"] is None
+    return run["completedChallengeIds"]
+
+
+async def list_completed_ids(client):
+    challenges = (await client.get("/v1/sql/challenges")).json()["challenges"]
+    return [challenge["id"] for challenge in challenges if challenge["completedAt"]]
+
+
+@each_challenge
+async def test_solution_completes_only_its_challenge(client, challenge):
+    assert await solve(client, challenge["solution"][0]) == [challenge["id"]]
+
+
+@each_challenge
+async def test_counterexample_completes_nothing(client, challenge):
+    assert await solve(client, challenge["counterexample"][0]) == []
+
+
+async def test_every_example_returns_rows(client):
+    examples = (await client.get("/v1/sql/examples")).json()["examples"]
+
+    assert len(examples) == len(SANDBOX["examples"])
+    for example in examples:
+        assert await get_last_rows(client, example["request"])
+
+
+async def test_extra_columns_and_row_order_are_ignored(client):
+    script = "SELECT * FROM products WHERE stock = 0 ORDER BY id DESC"
+
+    assert await solve(client, script) == ["sql-sold-out"]
+
+
+async def test_completion_is_listed_for_its_account_only(client, other_client):
+    await solve(client, SOLD_OUT_QUERY)
+
+    assert await list_completed_ids(client) == ["sql-sold-out"]
+    assert await list_completed_ids(other_client) == []
+
+
+async def test_repeated_solution_is_not_announced_again(client):
+    await solve(client, SOLD_OUT_QUERY)
+
+    assert await solve(client, SOLD_OUT_QUERY) == []
+
+
+async def test_rows_of_changed_data_complete_nothing(client):
+    assert await solve(client, f"UPDATE products SET price_cents = 1; {SOLD_OUT_QUERY}") == []
+
+
+async def test_scenario_data_completes_nothing(client):
+    assert await solve(client, "SELECT name FROM products WHERE stock <= 0", "data-audit") == []
