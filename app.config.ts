@@ -36,6 +36,14 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    "expo-asset",
+    [
+      "expo-audio",
+      {
+        microphonePermission: "Glowbug uses the microphone to turn what you say into text.",
+        enableBackgroundPlayback: false,
+      },
+    ],
     "expo-font",
     "expo-image",
     "expo-localization",

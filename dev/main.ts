@@ -5,6 +5,7 @@ import { Platform, TextInput } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
 import { createFakeStoreBilling } from "@/dev/billing/fake-store-billing";
+import { browserRecorder } from "@/dev/stand-ins/browser-recorder";
 import { browserTokenStore } from "@/dev/stand-ins/browser-token-store";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
 import { createDeviceServices } from "@/lib/services/device-services";
@@ -22,6 +23,7 @@ function getApiUrl(): string {
 
 function createBrowserStandIns(): Partial<Services> {
   return {
+    recorder: browserRecorder,
     tokenStore: browserTokenStore,
     imageCache: createMemoryImageCache((bytes) => URL.createObjectURL(new Blob([bytes]))),
   };

@@ -31,7 +31,8 @@ function authenticateToken(state: CannedState, token: string): CannedUser {
 
 async function dispatchRequest(state: CannedState, request: Request): Promise<unknown> {
   const url = new URL(request.url);
-  const text = await request.text();
+  const isUpload = request.headers.get("Content-Type")?.startsWith("multipart/");
+  const text = isUpload ? "" : await request.text();
   const token = request.headers.get("Authorization")?.replace("Bearer ", "") ?? "";
   for (const route of ROUTES) {
     const pathParams = matchPath(route, url.pathname);

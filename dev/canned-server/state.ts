@@ -14,6 +14,7 @@ export interface CannedUser {
   account: Account;
   password: string;
   isDeleted: boolean;
+  modelConsent: ApiSchemas["LanguageModelStatus"]["consent"];
   version: number;
   /** By `<type>/<key>`. */
   records: Map<string, SyncRecord>;
@@ -25,6 +26,9 @@ export interface CannedUser {
 
 export interface CannedState {
   getTime(): number;
+  hasChatModel: boolean;
+  /** The result of every transcription. */
+  transcription: Omit<ApiSchemas["Transcription"], "id">;
   usersByEmail: Map<string, CannedUser>;
   usersByToken: Map<string, CannedUser>;
   receiptOwners: Map<string, CannedUser>;
@@ -75,6 +79,7 @@ export function createUser(
     account: { id: randomUUID(), createdAt: getTimestamp(state), ...profile, ...grant },
     password,
     isDeleted: false,
+    modelConsent: "undecided",
     version: 0,
     records: new Map(),
     appliedChangeIds: new Set(),
@@ -96,6 +101,8 @@ export function createSession(state: CannedState, user: CannedUser): ApiSchemas[
 export function createCannedState(getTime: () => number): CannedState {
   const state: CannedState = {
     getTime,
+    hasChatModel: false,
+    transcription: { text: "What is a defect", errorCode: null },
     usersByEmail: new Map(),
     usersByToken: new Map(),
     receiptOwners: new Map(),

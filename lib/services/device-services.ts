@@ -5,6 +5,8 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from "react-native";
 
 import { unavailableBilling } from "@/lib/billing/unavailable-billing";
+import { deviceRecorder } from "@/lib/services/device-recorder";
+import { deviceSpeaker } from "@/lib/services/device-speaker";
 import { fileImageCache } from "@/lib/services/file-image-cache";
 import { openWebSocket } from "@/lib/services/open-web-socket";
 import { secureTokenStore } from "@/lib/services/secure-token-store";
@@ -39,6 +41,8 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: secureTokenStore,
     imageCache: fileImageCache,
     billing: unavailableBilling,
+    recorder: deviceRecorder,
+    speaker: deviceSpeaker,
     clock: { getTime: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? "UTC" },
     generateUuid: randomUUID,
     subscribeToNetwork,

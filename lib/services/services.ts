@@ -1,4 +1,6 @@
 import type { Billing } from "@/lib/billing/billing";
+import type { Recorder } from "@/lib/voice/recorder";
+import type { Speaker } from "@/lib/voice/speaker";
 
 export type Unsubscribe = () => void;
 
@@ -54,6 +56,8 @@ export interface Services {
   tokenStore: TokenStore;
   imageCache: ImageCache;
   billing: Billing;
+  recorder: Recorder;
+  speaker: Speaker;
   clock: Clock;
   generateUuid(): string;
   /** Calls `listener` with the current state, then on each change. */

@@ -4,6 +4,7 @@ import common from "@/locales/en/common.json";
 import course from "@/locales/en/course.json";
 import errors from "@/locales/en/errors.json";
 import home from "@/locales/en/home.json";
+import languageModel from "@/locales/en/language-model.json";
 import lesson from "@/locales/en/lesson.json";
 import notes from "@/locales/en/notes.json";
 import paywall from "@/locales/en/paywall.json";
@@ -11,6 +12,7 @@ import profile from "@/locales/en/profile.json";
 import review from "@/locales/en/review.json";
 import search from "@/locales/en/search.json";
 import tasks from "@/locales/en/tasks.json";
+import voice from "@/locales/en/voice.json";
 import welcome from "@/locales/en/welcome.json";
 
 /** One namespace per feature. */
@@ -21,6 +23,7 @@ export const en = {
   course,
   errors,
   home,
+  languageModel,
   lesson,
   notes,
   paywall,
@@ -28,5 +31,6 @@ export const en = {
   review,
   search,
   tasks,
+  voice,
   welcome,
 };

@@ -17,11 +17,14 @@ from glowbug.core.health import router as health_router
 from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
+from glowbug.language_model.router import router as language_model_router
 from glowbug.pages.router import router as pages_router
 from glowbug.practice.router import router as practice_router
 from glowbug.sandboxes.owners import AccountShopOwners
 from glowbug.sandboxes.router import router as sandboxes_router
 from glowbug.services import Services
+from glowbug.speech.router import MAX_RECORDING_MEGABYTES
+from glowbug.speech.router import router as speech_router
 from glowbug.sql_console.router import router as sql_console_router
 from glowbug.sql_console.service import ProcessLimiter
 from glowbug.sync.router import router as sync_router
@@ -51,7 +54,7 @@ def create_api() -> FastAPI:
         openapi_url=None,
     )
     register_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, {"/v1/transcriptions": MAX_RECORDING_MEGABYTES})
     app.add_middleware(RequestLogMiddleware)
 
     app.include_router(health_router)
@@ -61,6 +64,8 @@ def create_api() -> FastAPI:
     app.include_router(sandboxes_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")
     app.include_router(practice_router, prefix="/v1")
+    app.include_router(language_model_router, prefix="/v1")
+    app.include_router(speech_router, prefix="/v1")
     app.include_router(sql_console_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
     return app

@@ -5,6 +5,7 @@ from glowbug.billing.service import replace_expired_plans
 from glowbug.core.database import open_session
 from glowbug.core.rate_limits import delete_expired_counters
 from glowbug.core.settings import DatabaseSettings
+from glowbug.speech.service import delete_expired_transcriptions
 from glowbug.sync.pull import delete_expired_checkpoints
 
 
@@ -12,6 +13,7 @@ async def delete_expired_rows(settings: DatabaseSettings) -> None:
     async with open_session(settings) as session:
         await delete_expired_sessions(session)
         await delete_expired_counters(session)
+        await delete_expired_transcriptions(session)
         await delete_expired_checkpoints(session)
 
 

@@ -4,10 +4,12 @@ import glowbug.accounts.models
 import glowbug.billing.models
 import glowbug.content.models
 import glowbug.core.rate_limits
+import glowbug.language_model.models
 import glowbug.practice.models
 import glowbug.problem_reports.models
 import glowbug.progress.models
 import glowbug.sandboxes.models
+import glowbug.speech.models
 import glowbug.sync.models
 import practice_shop.models
 from glowbug.core.database import Base

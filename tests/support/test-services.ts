@@ -4,6 +4,8 @@ import { createStubBilling } from "@/dev/billing/stub-billing";
 import { type CannedServer, createCannedServer } from "@/dev/canned-server/canned-server";
 import { createSession } from "@/dev/canned-server/state";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
+import { createStubRecorder, type StubRecorder } from "@/dev/stand-ins/stub-recorder";
+import { createStubSpeaker, type StubSpeaker } from "@/dev/stand-ins/stub-speaker";
 import type { Plan } from "@/lib/plans/plan";
 import type { Services } from "@/lib/services/services";
 import {
@@ -14,7 +16,9 @@ import {
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
-export interface TestServicesOptions extends Partial<Omit<Services, "storage">> {
+export interface TestServicesOptions extends Partial<
+  Omit<Services, "recorder" | "speaker" | "storage">
+> {
   /** Pass one server to several calls to get several devices. */
   server?: CannedServer;
   /** Starts with a stored session for this plan's development login. */
@@ -25,6 +29,8 @@ export interface TestServicesOptions extends Partial<Omit<Services, "storage">> 
 export interface TestServices extends Services {
   server: CannedServer;
   storage: MemoryStorage;
+  recorder: StubRecorder;
+  speaker: StubSpeaker;
   /** `<METHOD> <path>` of each request that the device attempted. */
   requests: string[];
   reportedErrors: unknown[];
@@ -58,6 +64,8 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
     tokenStore: createMemoryTokenStore(session ? JSON.stringify(session) : null),
     imageCache: createMemoryImageCache((_bytes, path) => `file://${path}`),
     billing: createStubBilling(),
+    recorder: createStubRecorder(async () => new Blob(["audio"])),
+    speaker: createStubSpeaker(),
     clock: { getTime: () => Date.now(), getTimeZone: () => "UTC" },
     generateUuid: randomUUID,
     subscribeToNetwork(listener) {

@@ -2,11 +2,15 @@ import type { Route } from "@/dev/canned-server/route";
 import { ACCOUNT_ROUTES } from "@/dev/canned-server/routes/accounts";
 import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
+import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
+import { SPEECH_ROUTES } from "@/dev/canned-server/routes/speech";
 import { SYNC_ROUTES } from "@/dev/canned-server/routes/sync";
 
 export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
   ...BILLING_ROUTES,
   ...CONTENT_ROUTES,
+  ...LANGUAGE_MODEL_ROUTES,
+  ...SPEECH_ROUTES,
   ...SYNC_ROUTES,
 ];

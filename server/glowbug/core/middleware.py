@@ -3,6 +3,7 @@
 import logging
 import secrets
 import time
+from collections.abc import Mapping
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -11,7 +12,8 @@ from glowbug.core.error_handlers import build_error_response, convert_unhandled_
 from glowbug.core.errors import PayloadTooLargeError
 from glowbug.core.logs import current_request_id
 
-MAX_BODY_BYTES = 1024 * 1024
+BYTES_PER_MEGABYTE = 1024 * 1024
+DEFAULT_BODY_MEGABYTES = 1
 
 logger = logging.getLogger(__name__)
 
@@ -55,24 +57,27 @@ class RequestLogMiddleware:
 
 
 class BodyLimitMiddleware:
-    """Stops reading a request body at `MAX_BODY_BYTES`, with or without a Content-Length.
+    """Stops reading a request body at its path's limit, with or without a Content-Length.
 
     FastAPI's `max_body_size` answers in plain text, not in the API's error shape.
     """
 
-    def __init__(self, app: ASGIApp) -> None:
+    def __init__(self, app: ASGIApp, megabytes_by_path: Mapping[str, int]) -> None:
         self.app = app
+        self.megabytes_by_path = megabytes_by_path
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        megabytes = self.megabytes_by_path.get(scope.get("path", ""), DEFAULT_BODY_MEGABYTES)
+        max_bytes = megabytes * BYTES_PER_MEGABYTE
         byte_count = 0
 
         async def receive_within_limit() -> Message:
             nonlocal byte_count
             message = await receive()
             byte_count += len(message.get("body", b""))
-            if byte_count > MAX_BODY_BYTES:
+            if byte_count > max_bytes:
                 raise PayloadTooLargeError(
-                    f"The request body exceeds the limit of 1 MB ({MAX_BODY_BYTES} bytes)."
+                    f"The request body exceeds the limit of {megabytes} MB ({max_bytes} bytes)."
                 )
             return message
 

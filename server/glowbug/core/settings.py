@@ -1,6 +1,8 @@
 """Configuration, read from environment variables named like the fields, in upper case."""
 
-from pydantic import Field, PositiveInt, SecretStr
+from typing import Self
+
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -14,7 +16,23 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: PositiveInt = 10
 
 
-class Settings(DatabaseSettings):
+class ChatModelSettings(BaseSettings):
+    """The optional self-hosted chat model."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    chat_model_url: HttpUrl | None = None
+    chat_model_name: str | None = None
+    chat_model_api_key: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def validate_chat_model(self) -> Self:
+        if (self.chat_model_url is None) != (self.chat_model_name is None):
+            raise ValueError("CHAT_MODEL_URL and CHAT_MODEL_NAME must be set together")
+        return self
+
+
+class Settings(DatabaseSettings, ChatModelSettings):
     """The settings of the API."""
 
     secret_key: SecretStr = Field(min_length=32)
@@ -22,6 +40,9 @@ class Settings(DatabaseSettings):
     grpc_host: str = "127.0.0.1"
     grpc_port: PositiveInt = 50051
     grpc_tls_authority: str | None = None
+    transcription_url: HttpUrl | None = None
+    transcription_model_name: str | None = None
+    transcription_api_key: SecretStr | None = None
     session_idle_days: PositiveInt = 90
     sign_up_limit_per_address: PositiveInt = 100
     sign_in_limit_per_address: PositiveInt = 300

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from glowbug.accounts.models import User, UserSession
 from glowbug.core.dependencies import DatabaseSession
 from glowbug.core.errors import NotFoundError
-from glowbug.core.middleware import MAX_BODY_BYTES
+from glowbug.core.middleware import BYTES_PER_MEGABYTE
 from tests.support.http import get_error, post_json
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -84,7 +84,7 @@ async def test_api_error_rolls_the_transaction_back(app, anonymous_client, datab
 
 
 async def test_body_at_the_limit_is_accepted(client):
-    content = b'{"changes": []}'.ljust(MAX_BODY_BYTES)
+    content = b'{"changes": []}'.ljust(BYTES_PER_MEGABYTE)
 
     response = await client.post("/v1/sync/push", content=content, headers=JSON_HEADERS)
 

@@ -1,0 +1,33 @@
+import dayjs from "dayjs";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import type { VoiceInput } from "@/hooks/use-voice-input";
+import { MAX_RECORDING_SECONDS } from "@/lib/voice/recorder";
+
+function formatSeconds(seconds: number): string {
+  return dayjs().startOf("hour").add(seconds, "second").format("m:ss");
+}
+
+/** Stands in for a text field while `voice` records or transcribes. */
+export function RecordingStatus({ voice }: { voice: VoiceInput }) {
+  const { t } = useTranslation("voice");
+  const isRecording = voice.phase === "recording";
+  // Nothing is announced here, because the microphone would record the screen reader.
+  return (
+    <View className="min-h-12 flex-1 flex-row items-center gap-2 rounded-hero border border-border bg-surface pr-4">
+      <IconButton icon="close" color="muted" label={t("discard")} onPress={voice.cancel} />
+      {isRecording && <View className="h-2.5 w-2.5 rounded-full bg-error" />}
+      <Text variant="label" numberOfLines={1} className="flex-1">
+        {t(isRecording ? "listening" : "transcribing")}
+      </Text>
+      {isRecording && (
+        <Text variant="caption" style={{ fontVariant: ["tabular-nums"] }}>
+          {formatSeconds(voice.elapsedSeconds)} / {formatSeconds(MAX_RECORDING_SECONDS)}
+        </Text>
+      )}
+    </View>
+  );
+}
