@@ -1,0 +1,84 @@
+"""Captures xterm running the sessions in terminal.yaml.
+
+Needs Debian's xterm, fonts-dejavu-core, jq, xvfb and xdotool, and permission to create
+HOME_DIRECTORY, which the lessons show and which must not exist. The curl sessions need the
+development server at API_ADDRESS and its sandbox token in TOKEN (see docs/sandboxes.md).
+From the repository root, optionally with lesson IDs as arguments:
+
+    xvfb-run -a server/.venv/bin/python scripts/lesson-screenshots/terminal.py
+"""
+
+import os
+import shutil
+import subprocess
+import sys
+import time
+from pathlib import Path
+
+import yaml
+from PIL import Image, ImageGrab
+
+from crop_and_mark import save_screenshot
+
+SCRIPT_DIRECTORY = Path(__file__).parent
+HOME_DIRECTORY = Path("/home/tester")
+API_ADDRESS = "localhost:8240/sandbox/v1"
+COLUMNS, ROWS, BORDER = 45, 24, 18
+CELL_WIDTH, CELL_HEIGHT = 18, 36
+WIDTH = COLUMNS * CELL_WIDTH + 2 * BORDER
+COMMAND_SECONDS = 1.5
+XTERM_OPTIONS = (
+    *("-geometry", f"{COLUMNS}x{ROWS}+0+0", "-b", str(BORDER), "-bw", "0"),
+    *("-fa", "DejaVu Sans Mono:pixelsize=30", "-bg", "#14161F", "-fg", "#E8E8EE"),
+    *("-xrm", "*color1: #FF8585", "-xrm", "*color9: #FF8585", "-xrm", "*color12: #8AB4FF"),
+)
+
+
+def run_xdotool(*arguments: str) -> None:
+    subprocess.run(["xdotool", *arguments], check=True, timeout=60)
+    time.sleep(COMMAND_SECONDS)
+
+
+def capture_session(directory: str, commands: list[str]) -> Image.Image:
+    terminal = subprocess.Popen(
+        ["xterm", *XTERM_OPTIONS, "-e", "bash", "--norc"],
+        cwd=HOME_DIRECTORY / directory,
+        env={name: os.environ[name] for name in ("PATH", "DISPLAY", "XAUTHORITY")}
+        | {"HOME": str(HOME_DIRECTORY), "PS1": "$ ", "GIT_PAGER": "cat", "LANG": "C.UTF-8"}
+        | {"API": API_ADDRESS, "AUTH": f"Authorization: Bearer {os.getenv('TOKEN')}"},
+    )
+    try:
+        run_xdotool("search", "--sync", "--onlyvisible", "--class", "xterm", "mousemove", "9", "9")
+        for command in commands:
+            run_xdotool("type", f"{command}\n")
+        return ImageGrab.grab()
+    finally:
+        terminal.terminate()
+        terminal.wait()
+
+
+def get_row_top(row: int) -> int:
+    return BORDER + (row - 1) * CELL_HEIGHT
+
+
+def save_sessions(lesson_ids: list[str]) -> None:
+    for session in yaml.safe_load((SCRIPT_DIRECTORY / "terminal.yaml").read_text()):
+        if lesson_ids and session["file"].split("/")[0] not in lesson_ids:
+            continue
+        first_row, last_row = session["marked_rows"]
+        save_screenshot(
+            capture_session(session["directory"], session["commands"]),
+            session["file"],
+            crop=(0, 0, WIDTH, get_row_top(session["row_count"] + 1) + 7),
+            marks=[(6, get_row_top(first_row) - 3, WIDTH - 6, get_row_top(last_row + 1) + 6)],
+        )
+
+
+if __name__ == "__main__":
+    shutil.copytree(SCRIPT_DIRECTORY / "terminal-home", HOME_DIRECTORY)
+    try:
+        repository = HOME_DIRECTORY / "shop" / "code"
+        subprocess.run([SCRIPT_DIRECTORY / "create-repository.sh", repository], check=True)
+        save_sessions(sys.argv[1:])
+    finally:
+        shutil.rmtree(HOME_DIRECTORY)
