@@ -189,40 +189,23 @@ async def test_http_request(sandbox, name):
     assert matches_result(results[-1], "http", expected), results[-1]
 
 
-@pytest.mark.parametrize("name", GRAPHQL_CASES)
-async def test_graphql_request(sandbox, name):
-    request, expected = GRAPHQL_CASES[name]
+@pytest.mark.parametrize(
+    ("language", "result_language", "request_text", "expected"),
+    [
+        pytest.param(language, result_language, *case, id=f"{language}: {name}")
+        for language, result_language, cases in [
+            ("graphql", "http", GRAPHQL_CASES),
+            ("grpc", "grpc", GRPC_CASES),
+            ("websocket", "websocket", WEBSOCKET_CASES),
+            ("xml", "http", SOAP_CASES),
+        ]
+        for name, case in cases.items()
+    ],
+)
+async def test_protocol_request(sandbox, language, result_language, request_text, expected):
+    result = await sandbox.run_text(language, request_text)
 
-    result = await sandbox.send_graphql(request)
-
-    assert matches_result(result, "http", expected), result
-
-
-@pytest.mark.parametrize("name", GRPC_CASES)
-async def test_grpc_call(sandbox, name):
-    request, expected = GRPC_CASES[name]
-
-    result = await sandbox.send_grpc(request)
-
-    assert matches_result(result, "grpc", expected), result
-
-
-@pytest.mark.parametrize("name", WEBSOCKET_CASES)
-async def test_websocket_messages(sandbox, name):
-    request, expected = WEBSOCKET_CASES[name]
-
-    result = await sandbox.send_websocket(request)
-
-    assert matches_result(result, "websocket", expected), result
-
-
-@pytest.mark.parametrize("name", SOAP_CASES)
-async def test_soap_request(sandbox, name):
-    request, expected = SOAP_CASES[name]
-
-    result = await sandbox.send_soap(request)
-
-    assert matches_result(result, "http", expected), result
+    assert matches_result(result, result_language, expected), result
 
 
 async def test_current_etag_gets_304(sandbox):

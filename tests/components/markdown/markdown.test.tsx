@@ -52,3 +52,10 @@ test.each(["> 50", "1. Open", "- 5", "# comment"])(
     expect(screen.getByText(text)).toBeOnTheScreen();
   },
 );
+
+test("highlights a code block that is marked as runnable", () => {
+  render(<Markdown>{'```grpc run\nGetProduct\n\n{"id": 104}\n```'}</Markdown>);
+
+  // Only highlighting puts the number in an element of its own.
+  expect(screen.getByText("104")).toBeOnTheScreen();
+});

@@ -22,6 +22,10 @@
     details there.
   </li>
   <li>
+    <strong>Your API sandbox:</strong> what your requests change in your practice shop, and when you
+    completed each challenge. We keep no history of the requests themselves.
+  </li>
+  <li>
     <strong>Your notes and reviews:</strong> the notes you write, when each flashcard is due, and
     the dates you last answered each question. Deleting a note erases its text.
   </li>
