@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Flashcard } from "@/components/cards/flashcard";
 import { GradeButtons } from "@/components/cards/grade-buttons";
@@ -14,6 +14,8 @@ import { useToday } from "@/hooks/use-today";
 import { type CardSchedule, type Grade, isCardDue } from "@/lib/cards/schedule";
 import { playHaptic } from "@/lib/haptics";
 
+const MIN_CARD_HEIGHT_RATIO = 0.55;
+
 interface CardReviewProps {
   card: SessionCard;
   schedule: CardSchedule;
@@ -24,6 +26,7 @@ interface CardReviewProps {
 export function CardReview({ card, schedule, onReview }: CardReviewProps) {
   const { t } = useTranslation("cards");
   const [isFlipped, setIsFlipped] = useState(false);
+  const { height } = useWindowDimensions();
   const isDue = isCardDue(schedule, useToday());
 
   function flipCard(): void {
@@ -34,7 +37,7 @@ export function CardReview({ card, schedule, onReview }: CardReviewProps) {
   return (
     <>
       <ScreenScroll className="justify-center">
-        <View className="min-h-[70%]">
+        <View style={{ minHeight: height * MIN_CARD_HEIGHT_RATIO }}>
           <Flashcard card={card} isFlipped={isFlipped} onFlip={flipCard} />
         </View>
       </ScreenScroll>

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type ScrollView, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { TaskInput } from "@/components/tasks/task-input";
@@ -20,6 +20,8 @@ import { checkAnswer } from "@/lib/tasks/check-answer";
 import { filterMarks, markAnswer, type Marks, markSolution } from "@/lib/tasks/marks";
 import type { Answer, Task } from "@/lib/tasks/types";
 import { mergeClasses } from "@/lib/theme/merge-classes";
+
+const SCROLL_MARGIN = 16;
 
 interface QuestionPlayerProps {
   question: Question;
@@ -65,6 +67,9 @@ export function QuestionPlayer({
   const { shakeStyle, startShake } = useShake();
   const [answer, setAnswer] = useState<Answer>([]);
   const [isChecked, setIsChecked] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const inputOffsetRef = useRef(0);
+  const optionOffsetsRef = useRef(new Map<string, number>());
   const task = convertQuestionToTask(question);
   const isCorrect = checkAnswer(task, answer);
 
@@ -75,11 +80,27 @@ export function QuestionPlayer({
     onCheck(isCorrect);
   }
 
+  // The explanations make the options taller, which can push the chosen one off the screen.
+  function scrollToChosenOption(): void {
+    if (!isChecked) return;
+    const optionOffset = optionOffsetsRef.current.get(answer[0] ?? "") ?? 0;
+    scrollRef.current?.scrollTo({ y: inputOffsetRef.current + optionOffset - SCROLL_MARGIN });
+  }
+
   return (
     <>
-      <ScreenScroll className="gap-3.5 pt-4">
+      <ScreenScroll
+        ref={scrollRef}
+        onContentSizeChange={scrollToChosenOption}
+        className="gap-3.5 pt-4"
+      >
         <TaskPrompt task={task} accessory={accessory} />
-        <Animated.View style={shakeStyle}>
+        <Animated.View
+          style={shakeStyle}
+          onLayout={(event) => {
+            inputOffsetRef.current = event.nativeEvent.layout.y;
+          }}
+        >
           <TaskInput
             task={task}
             seed={seed}
@@ -87,6 +108,10 @@ export function QuestionPlayer({
             marks={isChecked ? markEveryOption(task, answer) : new Map()}
             isReadOnly={isChecked}
             onChange={setAnswer}
+            onPartLayout={(optionId, offset) => {
+              optionOffsetsRef.current.set(optionId, offset);
+              scrollToChosenOption();
+            }}
             onSubmit={submitAnswer}
           />
         </Animated.View>

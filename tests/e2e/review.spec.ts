@@ -90,6 +90,20 @@ test("acceptance 12: a card after a missed day restarts a 5-day streak at 1", as
   await expect(device.page.getByLabel("Streak: 1 day")).toBeVisible();
 });
 
+test("the explanation of the chosen option is on a small screen after Check", async ({
+  account,
+  openDevice,
+}) => {
+  const { topic } = await fetchLesson(account, LESSON_ID);
+  const { page } = await openDevice({ account, viewport: { width: 320, height: 568 } });
+  await pickLesson(page, /^Test questions/, topic);
+  await page.getByRole("radio").last().click();
+
+  await getButton(page, "Check").click();
+
+  await expect(page.getByRole("radio").last()).toBeInViewport({ ratio: 0.99 });
+});
+
 test("a search result opens the lesson scrolled to its step", async ({
   account,
   device: { page },
