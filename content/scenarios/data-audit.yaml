@@ -59,6 +59,11 @@ defects:
       expected: No rows, because each order is charged once.
       actual: Orders 5608 and 5618 were each charged twice, two seconds apart.
     after_incomplete_fix: Order 5608 is repaired, but order 5618 still has two captured payments.
+    signature:
+      subject: payment, pay, paid, charge, captured
+      wrong: duplicate, again, 2 captured, 2 payment, 2 charge, 2 times, more than 1, second payment, second charge
+      correct: once, 1 payment, 1 captured, 1 charge, single
+      unless: coupon
   - id: data-payment-without-order
     requirement: data-audit.references
     kind: state
@@ -74,6 +79,10 @@ defects:
         - Run SELECT p.id, p.order_id FROM payments p LEFT JOIN orders o ON o.id = p.order_id WHERE o.id IS NULL
       expected: No rows, because every payment points to an existing order.
       actual: Payment 10016 is an orphan. It points to order 6044, which is missing.
+    signature:
+      subject: payment
+      wrong: orphan, not order, not exist, order missing, missing order, nonexistent, unknown order, 6044
+      correct: existing order, real order, valid order
   - id: data-subtotal-differs-from-items
     requirement: data-audit.subtotal
     kind: calculation
@@ -89,6 +98,11 @@ defects:
         - Run SELECT o.id FROM orders o JOIN order_items i ON i.order_id = o.id GROUP BY o.id, o.subtotal_cents HAVING SUM(i.quantity * i.unit_price_cents) <> o.subtotal_cents
       expected: No rows. The subtotal of order 5622 equals its items, 16447 cents.
       actual: Order 5622 has a subtotal of 11448 cents, which is one lantern too low.
+    signature:
+      subject: subtotal, sum
+      condition: product, quantity, 5622
+      wrong: wrong, differ, different, lower, less, low, not match, not equal, not add up, 11448, 114.48
+      correct: 16447, 164.47
   - id: data-total-ignores-discount
     requirement: data-audit.total
     kind: calculation
@@ -104,6 +118,11 @@ defects:
         - Run SELECT id, total_cents FROM orders WHERE total_cents <> subtotal_cents - discount_cents + delivery_cents
       expected: No rows. The total of order 5620 is 12850 cents.
       actual: Order 5620 has a total of 13850 cents. Its discount of 1000 was not subtracted.
+    signature:
+      subject: total, charge
+      condition: coupon, 5620
+      wrong: wrong, ignore, high, higher, too much, not subtract, not apply, not applied, not match, not coupon, 13850, 138.50
+      correct: 12850, 128.50, minus
   - id: data-return-not-refunded
     requirement: data-audit.refunds
     kind: state
@@ -120,6 +139,10 @@ defects:
       expected: No rows, because a returned order's payment is refunded.
       actual: Orders 5732 and 5750 are returned, and their payments are still captured.
     after_incomplete_fix: Order 5732 is refunded, but the payment of order 5750 is still captured.
+    signature:
+      subject: refund, payment, money
+      condition: returned, 5732, 5750
+      wrong: not refund, still captured, stay captured, remain captured, captured, not money back
   - id: data-delivered-before-shipped
     requirement: data-audit.times
     kind: state
@@ -135,6 +158,10 @@ defects:
         - Run SELECT * FROM shipments WHERE delivered_at < shipped_at
       expected: No rows, because a parcel arrives after it leaves.
       actual: Order 5611 was shipped on July 28 at 19:06, and delivered earlier that day, at 00:25.
+    signature:
+      subject: deliver, delivered_at, arrive, arrival
+      wrong: earlier, not ship, not shipped_at, not left, not leave, not sent
+      correct: later
   - id: data-delivered-without-shipment
     requirement: data-audit.shipments
     kind: state
@@ -150,6 +177,10 @@ defects:
         - Run SELECT o.id FROM orders o LEFT JOIN shipments s ON s.order_id = o.id WHERE o.status = 'delivered' AND s.order_id IS NULL
       expected: No rows, because every delivered order has a shipment.
       actual: Order 5615 is delivered, and its shipment row is missing.
+    signature:
+      subject: shipment, tracking
+      wrong: not shipment, not row, not tracking, missing
+      unless: earlier
   - id: data-coupon-used-twice
     requirement: data-audit.coupons
     kind: validation
@@ -165,6 +196,10 @@ defects:
         - Run SELECT customer_id, coupon_code FROM orders WHERE coupon_code IS NOT NULL GROUP BY customer_id, coupon_code HAVING COUNT(*) > 1
       expected: No rows, because a customer uses a coupon once.
       actual: Customer 83 used NIGHT10 twice, on orders 5208 and 5886.
+    signature:
+      subject: coupon
+      wrong: again, duplicate, 2 times, 2 order, more than once, second time, reused
+      correct: once, 1 time
   - id: data-negative-stock
     requirement: data-audit.stock
     kind: boundary
@@ -180,6 +215,10 @@ defects:
         - Run SELECT id, name, stock FROM products WHERE stock < 0
       expected: No rows, because stock is 0 or more.
       actual: Product 127, the Moon globe, has a stock of -3.
+    signature:
+      subject: stock
+      wrong: negative, minus, below 0, less than 0, under 0, 3
+      correct: 0 or more, at least 0
   - id: data-rating-above-maximum
     requirement: data-audit.ratings
     kind: boundary
@@ -195,3 +234,7 @@ defects:
         - Run SELECT id, rating FROM reviews WHERE rating NOT BETWEEN 1 AND 5
       expected: No rows, because a rating is 1 to 5.
       actual: Review 120 has a rating of 6.
+    signature:
+      subject: rating, star, review
+      wrong: 6, above 5, more than 5, over 5, higher than 5, out of range
+      correct: 1 to 5, 1 and 5, at most 5, maximum 5

@@ -64,9 +64,9 @@ MESSAGE_RULES = (
         UNCLOSED_QUOTE,
     ),
     (
-        r"unrecognized token: \"(.{1,40})",
+        r"(?s)unrecognized token: \"(.{1,40}).*\"",
         "syntax_error",
-        "SQL can't read \"{0} here. Text and dates go between single quotes.",
+        "SQL can't read {0} here. Text and dates go between single quotes.",
     ),
     (
         r"incomplete input",
@@ -182,8 +182,12 @@ def diagnose_column(name: str, text: str) -> Diagnosis:
     span = find_span(f"`{name}`", text) or find_span(name, text)
     tables = [table for table in metadata.tables.values() if find_span(table.name, text)]
     if not qualifier and span and re.search(r"(=|<>|\bLIKE)\s*$", text[: span[0]], re.IGNORECASE):
-        message = f"SQL read {name} as a column's name. Text goes in single quotes: '{name}'."
-        return Diagnosis("unquoted_text", message, span, f"'{name}'")
+        literal = "'" + name.replace("'", "''") + "'"
+        message = f"SQL read {name} as a column's name. Text goes in single quotes: {literal}."
+        return Diagnosis("unquoted_text", message, span, literal)
+    if any(table.name == qualifier.lower() and column.lower() in table.c for table in tables):
+        message = f"If {qualifier} has an alias here, write that before .{column} instead."
+        return Diagnosis("unknown_column", message, span)
     prefix = f"{qualifier}." if qualifier else ""
     if not any(column.lower() in table.columns for table in tables):
         candidates = [prefix + item.name for table in tables for item in table.columns]
@@ -210,10 +214,14 @@ def diagnose_syntax(token: str, offset: int, text: str) -> Diagnosis:
             return Diagnosis("syntax_error", message, word.span(), keyword)
     if text[:offset].rstrip().endswith(","):
         advice = "Remove the comma before it."
+    elif re.search(r"\b(GROUP|ORDER)\s+$", text[:offset], re.IGNORECASE):
+        advice = "GROUP and ORDER are always followed by BY."
     elif token.upper() in ("SELECT", "INSERT", "UPDATE", "DELETE", "COMMIT", "ROLLBACK"):
         advice = "End the statement before it with a semicolon."
     elif token.upper() in ("FROM", "JOIN", "WHERE", "GROUP", "HAVING", "ORDER", "LIMIT"):
         advice = CLAUSE_ORDER
     else:
-        advice = "Look just before it for a missing comma, quote or word."
+        advice = (
+            "Look just before it for a missing comma or word, or for text without single quotes."
+        )
     return Diagnosis("syntax_error", f"SQL didn't expect {token} here. {advice}", span)

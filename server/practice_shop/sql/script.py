@@ -13,7 +13,7 @@ KEYBOARD_CHARACTERS = str.maketrans(
 )
 # Keyboards turn the `--` of a comment into an em dash, U+2014.
 TOKEN = re.compile(
-    r"""(?P<literal>'[^']*(?:'|\Z)|`[^`]*`|\[[^\]]*\])
+    r"""(?P<literal>'[^']*(?:'|\Z)|`[^`]*`|\[[^\]]*\]?)
     |(?P<identifier>"[^"`]*")
     |(?P<ignored>(?:--|\u2014)[^\n]*|/\*.*?(?:\*/|\Z)|[\u200b-\u200f\u2060\ufeff]|[^\S\n])
     |(?P<minus>[\u2010-\u2013\u2212])

@@ -63,7 +63,9 @@ TYPED_SOLUTIONS = {
     "sql-time-zones.count-moved": """
         SELECT COUNT(*) FROM orders
         WHERE created_at >= '2026-09-30' AND created_at < '2026-09-30 05:00:00'""",
-    "sql-transactions.predict-stock": "SELECT stock - 10 FROM products WHERE id = 105",
+    "sql-transactions.predict-stock": list_shown_scripts(
+        TASKS["sql-transactions.predict-stock"]["evidence"]
+    )[0].script,
     "sql-transactions.find-the-edge": "SELECT MAX(stock) FROM products WHERE stock * 100 / 30 < 15",
     "sql-migrations.count-damaged": """
         SELECT COUNT(*) FROM customers c JOIN addresses a ON a.customer_id = c.id

@@ -231,6 +231,7 @@ resolution:
   time: "04:22"
   title: One mistake, in two places
   body: Both the report and the new cancelling code treated a row of `order_items` as one lantern. Tomas makes them use the quantity, and the second defect never leaves staging. Dele orders more lanterns. Rosa says “109” and nods. You can now check a report's numbers, and prove what an action did to the data.
+scenario: data-audit
 cards:
   - id: sql-aggregates.card-count-sum
     front: How does COUNT(*) differ from SUM(quantity)?

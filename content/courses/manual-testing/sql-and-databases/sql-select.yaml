@@ -167,7 +167,7 @@ steps:
     kind: task
     task:
       type: gap
-      prompt: Now Rosa's bottles. Complete the query that shows how many the shop has saved as left to sell.
+      prompt: Now Rosa's bottles. Complete the query so that it shows just the name and the number left to sell.
       evidence: Pillow mist is product **134**. The `products` table has the columns `id`, `name`, `price_cents` and `stock`.
       is_code: true
       text: |
@@ -180,6 +180,8 @@ steps:
           mistakes:
             - answers: [quantity, count, amount]
               explanation: The meaning is close, but a query must use a column's exact name.
+            - answers: ["*"]
+              explanation: That returns every column. Name the one that Rosa needs.
             - answers: [id]
               explanation: That number identifies the product. It does not count anything.
           explanation: The stock column holds the units left to sell.

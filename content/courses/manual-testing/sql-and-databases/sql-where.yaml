@@ -198,7 +198,7 @@ steps:
     kind: task
     task:
       type: gap
-      prompt: Write the list that Rosa asked for, with the parcel that left longest ago at the top.
+      prompt: Write the list that Rosa asked for, with the parcel that left longest ago at the top. Name the sort direction, although it is optional.
       is_code: true
       text: |
         SELECT order_id, shipped_at
@@ -225,7 +225,7 @@ steps:
       hints:
         - The first gap needs a word, not a sign.
         - An older time counts as a smaller value.
-        - The direction is optional here, but write its three-letter name.
+        - You want the smallest value first. That direction has a three-letter name.
       explanation: The query finds 23 parcels. Order 5953, which left on September 26, is at the top.
 resolution:
   time: "00:08"

@@ -230,6 +230,7 @@ resolution:
   time: "05:48"
   title: An OK that means something
   body: The script's batches overlapped at row 100 and stopped one row early, and it read ZIP codes as numbers. Tomas fixes it and copies again. This time your checks find nothing, and the old columns stay for another week anyway. Maren reads your eight tickets and writes, “Good shift.” You can now prove that data arrived complete, once and unchanged.
+scenario: data-audit
 cards:
   - id: sql-migrations.card-counts
     front: Why do equal row counts not prove a migration correct?

@@ -181,7 +181,7 @@ steps:
       type: typed
       prompt: The SELECT here has Tomas's filter. Run the script in the console with different values in place of 9. What is the highest stock at which the lantern is listed?
       evidence: |
-        His filter uses the stock as a percentage of a full shelf of 30.
+        The list is meant for 5 or fewer. His filter uses the stock as a percentage of a full shelf of 30.
 
         ```sql run
         BEGIN;

@@ -52,7 +52,7 @@ steps:
       | --- | --- |
       | 250 | 202 |
 
-      `SUM` and `AVG` skip NULL too. With no values at all to work on, they give NULL, not zero.
+      `SUM`, which adds, and `AVG`, which averages, skip NULL too. With no values at all to work on, they give NULL, not zero.
 
       Ordinary arithmetic is stricter: `500 + NULL` is NULL. [COALESCE](term:coalesce) supplies a replacement. It returns the first of its values that is not NULL, so `COALESCE(NULL, 0)` is 0.
   - id: sql-null-traps.not-in
