@@ -13,7 +13,7 @@
   clue: The SQL function that fills in for a missing value
 - id: subquery
   term: subquery
-  definition: A query in brackets, whose result another query uses.
+  definition: A query in parentheses, whose result another query uses.
   lesson: sql-null-traps
   clue: A SELECT inside a SELECT
 - id: reconciliation

@@ -29,7 +29,12 @@ PROJECT_TEMPLATE = """<?xml version="1.0" encoding="UTF-8"?>
   <tab_sql><sql name="SQL 1">{script}</sql><current_tab id="0"/></tab_sql>
 </sqlb_project>
 """
-OPTIONS = ("checkversion/enabled=false", "editor/fontsize=10", "databrowser/fontsize=10")
+OPTIONS = (
+    "checkversion/enabled=false",
+    "editor/fontsize=10",
+    "databrowser/fontsize=10",
+    "databrowser/null_fg_colour=#666666",
+)
 REDRAW_SECONDS = 2
 CROP_LEFT, CROP_TOP, CROP_RIGHT = 4, 128, 782
 

@@ -71,7 +71,7 @@ MESSAGE_RULES = (
     (
         r"incomplete input",
         "incomplete_statement",
-        "The statement stops too early. Look for a missing name, value or closing bracket.",
+        "The statement stops too early. Look for a missing name, value or closing parenthesis.",
     ),
     (
         r"ambiguous column name: (.+)",

@@ -144,7 +144,8 @@ steps:
         SELECT o.id, o.status
         FROM orders o
         JOIN customers c
-          {{keyword}} c.id = o.{{column}}
+          {{keyword}} c.id
+            = o.{{column}}
         WHERE c.name = 'Isla Silva';
       gaps:
         - id: keyword

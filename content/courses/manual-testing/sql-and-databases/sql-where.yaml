@@ -46,7 +46,7 @@ steps:
       | Wool blanket | 7499 |
       | Starry picnic blanket | 3500 |
 
-      `AND` keeps a row when both conditions are true. `OR` keeps it when at least one is. If you use both, add brackets to show what belongs together.
+      `AND` keeps a row when both conditions are true. `OR` keeps it when at least one is. If you use both, add parentheses to show what belongs together.
   - id: sql-where.null
     kind: image
     title: When there is no value
@@ -203,8 +203,10 @@ steps:
       text: |
         SELECT order_id, shipped_at
         FROM shipments
-        WHERE delivered_at {{test}} NULL
-        ORDER BY shipped_at {{direction}};
+        WHERE delivered_at
+          {{test}} NULL
+        ORDER BY shipped_at
+          {{direction}};
       gaps:
         - id: test
           accepted: [IS]

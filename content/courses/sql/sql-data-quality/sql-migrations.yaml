@@ -152,7 +152,8 @@ steps:
       text: |
         SELECT id FROM customers
         {{operator}}
-        SELECT {{column}} FROM addresses;
+        SELECT {{column}}
+        FROM addresses;
       gaps:
         - id: operator
           accepted: [EXCEPT]
@@ -160,7 +161,7 @@ steps:
             - answers: [MINUS]
               explanation: Oracle's database uses that word. SQLite and PostgreSQL use the standard one.
             - answers: [NOT IN, WHERE id NOT IN]
-              explanation: That needs its subquery in brackets. One word can stand between two whole queries.
+              explanation: That needs its subquery in parentheses. One word can stand between two whole queries.
           explanation: EXCEPT keeps what the first query has and the second lacks.
         - id: column
           accepted: [customer_id, addresses.customer_id]

@@ -141,10 +141,10 @@ steps:
       is_code: true
       text: |
         SELECT COUNT(*) FROM orders
-        WHERE created_at
-            >= '2026-09-29 {{hour}}:00:00'
-          AND created_at
-            {{operator}} '2026-09-30 05:00:00';
+        WHERE created_at >=
+        '2026-09-29 {{hour}}:00:00'
+        AND created_at {{operator}}
+        '2026-09-30 05:00:00';
       gaps:
         - id: hour
           accepted: ["05"]

@@ -148,7 +148,8 @@ steps:
       is_code: true
       text: |
         BEGIN;
-        UPDATE products SET stock = {{stock}}
+        UPDATE products
+        SET stock = {{stock}}
         WHERE id = 104;
         SELECT stock FROM products
         WHERE id = 104;

@@ -117,7 +117,8 @@ steps:
       text: |
         SELECT id, city
         FROM customers
-        WHERE name = 'Sofia {{surname}}';
+        WHERE name =
+          'Sofia {{surname}}';
       gaps:
         - id: surname
           accepted: ["O''Brien"]

@@ -59,7 +59,7 @@ steps:
     kind: text
     title: One NULL spoils the list
     body: |
-      A [subquery](term:subquery) is a query in brackets inside another. This one lists the coupons on customer 196's orders. `NOT IN` should leave those she never used.
+      A [subquery](term:subquery) is a query in parentheses inside another. This one lists the coupons on customer 196's orders. `NOT IN` should leave those she never used.
 
       ```sql run
       SELECT code FROM coupons
@@ -73,7 +73,7 @@ steps:
 
       Yet she has used only NIGHT10. Her other order had no coupon, so the list holds a NULL. `NOT IN` must be sure that a value differs from **every** entry, and against NULL it never can be.
 
-      Add `AND coupon_code IS NOT NULL` inside the brackets, and SPRING5 and STARS20 appear.
+      Add `AND coupon_code IS NOT NULL` inside the parentheses, and SPRING5 and STARS20 appear.
   - id: sql-null-traps.match-values
     kind: task
     task:
@@ -181,7 +181,8 @@ steps:
         SELECT COUNT(*) FROM customers
         WHERE id {{test}} (
           SELECT customer_id FROM orders
-          WHERE coupon_code {{operator}} 'NIGHT10'
+          WHERE coupon_code
+            {{operator}} 'NIGHT10'
         );
       gaps:
         - id: test

@@ -114,7 +114,8 @@ steps:
       text: |
         SELECT id FROM orders
         WHERE total_cents {{operator}}
-          subtotal_cents - {{column}}
+          subtotal_cents
+          - {{column}}
           + delivery_cents;
       gaps:
         - id: operator
