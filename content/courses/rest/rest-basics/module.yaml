@@ -1,4 +1,8 @@
 id: rest-basics
 title: Requests and responses
 order: 1
-lessons: [rest-resources, rest-status-codes, rest-validation]
+lessons:
+  - rest-resources
+  - rest-status-codes
+  - rest-validation
+  - rest-pagination

@@ -67,6 +67,18 @@ steps:
       To add something, you `POST` to its collection. To change or remove one thing, you use that thing's own path.
 
       Take care with `PUT`. It sends a complete new version, so details that you leave out may be lost.
+  - id: rest-resources.api-client
+    kind: image
+    title: Send a request yourself
+    body: |
+      Testers do not have to wait for an app to send a request. They write it in an **API client**. This one is Scalar, and Postman and Bruno are much alike.
+
+      The top half is the request, here `GET /v1/products/112`. The bottom half is the response. `200 OK` means that it worked, and the marked line names the product.
+
+      Only the ID differs from the last request, and a different product comes back. Once you know the pattern of an API's paths, you can ask for things that no screen links to.
+    image:
+      file: rest-resources/client.webp
+      alt: An API client has sent GET /v1/products/112. The response is 200 OK, and the line with the name Cast-iron teapot is marked.
   - id: rest-resources.safe
     kind: text
     title: GET promises only to look

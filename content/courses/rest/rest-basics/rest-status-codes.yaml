@@ -95,6 +95,18 @@ steps:
       1. Is the status code right for what I sent?
       2. Does the body tell the same story?
       3. Does a `GET` afterward agree with both?
+  - id: rest-status-codes.api-client
+    kind: image
+    title: Find the three parts in a tool
+    body: |
+      An API client shows the same three parts in separate places. Here we asked for an order that does not exist.
+
+      The marked status comes first, beside the time and the size. The headers are folded away under **Response Headers**, and the body is at the bottom.
+
+      The tool puts a red dot beside a `404`, but it does not know what you expected. For an order that does not exist, this response is a pass. A green `200` would have been the bug.
+    image:
+      file: rest-status-codes/not-found.webp
+      alt: An API client has asked for order 9999. The status 404 Not Found is marked, and the body has the code order_not_found.
   - id: rest-status-codes.match-codes
     kind: task
     task:

@@ -88,6 +88,18 @@ steps:
       ```
 
       It names the field and the rule. A refusal must also **save nothing**, so read the basket afterward to be sure.
+  - id: rest-validation.wrong-type
+    kind: image
+    title: Check why it was refused
+    body: |
+      Here an API client sends a quantity that looks fine, but is in quotes. The marked line gives the reason for the `422`.
+
+      Always read that reason. If you had also misspelled `product_id`, you would get a `422` whether or not the server checks the quantity's type. Your test would pass without testing anything.
+
+      A refusal counts only when it names the rule that you meant to break.
+    image:
+      file: rest-validation/wrong-type.webp
+      alt: An API client has sent the quantity 2 in quotes. The response is 422, and its marked message says that the quantity must be an integer.
   - id: rest-validation.match-types
     kind: task
     task:
@@ -179,6 +191,31 @@ steps:
         - A field that holds no value is still a field.
         - Find the body that would work if you added just the quantity.
       explanation: Break one rule and keep everything else correct. Then the response is evidence about that rule.
+  - id: rest-validation.run-review
+    kind: task
+    task:
+      type: typed
+      prompt: Run this review in the sandbox and read the refusal. How many characters does the shortest allowed comment have?
+      evidence: |
+        ```http setup
+        POST /v1/products/133/reviews
+        Content-Type: application/json
+
+        {"rating": 5, "comment": "Warm."}
+        ```
+      accepted: ["10", "ten", "10 characters"]
+      mistakes:
+        - answers: ["500"]
+          explanation: That is the longest allowed comment.
+        - answers: ["422"]
+          explanation: That is the status code. The rule is in the body.
+        - answers: ["5", "five"]
+          explanation: This comment has five characters, and it is refused.
+      hints:
+        - Send the request as it is.
+        - Find `details` in the response's body.
+        - The message gives two limits. You want the lower one.
+      explanation: The refusal names `comment` and its rule of 10 to 500 characters. That also gives you the next lengths to try, 9 and 10.
   - id: rest-validation.lower-limit
     kind: task
     task:
