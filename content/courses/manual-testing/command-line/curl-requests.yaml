@@ -11,7 +11,7 @@ steps:
     kind: text
     title: Which computer, and which program?
     body: |
-      The [command](term:command) [curl](term:curl) sends an HTTP request and prints the response. It works where there is no browser, and anyone can repeat it exactly. It needs an address.
+      The [command](term:command) [curl](term:curl) sends an [HTTP](term:http) [request](term:request) and prints the [response](term:response). It works where there is no browser, and anyone can repeat it exactly. It needs an address.
 
       ```text
       localhost:8240/sandbox/v1
@@ -24,7 +24,7 @@ steps:
     kind: image
     title: Your first request
     body: |
-      Given only an address, curl sends a GET and prints the response's body. A [flag](term:flag), an option that starts with a dash, changes that.
+      Given only an address, curl sends a GET and prints the response's [body](term:body). A [flag](term:flag), an option that starts with a dash, changes that.
 
       | Flag | Does |
       | --- | --- |
@@ -32,7 +32,7 @@ steps:
       | `-i` | Also prints the status and headers |
       | `-s` | Hides progress and curl's own errors |
 
-      Capitals matter here: `-h` asks for help. The [pipe](term:pipe) into `jq` only lays out the JSON.
+      Capitals matter here: `-h` asks for help. The [pipe](term:pipe) into `jq` only lays out the [JSON](term:json).
 
       This command sends the request below. Here is part of the answer.
 
@@ -50,7 +50,7 @@ steps:
     kind: text
     title: Send a body
     body: |
-      `-d` adds a body, and turns the request into a POST. For another method, use `-X`, as in `-X PATCH`.
+      `-d` adds a body, and turns the request into a POST. For another [method](term:method), use `-X`, as in `-X PATCH`.
 
       ```bash
       curl -i $API/basket/items \
@@ -61,7 +61,7 @@ steps:
 
       The `\` continues the command on the next line. Single quotes keep the JSON's double quotes intact.
 
-      Without that `Content-Type` header, curl labels the body as a web form, and our API refuses it with 415. With it, this is the exchange.
+      Without that `Content-Type` [header](term:header), curl labels the body as a web form, and our API refuses it with 415. With it, this is the exchange.
 
       ```http run
       POST /v1/basket/items
@@ -110,7 +110,7 @@ steps:
       | 7 | Could not connect |
       | 28 | Timed out |
 
-      This is **not** the status code. A 404 or a 500 still gives exit code 0, because curl got its answer. Add `-f` if those should count as failures.
+      This is **not** the [status code](term:status-code). A 404 or a 500 still gives exit code 0, because curl got its answer. Add `-f` if those should count as failures.
   - id: curl-requests.choose-flags
     kind: task
     task:

@@ -62,7 +62,7 @@ steps:
     kind: text
     title: Whose clock is it?
     body: |
-      Customers live in many time zones, so most servers write one shared time, [UTC](term:utc). A `Z` after a timestamp means UTC.
+      Customers live in many time zones, so most [servers](term:server) write one shared time, [UTC](term:utc). A `Z` after a timestamp means UTC.
 
       | Place, in winter | Its clock | At 12:00 UTC |
       | --- | --- | --- |

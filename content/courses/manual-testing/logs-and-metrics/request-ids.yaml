@@ -11,7 +11,7 @@ steps:
     kind: text
     title: One shop, several programs
     body: |
-      Moonbasket's server side is several programs, each with one job. Each is a [service](term:service), and each keeps its own [log](term:log).
+      Moonbasket's [server](term:server) side is several programs, each with one job. Each is a [service](term:service), and each keeps its own [log](term:log).
 
       | Service | Job |
       | --- | --- |
@@ -20,7 +20,7 @@ steps:
       | stock | Counts the goods |
       | payments | Charges the card |
 
-      The [gateway](term:gateway) is the entrance. It passes each request to the right service, which may call others. Answers travel back the same way.
+      The [gateway](term:gateway) is the entrance. It passes each [request](term:request) to the right service, which may call others. Answers travel back the same way.
 
       So one tap on Pay writes lines in four logs, mixed with the lines of hundreds of other customers.
   - id: request-ids.one-id
@@ -29,7 +29,7 @@ steps:
     body: |
       The gateway gives each request a [request ID](term:request-id). Every service passes it on and writes it in its log, like a tracking number on a parcel. Some teams say **correlation ID**.
 
-      You can often read it in a header of the response, in the browser's Network panel.
+      You can often read it in a [header](term:header) of the [response](term:response), in the browser's Network panel.
 
       ```http
       HTTP/1.1 500 Internal Server Error
