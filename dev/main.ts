@@ -6,7 +6,9 @@ import { Platform, TextInput } from "react-native";
 import { AppRoot } from "@/app/app-root";
 import { createFakeStoreBilling } from "@/dev/billing/fake-store-billing";
 import { browserRecorder } from "@/dev/stand-ins/browser-recorder";
+import { browserSharing } from "@/dev/stand-ins/browser-sharing";
 import { browserTokenStore } from "@/dev/stand-ins/browser-token-store";
+import { IframeWebView } from "@/dev/stand-ins/iframe-web-view";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
 import { createDeviceServices } from "@/lib/services/device-services";
 import type { Services } from "@/lib/services/services";
@@ -25,6 +27,9 @@ function createBrowserStandIns(): Partial<Services> {
   return {
     recorder: browserRecorder,
     tokenStore: browserTokenStore,
+    WebView: IframeWebView,
+    sharing: browserSharing,
+    describeDevice: () => "Browser preview",
     imageCache: createMemoryImageCache((bytes) => URL.createObjectURL(new Blob([bytes]))),
   };
 }

@@ -33,7 +33,7 @@ export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSu
   if (result.status === "loading") return <GradientScreen>{null}</GradientScreen>;
   if (result.status !== "ready") return <LessonStatus lessonId={lessonId} result={result} />;
 
-  const { resolution, steps } = result.lesson;
+  const { resolution, scenarioId, steps } = result.lesson;
   const firstAttempts = progress?.firstAttempts ?? {};
   const missedTaskIds = steps
     .filter((step) => isTaskStep(step) && firstAttempts[step.id] === false)
@@ -68,6 +68,14 @@ export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSu
             label={t(nextLesson ? "summary.nextLesson" : "summary.done")}
             onPress={() => (nextLesson ? openLesson(nextLesson) : navigation.goBack())}
           />
+          {scenarioId ? (
+            <Button
+              variant="translucent"
+              icon="bug"
+              label={t("summary.practice")}
+              onPress={() => navigation.navigate("Scenario", { scenarioId })}
+            />
+          ) : null}
           {missedTaskIds.length > 0 && (
             <Button
               variant="translucent"

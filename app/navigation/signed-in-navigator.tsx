@@ -1,6 +1,7 @@
 import { CourseScreen } from "@/app/course/course-screen";
 import { LessonScreen } from "@/app/lesson/lesson-screen";
 import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
+import { PRACTICE_SCREENS } from "@/app/navigation/practice-screens";
 import { REVIEW_SCREENS } from "@/app/navigation/review-screens";
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
@@ -19,6 +20,7 @@ export function SignedInNavigator() {
         options={{ animation: "fade" }}
       />
       {REVIEW_SCREENS}
+      {PRACTICE_SCREENS}
     </Stack.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HomeScreen } from "@/app/home/home-screen";
+import { PracticeScreen } from "@/app/practice/practice-screen";
 import { ProfileScreen } from "@/app/profile/profile-screen";
 import { ReviewScreen } from "@/app/review/review-screen";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -33,7 +34,7 @@ function createTabOptions(
 }
 
 export function TabNavigator() {
-  const { t } = useTranslation(["home", "review", "profile"]);
+  const { t } = useTranslation(["home", "review", "practice", "profile"]);
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -57,6 +58,11 @@ export function TabNavigator() {
         name="Review"
         component={ReviewScreen}
         options={createTabOptions(t("review:tab"), "albums", "albums-outline")}
+      />
+      <Tab.Screen
+        name="Practice"
+        component={PracticeScreen}
+        options={createTabOptions(t("practice:tab"), "bug", "bug-outline")}
       />
       <Tab.Screen
         name="Profile"

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { PlanCard } from "@/components/paywall/plan-card";
+import { PortfolioRow } from "@/components/practice/portfolio-row";
 import { ActivityCalendar } from "@/components/profile/activity-calendar";
 import { AppearancePicker } from "@/components/profile/appearance-picker";
 import { ProfileHeader } from "@/components/profile/profile-header";
@@ -19,6 +20,9 @@ export function ProfileScreen() {
         <ProfileHeader />
         <RejectedChangesNotice />
         <ActivityCalendar />
+        <RowGroup>
+          <PortfolioRow />
+        </RowGroup>
         <PlanCard />
         <SectionHeader title={t("appearance.title")} />
         <AppearancePicker />

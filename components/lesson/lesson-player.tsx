@@ -10,10 +10,9 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useLessonSession, type LessonSessionOptions } from "@/hooks/use-lesson-session";
-
-const TWO_COLUMN_MIN_WIDTH = 700;
 
 export function LessonPlayer(props: LessonSessionOptions) {
   const { t } = useTranslation("lesson");

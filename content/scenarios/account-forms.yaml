@@ -137,7 +137,7 @@ defects:
       condition: space, passphrase
       wrong: refused, is invalid
       correct: accepted, change
-      unless: short, 5, 6, 7, not match
+      unless: too short, 5, 6, 7, not match
   - id: password-confirmation-ignored
     requirement: account-forms.confirmation
     kind: validation

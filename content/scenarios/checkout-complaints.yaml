@@ -56,7 +56,7 @@ defects:
     signature:
       subject: total
       condition: 4, fourth, fifth, 5 product, more than 3, after third, first 3, only 3
-      wrong: missing, ignore, exclude, leave out, left out, wrong, lower, less, free, first 3, only 3, not count, not add, not change, not increase
+      wrong: missing, ignore, exclude, leave out, left out, wrong, lower, less, free, first 3, only 3, not total, not count, not add, not change, not increase
       correct: include, sum of all, all 4
       unless: delivery, coupon
   - id: apartment-loses-letter
@@ -161,5 +161,5 @@ defects:
       actual: The oldest, order 5768 from Aug 26, is at the top, and the newest is at the bottom.
     signature:
       subject: orders, history
-      wrong: oldest first, oldest top, old first, old top, start oldest, oldest to newest, old to new, newest bottom, newest last, newest end, new bottom, latest bottom, ascending, reverse, wrong sort, sort wrong, in wrong order
+      wrong: oldest first, oldest top, old first, old top, start oldest, oldest to newest, old to new, newest bottom, newest last, newest end, new bottom, new last, latest bottom, latest last, recent bottom, scroll bottom, ascending, reverse, wrong sort, sort wrong, in wrong order
       correct: newest first, newest top, new first, new top, latest first, latest top, recent first, recent top, newest to oldest, descending

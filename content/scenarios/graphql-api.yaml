@@ -59,6 +59,11 @@ defects:
       expected: The fields are refused with FIELD_FORBIDDEN.
       actual: The response holds other customers' emails and streets, with no error.
     after_incomplete_fix: An author's email and phone are refused, but their street can still be read.
+    signature:
+      subject: author, email, street, address, private, personal
+      condition: author, review, another, other
+      wrong: expose, leak, readable, visible, see, read, hold, return, show, accepted
+      correct: field_forbidden, refused, null, hidden
   - id: graphql-cost-readable
     requirement: graphql-api.staff
     kind: authorization
@@ -74,6 +79,10 @@ defects:
         - Query product 104 with the field costCents.
       expected: costCents is null, with a FIELD_FORBIDDEN error.
       actual: costCents is 1374, with no error.
+    signature:
+      subject: costcents, cost, wholesale
+      wrong: 1374, expose, leak, readable, visible, see, read, return, show, accepted
+      correct: field_forbidden, refused, null, hidden
   - id: graphql-cursor-repeats-product
     requirement: graphql-api.cursor
     kind: sorting-and-paging
@@ -89,6 +98,10 @@ defects:
         - Query products with first 2 and after set to that cursor.
       expected: The second page holds 103 and 104.
       actual: The second page holds 102 and 103.
+    signature:
+      subject: cursor, page, pagination, endcursor
+      wrong: duplicate, again, overlap, both pages, same product, previous last, 102 103, hold 102, start 102
+      correct: 103 104, hold 103, start 103, once
   - id: graphql-last-page-has-next
     requirement: graphql-api.next-page
     kind: boundary
@@ -104,6 +117,12 @@ defects:
         - Compare the number of products with totalCount.
       expected: All 40 are returned, and hasNextPage is false.
       actual: All 40 are returned, and hasNextPage is true.
+    signature:
+      subject: hasnextpage, has next page
+      condition: last, final, end, all, 40
+      wrong: true
+      correct: false
+      unless: first page
   - id: graphql-missing-rating-is-zero
     requirement: graphql-api.rating
     kind: calculation
@@ -119,6 +138,11 @@ defects:
         - Note that the list of reviews is empty.
       expected: rating is null.
       actual: rating is 0.
+    signature:
+      subject: rating
+      condition: not review, unreviewed, unrated, empty
+      wrong: 0, 0.0
+      correct: null
   - id: graphql-price-loses-cents
     requirement: graphql-api.deprecated
     kind: contract
@@ -134,6 +158,10 @@ defects:
         - Compare the two values.
       expected: price is 24.99 and priceCents is 2499.
       actual: price is 24 and priceCents is 2499.
+    signature:
+      subject: price
+      wrong: 24, drop, lose, cut, truncate, round, whole, integer, not cents, not decimal
+      correct: 24.99, with cents
   - id: graphql-mutation-returns-old-basket
     requirement: graphql-api.mutations
     kind: state
@@ -150,6 +178,10 @@ defects:
         - Query the basket's subtotalCents.
       expected: Both the mutation and the query return 7497.
       actual: The mutation returns 2499, and the query returns 7497.
+    signature:
+      subject: setquantity, mutation
+      wrong: old, stale, outdated, previous, mutation 2499, not update, not change
+      correct: 7497, new, updated
   - id: graphql-error-shows-sql
     requirement: graphql-api.errors
     kind: error-handling
@@ -165,6 +197,10 @@ defects:
         - Read the message in errors.
       expected: The message only says that the order can't be found.
       actual: The message shows a SELECT statement, the server orders-db-2 and the user shop_admin.
+    signature:
+      subject: error, message
+      wrong: sql, select, database, db, shop_admin, internal, stack
+      correct: plain, only says
   - id: graphql-fragment-evades-depth-limit
     requirement: graphql-api.depth
     kind: validation
@@ -180,3 +216,8 @@ defects:
         - Move the inner reviews field into a named fragment on Product, and send it again.
       expected: The query is still 7 deep, and is refused with QUERY_TOO_DEEP.
       actual: The query is answered with data.
+    signature:
+      subject: depth, deep, query_too_deep
+      condition: fragment
+      wrong: accepted, bypass, evade, past, around, answer, data, ignore, not count
+      correct: query_too_deep, refused

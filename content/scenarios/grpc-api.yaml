@@ -50,6 +50,11 @@ defects:
       expected: The status is NOT_FOUND.
       actual: The status is UNKNOWN.
     after_incomplete_fix: A missing product gives NOT_FOUND, but GetOrder for a missing order still gives UNKNOWN.
+    signature:
+      subject: product, getproduct
+      condition: missing, unknown id, not exist, nonexistent, 999, not_found
+      wrong: is unknown, status unknown, with unknown, return unknown, give unknown, get unknown, unknown status
+      correct: not_found
   - id: grpc-declined-card-is-unavailable
     requirement: grpc-api.retries
     kind: error-handling
@@ -65,6 +70,11 @@ defects:
         - Call PayOrder with id 6001 and card 0002.
       expected: The status is FAILED_PRECONDITION.
       actual: The status is UNAVAILABLE.
+    signature:
+      subject: declined, 0002
+      wrong: unavailable
+      correct: failed_precondition
+      unless: 0119, timeout
   - id: grpc-false-treated-as-unset
     requirement: grpc-api.presence
     kind: state
@@ -80,6 +90,11 @@ defects:
         - Call UpdateProfile with is_member false.
       expected: The profile is no longer a member.
       actual: The status is OK, but is_member is still true.
+    signature:
+      subject: is_member, member, membership
+      condition: false, leave, turn off, cancel
+      wrong: ignore, still, stay, remain, true, not accepted, not change, not update
+      correct: false, not member
   - id: grpc-request-id-truncated
     requirement: grpc-api.request-id
     kind: boundary
@@ -95,6 +110,10 @@ defects:
         - Read the response's headers.
       expected: x-request-id is night-shift-42.
       actual: x-request-id is night-sh.
+    signature:
+      subject: request id
+      wrong: cut, truncate, shorten, shorter, 8 characters, night sh
+      correct: full, whole, same, unchanged, shift 42
   - id: grpc-express-quote-slow
     requirement: grpc-api.deadline
     kind: performance
@@ -110,6 +129,11 @@ defects:
         - Call QuoteDelivery with method EXPRESS.
       expected: The status is OK, with fee_cents 1200.
       actual: The status is DEADLINE_EXCEEDED. Without a deadline the call takes 3 seconds.
+    signature:
+      subject: quote, quotedelivery
+      condition: express
+      wrong: deadline_exceeded, slow, miss deadline, exceed, timeout, time out, 3 seconds
+      correct: ok, 1200, within
   - id: grpc-stream-omits-last-product
     requirement: grpc-api.product-stream
     kind: boundary
@@ -125,6 +149,10 @@ defects:
         - Count the products and read the last ID.
       expected: 40 products arrive, ending with 140.
       actual: 39 products arrive, ending with 139.
+    signature:
+      subject: listproducts, stream
+      wrong: 39, 139, missing, leave out, left out, drop, fewer, not last
+      correct: 40, 140, all
   - id: grpc-repeated-item-overwritten
     requirement: grpc-api.item-stream
     kind: calculation
@@ -140,6 +168,11 @@ defects:
         - Read the basket in the response.
       expected: The basket holds 3 Camp lanterns.
       actual: The basket holds 1 Camp lantern.
+    signature:
+      subject: fillbasket, stream
+      condition: duplicate, same product, again
+      wrong: only last, overwrite, overwritten, replace, hold 1, has 1
+      correct: hold 3, has 3, sum, add up, added together
   - id: grpc-deprecated-price-unset
     requirement: grpc-api.compatibility
     kind: contract
@@ -155,3 +188,7 @@ defects:
         - Look for price in the response.
       expected: price is 24.99, beside price_cents 2499.
       actual: price is missing, which a client reads as 0.
+    signature:
+      subject: price
+      wrong: missing, unset, empty, 0, not price, not set
+      correct: 24.99, present, set

@@ -90,8 +90,8 @@ defects:
     signature:
       subject: sort, low high
       condition: low high, lowest highest, ascending, asc
-      wrong: expensive first, expensive top, first expensive, start expensive, highest first, high to low, reverse, opposite, descending, backwards, invert, upside down, 189, telescope, wrong
-      correct: cheap first, cheapest, lowest first, 4.99
+      wrong: expensive first, expensive top, dearest, first expensive, start expensive, highest first, high to low, reverse, opposite, descending, backwards, invert, upside down, 189, telescope, wrong
+      correct: cheap first, cheapest, least expensive top, least expensive first, lowest first, 4.99
       unless: name, equal price, same price
   - id: line-total-ignores-quantity
     requirement: opening-night.line-total
@@ -154,6 +154,6 @@ defects:
     after_incomplete_fix: The first two lines are removed correctly, but Remove on the third or a later line deletes the second.
     signature:
       subject: remove
-      wrong: wrong, first, top, another product, different product, not chosen, not selected
+      wrong: wrong, first product, first 1, first in, was first, delete first, always first, top, above, another product, other 1, different product, not chosen, not selected
       correct: chosen, selected, first stay, first remain, second remove, third remove
       unless: confirmation, undo

@@ -52,6 +52,10 @@ defects:
         - Send POST /v1/basket/items with product_id 115 and quantity 2.
       expected: The status is 409 Conflict.
       actual: The status is 200 OK, while the body says insufficient_stock.
+    signature:
+      subject: stock, insufficient_stock
+      wrong: 200
+      correct: 409
   - id: rest-invalid-json-is-500
     requirement: rest-api.refusals
     kind: error-handling
@@ -67,6 +71,11 @@ defects:
         - Send it.
       expected: The status is 400 Bad Request.
       actual: The status is 500 Internal Server Error.
+    signature:
+      subject: json, body
+      condition: unreadable, invalid, malformed, wrong, comma, syntax, brace
+      wrong: 500, crash
+      correct: 400
   - id: rest-order-location-wrong
     requirement: rest-api.location
     kind: contract
@@ -82,6 +91,10 @@ defects:
         - Send a GET to the path in the Location header.
       expected: Location ends in /v1/orders/6001, and the GET returns the order.
       actual: Location ends in /v1/order/6001, and the GET answers 404.
+    signature:
+      subject: location
+      wrong: 404, wrong, v1 order 6001, singular, not accepted
+      correct: 200, return order
   - id: rest-total-count-is-page-length
     requirement: rest-api.pages
     kind: sorting-and-paging
@@ -97,6 +110,10 @@ defects:
         - Read total_count and page_count.
       expected: total_count is 40, which fits 8 pages of 5.
       actual: total_count is 5.
+    signature:
+      subject: total_count, total count
+      wrong: 5, current page, page size, page_size, only, wrong
+      correct: 40, all products
   - id: rest-other-profile-readable
     requirement: rest-api.access
     kind: authorization
@@ -112,6 +129,11 @@ defects:
         - Send GET /v1/customers/2 with the same token.
       expected: The status is 403 Forbidden, with no personal data.
       actual: The status is 200 OK, with Elena Johnson's email and address.
+    signature:
+      subject: customer, profile
+      condition: another, other, someone else, customers 2
+      wrong: 200, read, see, expose, leak, accepted
+      correct: 403, refused
   - id: rest-patch-erases-comment
     requirement: rest-api.patch
     kind: state
@@ -127,6 +149,11 @@ defects:
         - Send PATCH /v1/reviews/251 with only rating 5.
       expected: The rating is 5 and the comment is unchanged.
       actual: The rating is 5 and the comment is null.
+    signature:
+      subject: comment
+      condition: patch
+      wrong: remove, wipe, clear, null, empty, missing
+      correct: unchanged, keep, kept, stay, remain, same
   - id: rest-idempotency-key-ignored
     requirement: rest-api.retries
     kind: state
@@ -143,6 +170,11 @@ defects:
       expected: Both responses describe order 6001.
       actual: The second response describes a new order, 6002.
     after_incomplete_fix: An order is no longer repeated, but a repeated POST /v1/basket/items with the same key still adds the quantity twice.
+    signature:
+      subject: idempotency, idempotent
+      wrong: second order, new order, another order, 2 orders, duplicate order, ignore, 6002
+      correct: same order, 1 order, both 6001
+      unless: different key, new key, not key, not idempotency
   - id: rest-stale-etag-gets-304
     requirement: rest-api.caching
     kind: state
@@ -159,6 +191,11 @@ defects:
         - Send GET /v1/basket with If-None-Match set to the old ETag.
       expected: The status is 200 OK, with the lantern in the basket.
       actual: The status is 304 Not Modified.
+    signature:
+      subject: etag, if match
+      condition: outdated, old, stale, previous, change
+      wrong: 304
+      correct: 200
   - id: rest-if-match-ignored
     requirement: rest-api.concurrency
     kind: state
@@ -175,3 +212,9 @@ defects:
         - Send PATCH /v1/basket with delivery_method express and If-Match set to the old ETag.
       expected: The status is 412 Precondition Failed, and delivery stays standard.
       actual: The status is 200 OK, and delivery becomes express.
+    signature:
+      subject: if match, etag
+      condition: outdated, old, stale, previous, wrong
+      wrong: 200, accepted, ignore
+      correct: 412, refused
+      unless: 304, none match

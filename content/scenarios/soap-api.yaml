@@ -52,6 +52,11 @@ defects:
         - Read the HTTP status.
       expected: The fault comes with HTTP 500.
       actual: The fault comes with HTTP 200.
+    signature:
+      subject: fault
+      condition: stock
+      wrong: 200
+      correct: 500
   - id: soap-not-found-blames-server
     requirement: soap-api.fault-code
     kind: error-handling
@@ -68,6 +73,11 @@ defects:
       expected: faultcode is soap:Client.
       actual: faultcode is soap:Server.
     after_incomplete_fix: An unknown product gets a Client fault, but GetOrder for an unknown order still gets a Server fault.
+    signature:
+      subject: fault, faultcode
+      condition: unknown, not exist, nonexistent, missing, not found, 999
+      wrong: server, receiver
+      correct: client, sender
   - id: soap-fault-in-wrong-version
     requirement: soap-api.versions
     kind: contract
@@ -83,6 +93,11 @@ defects:
         - Read the response's Content-Type and envelope.
       expected: The fault is application/soap+xml, with Code and Reason.
       actual: The fault is text/xml in the 1.1 namespace, with faultcode and faultstring.
+    signature:
+      subject: fault
+      condition: 1.2
+      wrong: 1.1, text xml, faultstring, wrong version
+      correct: plus xml, reason, 1.2 envelope, 1.2 fault
   - id: soap-reference-pattern-unchecked
     requirement: soap-api.request-schema
     kind: validation
@@ -98,6 +113,11 @@ defects:
         - Send it.
       expected: The response is a schema_violation fault, and no order is placed.
       actual: Order 6001 is placed, with the Reference hello.
+    signature:
+      subject: reference
+      condition: pattern, format, invalid, wrong, xsd, schema, hello
+      wrong: accepted, is placed, not check, not validate
+      correct: schema_violation, fault, refused
   - id: soap-must-understand-ignored
     requirement: soap-api.headers
     kind: contract
@@ -113,6 +133,11 @@ defects:
         - Add a header named TestOnly in your own namespace, with soap:mustUnderstand set to 1, and send it.
       expected: The response is a MustUnderstand fault.
       actual: The product is returned as if the header were not there.
+    signature:
+      subject: mustunderstand, must understand
+      wrong: ignore, accepted, 200, is returned
+      correct: fault, refused
+      unless: mustunderstand 0
   - id: soap-search-namespace-wrong
     requirement: soap-api.namespace
     kind: contract
@@ -128,6 +153,10 @@ defects:
         - Read xmlns:m on the response element.
       expected: The namespace is urn:moonbasket:shop.
       actual: The namespace is urn:moonbasket:store.
+    signature:
+      subject: namespace, xmlns
+      wrong: store, wrong
+      correct: moonbasket shop
   - id: soap-unit-count-counts-lines
     requirement: soap-api.units
     kind: calculation
@@ -143,6 +172,10 @@ defects:
         - Read UnitCount.
       expected: UnitCount is 2.
       actual: UnitCount is 1.
+    signature:
+      subject: unitcount, unit count
+      wrong: lines, is 1, different, distinct, wrong
+      correct: is 2, count units, number of units, sum
   - id: soap-date-breaks-schema
     requirement: soap-api.response-schema
     kind: contract
@@ -158,3 +191,7 @@ defects:
         - Read CreatedAt.
       expected: CreatedAt is 2026-09-16T01:30:00Z.
       actual: CreatedAt is 09/16/2026 01:30.
+    signature:
+      subject: createdat, date
+      wrong: 09 16, not datetime, not xs, not iso, slash, wrong, invalid
+      correct: iso, 2026 09, datetime

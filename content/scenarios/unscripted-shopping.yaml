@@ -80,7 +80,7 @@ defects:
     signature:
       subject: quantity, add, basket
       condition: again, second, same product, already, more, 2 times
-      wrong: replace, overwrite, overwritten, override, reset, only last, only 3, has 3, is 3, show 3, not add
+      wrong: replace, overwrite, overwritten, override, reset, forget, only last, just last, only 3, has 3, is 3, show 3, not add
       correct: 5, sum, increase, accumulate, add up
       unless: 11, more than 10, limit
   - id: blank-review-accepted

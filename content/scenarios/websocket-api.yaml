@@ -49,6 +49,11 @@ defects:
         - Send place_order with one Camp lantern (104).
       expected: One order.updated arrives.
       actual: Two order.updated messages arrive, with the same sequence.
+    signature:
+      subject: subscribe, subscription
+      condition: again, second, 2 times
+      wrong: duplicate, 2 order, 2 events, 2 messages, 2 copies
+      correct: once, 1 order, 1 event, 1 message
   - id: websocket-unsubscribe-ignored
     requirement: websocket-api.unsubscribe
     kind: state
@@ -66,6 +71,10 @@ defects:
       expected: No order.updated arrives.
       actual: An order.updated arrives for the new order.
     after_incomplete_fix: The channel's events now stop, but so do the events of the connection's other channel.
+    signature:
+      subject: unsubscribe
+      wrong: arrive, keep, still, continue, receive, ignore, not accepted
+      correct: stop
   - id: websocket-product-filter-ignored
     requirement: websocket-api.filter
     kind: validation
@@ -81,6 +90,11 @@ defects:
         - Send place_order with one Camp lantern (104).
       expected: No stock.updated arrives.
       actual: A stock.updated arrives for product 104.
+    signature:
+      subject: stock
+      condition: filter, product_id, 1 product, other product, another product, different product
+      wrong: arrive, receive, every product, all products, other products, ignore
+      correct: only
   - id: websocket-cancellation-not-sent
     requirement: websocket-api.orders
     kind: state
@@ -97,6 +111,11 @@ defects:
         - Send update_order for order 6001 with the action cancel.
       expected: An order.updated arrives with the status cancelled.
       actual: The reply shows the order as cancelled, but no event arrives.
+    signature:
+      subject: event, order updated, notification
+      condition: cancel, cancellation
+      wrong: not event, not order, not notification, nothing, missing
+      correct: arrive, receive, send, sent
   - id: websocket-replay-repeats-event
     requirement: websocket-api.replay
     kind: boundary
@@ -112,6 +131,11 @@ defects:
         - Send subscribe for the orders channel with after 1.
       expected: No event is replayed.
       actual: The event with sequence 1 arrives again.
+    signature:
+      subject: replay, after
+      condition: equal, same, already, sequence, after 1
+      wrong: again, duplicate, include, inclusive
+      correct: not event, only later, only newer
   - id: websocket-replay-reversed
     requirement: websocket-api.sequence
     kind: sorting-and-paging
@@ -128,6 +152,10 @@ defects:
         - Send subscribe for the orders channel with after 0.
       expected: The event for placed arrives, then the one for paid.
       actual: The event for paid arrives, then the one for placed.
+    signature:
+      subject: replay, missed events
+      wrong: newest first, latest first, reverse, backwards, descending, wrong order, paid first
+      correct: oldest first, ascending, placed first, in order
   - id: websocket-pong-loses-id
     requirement: websocket-api.reply-id
     kind: contract
@@ -143,6 +171,10 @@ defects:
         - Read the reply.
       expected: The pong has id 7.
       actual: The pong has id null.
+    signature:
+      subject: pong
+      wrong: null, missing, empty, not id, not repeat, not echo
+      correct: same id, id 7, repeat, echo
   - id: websocket-restart-closes-normally
     requirement: websocket-api.restart
     kind: error-handling
@@ -158,3 +190,7 @@ defects:
         - Send restart.
       expected: The connection closes with code 1012.
       actual: The connection closes with code 1000.
+    signature:
+      subject: restart
+      wrong: 1000, normal
+      correct: 1012

@@ -1,3 +1,4 @@
+import { SCENARIO } from "@/dev/canned-server/scenario";
 import type { Catalog, ContentDocument, Course, Glossary, Lesson, Step } from "@/lib/content/types";
 import type { Plan } from "@/lib/plans/plan";
 import type { Task } from "@/lib/tasks/types";
@@ -106,7 +107,7 @@ function buildLesson(courseId: string, id: string, title: string): Lesson {
       message: "Third complaint tonight. Can you look?",
     },
     steps: [...theorySteps, ...taskSteps],
-    scenarioId: null,
+    scenarioId: id === "basics-1" ? SCENARIO.id : null,
     resolution: { time: "02:31", title: "Bug found", body: "One missing equals sign." },
     cards: [{ id: `${id}.card`, front: "Where do bugs gather?", back: "At the edges" }],
     questions: [
@@ -167,6 +168,7 @@ export function createCannedDocuments(): ContentDocument[] {
     buildLesson("rest", "rest-2", "The error that said OK"),
     buildLesson("rest", "rest-3", "The double charge"),
     GLOSSARY,
+    SCENARIO,
   ];
 }
 

@@ -21,6 +21,9 @@ export interface CannedUser {
   appliedChangeIds: Set<string>;
   attempts: ApiSchemas["AttemptChange"][];
   problemReports: ApiSchemas["ProblemReport"][];
+  bugReports: Map<string, ApiSchemas["BugReport"]>;
+  testCases: Map<string, ApiSchemas["TestCase"]>;
+  revealedHintCount: number;
   versionListeners: Set<() => void>;
 }
 
@@ -85,6 +88,9 @@ export function createUser(
     appliedChangeIds: new Set(),
     attempts: [],
     problemReports: [],
+    bugReports: new Map(),
+    testCases: new Map(),
+    revealedHintCount: 0,
     versionListeners: new Set(),
   };
   putRecord(user, "account", "current", user.account);

@@ -1,15 +1,11 @@
 import { z } from "zod/mini";
 
 import { i18n } from "@/lib/i18n";
+import { countCodePoints } from "@/lib/text/count-code-points";
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_NAME_LENGTH = 80;
-
-/** The server's limits count code points, while `String.length` counts UTF-16 units. */
-function countCodePoints(text: string): number {
-  return [...text].length;
-}
 
 // The server has the full rule. This one catches a slip before a request is sent.
 const email = z

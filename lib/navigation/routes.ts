@@ -3,11 +3,14 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CardReference } from "@/lib/cards/due-cards";
 import type { LockedItem } from "@/lib/plans/plan";
+import type { BugReportValues } from "@/lib/practice/form-schemas";
+import type { TestCase } from "@/lib/practice/types";
 import type { ItemReference } from "@/lib/review/quiz-items";
 
 export type TabRoutes = {
   Home: undefined;
   Review: undefined;
+  Practice: undefined;
   Profile: undefined;
 };
 
@@ -27,6 +30,21 @@ export type StackRoutes = {
   Glossary: undefined;
   Notes: undefined;
   Search: undefined;
+  Scenario: { scenarioId: string };
+  Shop: { scenarioId: string; testCaseId?: string };
+  BugReportForm: {
+    scenarioId: string;
+    /** The report to edit. */
+    reportId?: string;
+    /** What `initialValues` come from, such as a test case. Each source has a draft of its own. */
+    sourceId?: string;
+    initialValues?: Partial<BugReportValues>;
+  };
+  BugReport: { reportId: string };
+  Retest: { reportId: string };
+  TestCase: { testCaseId: string };
+  TestCaseForm: { scenarioId: string; requirementId?: string; testCase?: TestCase };
+  Portfolio: undefined;
   Paywall: { lessonId?: string; feature?: LockedItem } | undefined;
 };
 

@@ -7,7 +7,10 @@ import { AppState } from "react-native";
 import { unavailableBilling } from "@/lib/billing/unavailable-billing";
 import { deviceRecorder } from "@/lib/services/device-recorder";
 import { deviceSpeaker } from "@/lib/services/device-speaker";
+import { describeDevice } from "@/lib/services/describe-device";
+import { deviceSharing } from "@/lib/services/device-sharing";
 import { fileImageCache } from "@/lib/services/file-image-cache";
+import { NativeWebView } from "@/lib/services/native-web-view";
 import { openWebSocket } from "@/lib/services/open-web-socket";
 import { secureTokenStore } from "@/lib/services/secure-token-store";
 import type { Services, Unsubscribe } from "@/lib/services/services";
@@ -44,6 +47,9 @@ export function createDeviceServices(apiUrl: string): Services {
     recorder: deviceRecorder,
     speaker: deviceSpeaker,
     clock: { getTime: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? "UTC" },
+    WebView: NativeWebView,
+    sharing: deviceSharing,
+    describeDevice,
     generateUuid: randomUUID,
     subscribeToNetwork,
     subscribeToForeground,

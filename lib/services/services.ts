@@ -1,3 +1,5 @@
+import type { ComponentType } from "react";
+
 import type { Billing } from "@/lib/billing/billing";
 import type { Recorder } from "@/lib/voice/recorder";
 import type { Speaker } from "@/lib/voice/speaker";
@@ -47,6 +49,23 @@ export interface Clock {
   getTimeZone(): string;
 }
 
+export interface WebViewProps {
+  url: string;
+  label: string;
+  /** A navigation to any other URL is cancelled. */
+  isUrlAllowed: (url: string) => boolean;
+  onMessage: (text: string) => void;
+  /** The page failed to load, or its process ended. */
+  onError: () => void;
+}
+
+/** The system's share sheet. Each method also resolves when the learner dismisses it. */
+export interface Sharing {
+  /** Shares a self-contained page as a PDF. `name` is the file's name without an extension. */
+  shareDocument(document: { name: string; html: string }): Promise<void>;
+  shareLink(url: string): Promise<void>;
+}
+
 /** Everything that a test or the browser preview replaces. The entry point supplies it. */
 export interface Services {
   apiUrl: string;
@@ -59,6 +78,10 @@ export interface Services {
   recorder: Recorder;
   speaker: Speaker;
   clock: Clock;
+  WebView: ComponentType<WebViewProps>;
+  sharing: Sharing;
+  /** The model and system version, for a bug report. */
+  describeDevice(): string;
   generateUuid(): string;
   /** Calls `listener` with the current state, then on each change. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;

@@ -8,9 +8,11 @@ import languageModel from "@/locales/en/language-model.json";
 import lesson from "@/locales/en/lesson.json";
 import notes from "@/locales/en/notes.json";
 import paywall from "@/locales/en/paywall.json";
+import practice from "@/locales/en/practice.json";
 import profile from "@/locales/en/profile.json";
 import review from "@/locales/en/review.json";
 import search from "@/locales/en/search.json";
+import shop from "@/locales/en/shop.json";
 import tasks from "@/locales/en/tasks.json";
 import voice from "@/locales/en/voice.json";
 import welcome from "@/locales/en/welcome.json";
@@ -27,9 +29,11 @@ export const en = {
   lesson,
   notes,
   paywall,
+  practice,
   profile,
   review,
   search,
+  shop,
   tasks,
   voice,
   welcome,

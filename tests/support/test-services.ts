@@ -13,6 +13,7 @@ import {
   createMemoryTokenStore,
   type MemoryStorage,
 } from "@/tests/support/memory-storage";
+import { StubWebView } from "@/tests/support/stub-web-view";
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
@@ -67,6 +68,9 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
     recorder: createStubRecorder(async () => new Blob(["audio"])),
     speaker: createStubSpeaker(),
     clock: { getTime: () => Date.now(), getTimeZone: () => "UTC" },
+    WebView: StubWebView,
+    sharing: { shareDocument: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
+    describeDevice: () => "iPhone, iOS 19.0",
     generateUuid: randomUUID,
     subscribeToNetwork(listener) {
       networkListeners.add(listener);

@@ -4,6 +4,7 @@ import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
 import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
 import { SPEECH_ROUTES } from "@/dev/canned-server/routes/speech";
+import { PRACTICE_ROUTES } from "@/dev/canned-server/routes/practice";
 import { SYNC_ROUTES } from "@/dev/canned-server/routes/sync";
 
 export const ROUTES: Route[] = [
@@ -12,5 +13,6 @@ export const ROUTES: Route[] = [
   ...CONTENT_ROUTES,
   ...LANGUAGE_MODEL_ROUTES,
   ...SPEECH_ROUTES,
+  ...PRACTICE_ROUTES,
   ...SYNC_ROUTES,
 ];

@@ -32,6 +32,12 @@ describe("summary", () => {
     expect(screen.getByLabelText("Streak: 1 day")).toBeVisible();
   });
 
+  test("offers the lesson's scenario", async () => {
+    await finishLesson();
+
+    expect(screen.getByLabelText("Try it in the shop")).toBeVisible();
+  });
+
   test("shows the cards that the lesson adds", async () => {
     await finishLesson();
 

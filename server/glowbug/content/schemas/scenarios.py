@@ -68,7 +68,7 @@ class DefectDescription(ContentSchema):
     severity_reason: PlainText
     report: ModelReport
     after_incomplete_fix: PlainText | None = None
-    signature: Signature | None = None
+    signature: Signature
 
 
 class ScenarioSource(ContentSchema):

@@ -17,11 +17,9 @@ from glowbug.practice.review.phrases import (
     is_affirmed,
     is_mentioned,
 )
-from glowbug.practice.review.text import Clause, extract_content_words, get_stems
+from glowbug.practice.review.text import Clause, extract_content_words
 
 CONTRAST_WORDS = frozenset({"instead", "rather"})
-# For a defect without a signature: the share of its title's words that a report must use.
-MIN_TITLE_OVERLAP = 0.5
 
 
 class Fit(IntEnum):
@@ -60,8 +58,6 @@ class Match:
 
 def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     signature = defect.signature
-    if signature is None:
-        return match_model_report(report, defect)
     if not is_mentioned(signature.subject, report.claims):
         return Match(defect, Fit.UNRELATED)
 
@@ -80,27 +76,6 @@ def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     if signature.condition and not is_affirmed(signature.condition, report.clauses):
         return Match(defect, Fit.NO_CONDITION, score)
     return Match(defect, Fit.COMPLETE, score)
-
-
-def match_model_report(report: ParsedReport, defect: DefectDescription) -> Match:
-    """Match by shared words. The actual result must not be nearer to the model's expected one."""
-    model = defect.report
-    overlap = measure_overlap(model.title, report.clauses)
-    if overlap < MIN_TITLE_OVERLAP:
-        return Match(defect, Fit.UNRELATED)
-    failure = f"{model.title} {model.actual}"
-    failure_stems = get_stems(extract_content_words(failure))
-    success_stems = get_stems(extract_content_words(model.expected))
-    actual_stems, expected_stems = collect_stems(report.actual), collect_stems(report.expected)
-    agreement = sum(
-        (stem in actual_stems) - (stem in expected_stems) for stem in failure_stems - success_stems
-    ) + sum(
-        (stem in expected_stems) - (stem in actual_stems) for stem in success_stems - failure_stems
-    )
-    if agreement == 0:
-        return Match(defect, Fit.NO_RESULT, overlap)
-    fit = Fit.COMPLETE if agreement > 0 else Fit.CORRECT_BEHAVIOR
-    return Match(defect, fit, 4 * overlap + 2 * measure_overlap(failure, report.claims))
 
 
 def collect_votes(report: ParsedReport, signature: Signature) -> tuple[int, int, int]:
@@ -168,10 +143,6 @@ def describes_excluded_case(report: ParsedReport, signature: Signature) -> bool:
                 signature.condition, report.steps
             )
     return is_affirmed(signature.unless, [*report.steps, *report.actual[:1]])
-
-
-def collect_stems(clauses: list[Clause]) -> set[str]:
-    return {token.stem for clause in clauses for token in clause}
 
 
 def measure_overlap(text: str, clauses: list[Clause]) -> float:

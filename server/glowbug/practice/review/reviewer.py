@@ -17,6 +17,7 @@ from glowbug.practice.review.text import (
 from glowbug.practice.schemas import Outcome, Reason, ReportText
 
 MAX_CONTENT_WORD_RUN = 7
+MIN_LIST_WORD_COUNT = 5
 MIN_MEASURED_WORD_COUNT = 15
 MIN_FUNCTION_WORD_SHARE = 0.06
 # A rival match with at least this score is described as fully as a report's only defect.
@@ -101,10 +102,15 @@ def parse_report(report: ReportText, defects: Sequence[DefectDescription]) -> Pa
 
 def is_keyword_list(report: ReportText) -> bool:
     """Even terse sentences have function words between their keywords."""
-    claims = f"{report.title}\n{report.expected}\n{report.actual}"
+    fields = (report.title, report.expected, report.actual)
+    if all(
+        len(words) >= MIN_LIST_WORD_COUNT and vocabulary.FUNCTION_WORDS.isdisjoint(words)
+        for words in map(extract_words, fields)
+    ):
+        return True
     sentences = [
         [word in vocabulary.FUNCTION_WORDS for word in extract_words(sentence) if word.isalpha()]
-        for sentence in SENTENCE_END.split(claims)
+        for sentence in SENTENCE_END.split("\n".join(fields))
     ]
     has_long_run = any(
         not is_function_word and len(list(run)) > MAX_CONTENT_WORD_RUN

@@ -29,7 +29,7 @@ NEGATIONS = split_words("before never no nobody non none not nothing unable impo
 NEGATING_VERBS = split_words("fail refuse forget")
 # A negation passes through these to the next word: "does not let me add".
 TRANSPARENT_VERBS = split_words(
-    "able allow become contain get give go include let possible put seem show"
+    "able allow become contain get give go include let possible put read see seem show"
 )
 # Negating one of these also negates its subject: "the refund never appears".
 EXISTENCE_VERBS = split_words("appear come display exist give happen issue made present show shown")

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DeleteButton } from "@/components/practice/delete-button";
+import { FailureNotice } from "@/components/practice/failure-notice";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { FormScreen } from "@/components/ui/form-screen";
+import { Notice } from "@/components/ui/notice";
+import { ScreenHeader } from "@/components/ui/screen-header";
+
+interface DraftFormScreenProps {
+  title: string;
+  error: Error | null;
+  /** The error of a choice, which takes no focus and so may be scrolled out of view. */
+  choiceError: string | undefined;
+  submission: ButtonProps;
+  onDiscard: () => void;
+  children: ReactNode;
+}
+
+/** A form that can be closed without a question, because its draft is stored. */
+export function DraftFormScreen(props: DraftFormScreenProps) {
+  const { title, error, choiceError, submission, onDiscard, children } = props;
+  const { t } = useTranslation("practice");
+  const navigation = useNavigation();
+
+  function discardDraft(): void {
+    onDiscard();
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      header={
+        <ScreenHeader
+          title={title}
+          dismissal="close"
+          trailing={<DeleteButton subject="draft" onDelete={discardDraft} />}
+        />
+      }
+      actions={
+        <>
+          <FailureNotice error={error} offlineMessage={t("draftKept")} />
+          {choiceError ? <Notice tone="error" message={choiceError} /> : null}
+          <Button {...submission} />
+        </>
+      }
+    >
+      {children}
+    </FormScreen>
+  );
+}

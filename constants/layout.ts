@@ -1,0 +1,1 @@
+export const TWO_COLUMN_MIN_WIDTH = 700;

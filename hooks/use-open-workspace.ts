@@ -1,0 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
+
+import type { Scenario } from "@/lib/content/types";
+
+/**
+ * Returns a function that opens a scenario's workspace, the screen with the product under test,
+ * or goes back to it if it is open. No other practice screen knows what that product is.
+ */
+export function useOpenWorkspace(scenario: Scenario): (testCaseId?: string) => void {
+  const navigation = useNavigation();
+  return (testCaseId) =>
+    navigation.navigate("Shop", { scenarioId: scenario.id, testCaseId }, { pop: true });
+}

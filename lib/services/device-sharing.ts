@@ -1,0 +1,23 @@
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import type { Sharing } from "@/lib/services/services";
+
+// iOS ignores the page's own `@page` margins.
+const IOS_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+export const deviceSharing: Sharing = {
+  async shareDocument({ name, html }) {
+    const { uri } = await printToFileAsync({ html, margins: IOS_MARGINS });
+    // The recipient sees the file's name, and the printed file has a random one.
+    const file = new File(Paths.cache, `${name}.pdf`);
+    new File(uri).moveSync(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+  },
+
+  async shareLink(url) {
+    await Share.share({ message: url });
+  },
+};
