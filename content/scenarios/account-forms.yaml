@@ -67,7 +67,7 @@ defects:
     after_incomplete_fix: An address without @ is refused, but one with no domain or no name, such as robin@, is still saved.
     signature:
       subject: email
-      condition: not @, not at, not sign, not symbol, not domain, not dot, invalid, malformed, wrong email, wrong format, not validation, any text
+      condition: not @, not at, not sign, not symbol, not domain, not dot, invalid, malformed, wrong email, wrong format, not validation, any text, not email, not correct, not real, not proper, anything, any word, incomplete
       wrong: accepted, not validation, not check
       correct: refused
       unless: plus, uppercase, capital, subdomain, not exist
@@ -90,7 +90,7 @@ defects:
     after_incomplete_fix: Apostrophes are accepted, but a name with a hyphen, such as Ana Smith-Jones, is still refused.
     signature:
       subject: name, surname
-      condition: apostrophe, hyphen, hyphenated, dash, punctuation, o'*, d'*, jones
+      condition: apostrophe, hyphen, hyphenated, dash, punctuation, o'*, d'*, jones, irish, barrelled, double name, double surname
       wrong: refused, is invalid, enter name
       correct: accepted
       unless: digit, number, underscore, emoji, 51, @
@@ -112,7 +112,7 @@ defects:
       actual: The details are saved with "call me" as the phone number.
     signature:
       subject: phone
-      condition: letter, text, word, alphabetic, abc*, call me, not numeric, not digit
+      condition: letter, text, word, alphabetic, abc*, call me, not numeric, not digit, alphabet, qwerty, hello, not number
       wrong: accepted, not validation, not check
       correct: refused, only digits
       unless: dash, bracket, parentheses, empty
@@ -157,7 +157,7 @@ defects:
       actual: The shop says "Your password is changed."
     signature:
       subject: password
-      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm
+      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm, confirm not, repeat not, confirmation not, confirm check, other password
       wrong: accepted, change, update, ignore, not check, not compare, not validate
       correct: refused
       unless: old password, current password

@@ -59,6 +59,7 @@ defects:
       wrong: missing, ignore, exclude, leave out, left out, wrong, lower, less, free, first 3, only 3, not total, not count, not add, not change, not increase
       correct: include, sum of all, all 4
       unless: delivery, coupon
+      amount: lower
   - id: apartment-loses-letter
     requirement: checkout-complaints.address
     kind: validation
@@ -103,6 +104,7 @@ defects:
       wrong: ignore, not coupon, full price, 55, more, higher, overcharge, wrong, not match, not accepted
       correct: 45, same, equal, with coupon applied
       unless: 49.99, under 50, below 50
+      amount: higher
   - id: declined-card-accepted
     requirement: checkout-complaints.failed-payment
     kind: error-handling
@@ -142,7 +144,7 @@ defects:
     signature:
       subject: basket
       condition: express
-      wrong: still, stay, remain, keep, kept, left in, not remove
+      wrong: still, stay, remain, keep, kept, left in, not remove, leave product, same product, full, not reset
       correct: empty, clear, clean
   - id: history-oldest-first
     requirement: checkout-complaints.history
@@ -161,5 +163,5 @@ defects:
       actual: The oldest, order 5768 from Aug 26, is at the top, and the newest is at the bottom.
     signature:
       subject: orders, history
-      wrong: oldest first, oldest top, old first, old top, start oldest, oldest to newest, old to new, newest bottom, newest last, newest end, new bottom, new last, latest bottom, latest last, recent bottom, scroll bottom, ascending, reverse, wrong sort, sort wrong, in wrong order
+      wrong: oldest first, oldest top, old first, old top, start oldest, oldest to newest, old to new, newest bottom, newest last, newest end, new bottom, new last, latest bottom, latest last, recent bottom, scroll bottom, ascending, reverse, wrong sort, sort wrong, in wrong order, earliest first, earliest top, wrong way, backwards
       correct: newest first, newest top, new first, new top, latest first, latest top, recent first, recent top, newest to oldest, descending

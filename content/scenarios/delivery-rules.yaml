@@ -60,6 +60,7 @@ defects:
       wrong: free, 0, nothing, not charge, not fee, not pay
       correct: 12
       unless: not member
+      amount: lower
   - id: express-free-over-threshold
     requirement: delivery-rules.express
     kind: calculation
@@ -78,10 +79,11 @@ defects:
     after_incomplete_fix: Express costs $12.00 without a coupon, but is still free when a basket comes to $75.00 or more after NIGHT10.
     signature:
       subject: express
-      condition: 75, 100, large, big, over, above, threshold, not member
+      condition: 75, 100, large, big, over, above, threshold, not member, threshold, 80, 90, expensive
       wrong: free, 0, nothing, not charge, not fee, not pay
       correct: 12
       unless: member
+      amount: lower
   - id: threshold-ignores-discount
     requirement: delivery-rules.threshold
     kind: calculation
@@ -99,10 +101,12 @@ defects:
       actual: Delivery is free and the total is $65.00.
     signature:
       subject: delivery
-      condition: coupon
+      condition: 6[5-9], 7[0-4], 6[5-9].??, 7[0-4].??, below, under, less, ignore coupon, not coupon
       wrong: free, 0, ignore coupon, not coupon, not charge, not fee, not pay
       correct: 5, free missing, missing free, remove free, cancel free
       unless: express, member, 85
+      unless_steps: become member, join
+      amount: lower
   - id: coupon-cancels-member-delivery
     requirement: delivery-rules.members
     kind: calculation
@@ -125,6 +129,7 @@ defects:
       wrong: 5, charge, pay, paid, fee, free missing, missing free, remove free, cancel free, break free, free remove
       correct: free, free of charge, 0
       unless: express, not member, spring5
+      amount: higher
   - id: coupon-reusable
     requirement: delivery-rules.coupon-once
     kind: state
@@ -143,8 +148,8 @@ defects:
       actual: The coupon takes $10.00 off again.
     signature:
       subject: coupon
-      condition: again, second, reuse, reusable, multiple, many times, several, more than once, more than 1, 2 times, 2 orders, already used, every order, unlimited
-      wrong: accepted, reuse, reusable, 10 off, use again
+      condition: again, second, reuse, reusable, multiple, many times, several, more than once, more than 1, 2 times, 2 orders, already used, every order, unlimited, 1 time
+      wrong: accepted, reuse, reusable, 10 off, use again, coupon again, off again, 2 times, many times
       correct: refused, only once, once per
       unless: spring5, expired, same order, same basket, cancel
       unless_steps: cancel
@@ -166,6 +171,6 @@ defects:
       actual: The coupon is applied and takes $5.00 off.
     signature:
       subject: coupon, spring5
-      condition: spring5, spring, expire, outdated, ended
-      wrong: accepted, 5 off, still give
+      condition: spring5, spring, expire, outdated, ended, expiry, expiration, out of date
+      wrong: accepted, 5 off, still give, not check, get coupon, give coupon, of 5
       correct: refused

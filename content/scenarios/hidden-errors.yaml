@@ -75,7 +75,7 @@ defects:
       actual: Nothing changes on the page. POST /shop/api/basket/coupon answers 200 with a null coupon.
     signature:
       subject: coupon, code
-      condition: unknown, invalid, fake, nonexistent, wrong, made up, random, night99, abc*, not exist, not existent, not real
+      condition: unknown, invalid, fake, nonexistent, wrong, made up, random, night99, abc*, not exist, not existent, not real, bad coupon, not existing, xyz, bogus
       wrong: 200, silent*, nothing, ignore, not feedback, not happen
       correct: 422, message, error
   - id: star-wheel-image-missing

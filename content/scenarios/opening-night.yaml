@@ -88,9 +88,9 @@ defects:
       expected: The list starts with the cheapest product, Glow-in-the-dark stars at $4.99.
       actual: The list starts with Beginner's telescope at $189.00, and prices go down.
     signature:
-      subject: sort, low high
-      condition: low high, lowest highest, ascending, asc
-      wrong: expensive first, expensive top, dearest, first expensive, start expensive, highest first, high to low, reverse, opposite, descending, backwards, invert, upside down, 189, telescope, wrong
+      subject: sort, low high, cheapest
+      condition: low high, lowest highest, ascending, asc, cheap to expensive, from cheap
+      wrong: expensive first, expensive top, dearest, first expensive, start expensive, highest first, high to low, reverse, opposite, descending, backwards, invert, upside down, 189, telescope, wrong, expensive begin, expensive to cheap, go down, decreasing, most expensive
       correct: cheap first, cheapest, least expensive top, least expensive first, lowest first, 4.99
       unless: name, equal price, same price
   - id: line-total-ignores-quantity
@@ -112,9 +112,10 @@ defects:
     signature:
       subject: total, price, charge
       condition: quantity, multiple, several, more than 1, 2, 3, 4, 5
-      wrong: ignore, same, stay, remain, for 1, of 1, only 1, single, unit price, 25, wrong, not change, not update, not increase, not count, not calculate
+      wrong: ignore, same, stay, remain, for 1, of 1, only 1, single, unit price, 25, wrong, not change, not update, not increase, not count, not calculate, of single, 1 price, not effect
       correct: multiply, times, 50, 75
       unless: delivery, coupon, tax
+      amount: lower
   - id: badge-counts-lines
     requirement: opening-night.basket-count
     kind: calculation
@@ -133,8 +134,9 @@ defects:
       actual: The icon shows 1.
     signature:
       subject: icon, badge, counter, bubble, basket count, number on basket, basket number
-      wrong: show 1, says 1, display 1, only 1, is 1, stay 1, different, distinct, unique, kind, type, count lines, count positions, count products, number of products, number of lines, ignore, not quantity, not items, not count, wrong
+      wrong: show 1, says 1, display 1, only 1, is 1, stay 1, different, distinct, unique, kind, type, count lines, count positions, count products, number of products, number of lines, ignore, not quantity, not items, not count, wrong, not match, not change, not increase, product lines, count rows
       correct: show 3, says 3, display 3, is 3, be 3, show 4, show 5, every item, all items, count items, number of items, total quantity
+      amount: lower
   - id: remove-deletes-wrong-line
     requirement: opening-night.remove
     kind: state
@@ -154,6 +156,6 @@ defects:
     after_incomplete_fix: The first two lines are removed correctly, but Remove on the third or a later line deletes the second.
     signature:
       subject: remove
-      wrong: wrong, first product, first 1, first in, was first, delete first, always first, top, above, another product, other 1, different product, not chosen, not selected
+      wrong: wrong, first product, first 1, first in, was first, delete first, always first, top, above, another product, other 1, different product, not chosen, not selected, not product i, not 1 i, second instead, top 1, other product remove, remove other
       correct: chosen, selected, first stay, first remain, second remove, third remove
       unless: confirmation, undo

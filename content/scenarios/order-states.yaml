@@ -99,7 +99,7 @@ defects:
       condition: pack
       wrong: refused, not cancel, stay packed, remain packed
       correct: accepted, become cancelled, is cancelled, be cancelled
-      unless: ship, delivered
+      unless: ship, delivered, not undo, already cancelled
       unless_steps: ship
   - id: paid-order-charged-again
     requirement: order-states.payment
@@ -123,6 +123,7 @@ defects:
       wrong: accepted, duplicate, charge again, 2 charge, 2 payments, 2 times, second charge, charge second
       correct: refused, only once, charge once, 1 charge, 1 payment
       unless: declined, timeout, 0002, 0119, refund
+      amount: higher
   - id: cancel-does-not-restock
     requirement: order-states.stock
     kind: state
@@ -142,8 +143,9 @@ defects:
     signature:
       subject: stock, restock
       condition: cancel, cancellation
-      wrong: stay, remain, still, 24, lower, wrong, lost, not put, not come, not go, not add, not update, not change, not release
-      correct: restore, restock, back, increase, return, 25
+      wrong: stay, remain, still, 24, lower, wrong, lost, not put, not come, not go, not add, not update, not change, not release, less, not back
+      correct: restore, restock, back, increase, return, 25, replenish, refill, release
+      amount: lower
   - id: return-not-refunded
     requirement: order-states.refund
     kind: state

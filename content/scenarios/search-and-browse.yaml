@@ -59,7 +59,7 @@ defects:
     after_incomplete_fix: A capital first letter works, but capitals anywhere else, as in LANTERN, still find nothing.
     signature:
       subject: search
-      condition: capital, capitalized, uppercase, upper case, case sensitive, big letter, caps
+      condition: capital, capitalized, uppercase, upper case, case sensitive, big letter, caps, case, lowercase, lower case, small letter, large letter, different results
       wrong: sensitive, nothing, empty, 0, refused, not result, not product, not accepted, only lowercase, only small
       correct: find, found, same, insensitive, 3
       unless: description, misspelled, typo
@@ -102,9 +102,9 @@ defects:
     signature:
       subject: in stock, stock filter, filter
       condition: 1, last, honey, available
-      wrong: missing, remove, exclude, filter out, not list
+      wrong: missing, remove, exclude, filter out, not list, treat sold, as sold
       correct: stay, show, shown, remain, visible
-      unless: sold out, out of stock, 0
+      unless: sold out product, sold out missing, missing sold out, out of stock product, stock 0
   - id: price-sorted-as-text
     requirement: search-and-browse.sorting
     kind: sorting-and-paging
@@ -124,7 +124,7 @@ defects:
     signature:
       subject: sort, low high, high low
       condition: price
-      wrong: text, string, alphabet*, lexicograph*, first digit, 119, wrong, mixed, random, not order, not correct, not accepted
+      wrong: text, string, alphabet*, lexicograph*, first digit, 119, wrong, mixed, random, not order, not correct, not accepted, out of order, jumbled, messy, 100 10
       correct: numeric*, 4.99, ascending, cheapest first
       unless: name, equal price, same price
   - id: page-repeats-product
@@ -143,9 +143,9 @@ defects:
       expected: Page 2 has 12 products and starts with Constellation mug.
       actual: Page 2 has 13 products and starts with Cast-iron teapot again.
     signature:
-      subject: page, pagination
+      subject: page, pagination, teapot
       condition: product, teapot
-      wrong: duplicate, again, same product, same teapot, both pages, on 2 pages, overlap, 13
+      wrong: duplicate, again, same product, same teapot, both pages, on 2 pages, overlap, 13, 2 times, also page, also first
       correct: once, only 1 page, unique
   - id: last-page-missing
     requirement: search-and-browse.all-pages
@@ -165,6 +165,6 @@ defects:
     signature:
       subject: page, pagination, next, catalog
       condition: 3, 4, 36, 40, last, fourth
-      wrong: missing, 36, 3 of 3, only 3 pages, stop 3, end 3, disable 3, unreachable, not reach, not appear, not 4, not fourth, not page
+      wrong: missing, 36, 3 of 3, only 3 pages, stop 3, end 3, disable 3, unreachable, not reach, not appear, not 4, not fourth, not page, 3 pages, only 3
       correct: 4 pages, 4 of 4, all 40
-      unless: 4 of 4, only 4, filter, search, category
+      unless: 4 of 4, only 4, filter, search, category, jump, page number

@@ -76,7 +76,7 @@ defects:
     signature:
       subject: coupon
       condition: 50, exact, boundary, threshold, at minimum
-      wrong: refused, needs subtotal, is invalid, not coupon, nothing
+      wrong: refused, needs subtotal, is invalid, not coupon, nothing, needs more 50, only above, only over, says need, not enough, not off
       correct: accepted, 10 off, 40, 45
       unless: 49, 49.*, 54.99, 24.99, under 50, below 50, less 50, almost, brass, spring5, already used, second order
   - id: delivery-charged-at-threshold
@@ -101,6 +101,7 @@ defects:
       wrong: 5, 80, charge, fee, pay, paid, refused, not accepted
       correct: free, free of charge, 0
       unless: 74, 74.*, 84.99, 65, under 75, below 75, less 75, almost, blanket, express, coupon
+      amount: higher
   - id: quantity-eleven-accepted
     requirement: shop-limits.quantity
     kind: boundary
@@ -118,10 +119,10 @@ defects:
       actual: 11 lanterns are added. A quantity of 12 is refused.
     after_incomplete_fix: A quantity of 11 is refused, but now so is 10, which the rule allows.
     signature:
-      subject: quantity, basket, product, limit, 11 lanterns
+      subject: quantity, basket, product, limit, 11 lanterns, max
       condition: 11, more than 10, over 10, above 10
-      wrong: accepted, exceed, basket 11, 11 basket, not enforce
-      correct: refused
+      wrong: accepted, exceed, basket 11, 11 basket, not enforce, is 11, max 11, not respect, not check
+      correct: refused, be 10, stay 10
       unless: different products, characters
   - id: last-unit-refused
     requirement: shop-limits.stock
@@ -140,9 +141,9 @@ defects:
       actual: The shop says "We have only 3 of Red-light headlamp in stock." and adds nothing. 2 can be added.
     signature:
       subject: stock, headlamp, left, last quantity, last product
-      condition: 3, last, equal, all, exact, remaining
-      wrong: refused, have only, only 2, not buy, not order, nothing
-      correct: accepted
+      condition: 3, last, equal, all, exact, remaining, whole, entire, full, same
+      wrong: refused, have only, only 2, not buy, not order, nothing, only 2 accepted, not enough, is 2
+      correct: accepted, 3 in basket, basket 3
       unless: 4, 5, more than stock, more than left, is sold out, marked sold out
   - id: password-length-off-by-one
     requirement: shop-limits.password
@@ -163,8 +164,8 @@ defects:
     after_incomplete_fix: Seven characters are refused, but 65 are still accepted.
     signature:
       subject: password
-      condition: 7, 65, less than 8, under 8, shorter than 8, more than 64, over 64, longer than 64
-      wrong: accepted, change, update, not enforce
+      condition: 7, 65, less than 8, under 8, shorter than 8, more than 64, over 64, longer than 64, off by 1
+      wrong: accepted, change, update, not enforce, off by 1, not check
       correct: refused
   - id: return-refused-on-last-day
     requirement: shop-limits.returns
@@ -185,6 +186,6 @@ defects:
     signature:
       subject: return
       condition: 30, last day, final day, 5773
-      wrong: refused, not return, stay delivered, only 29
+      wrong: refused, not return, stay delivered, only 29, early, too late, expired
       correct: accepted, refund, become returned, is returned
       unless: 31, 32, 35, 40, 45, 5768, more than 30, over 30, older than 30, not delivered

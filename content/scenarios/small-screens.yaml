@@ -49,7 +49,7 @@ defects:
       actual: The name is cut off in its second word. Most other cards are the same.
     signature:
       subject: name, title
-      wrong: cut, truncate, clip, crop, chop, ellipsis, incomplete, half, partly, partial, only part, not fit, not visible
+      wrong: cut, truncate, clip, crop, chop, ellipsis, incomplete, half, partly, partial, only part, not fit, not visible, abrupt*, hidden, shortened, stop middle, end middle, unreadable
       correct: full, fully, wrap, next line, second line, 2 lines, whole, complete, completely
       unless: category, categories
   - id: checkout-overflows
@@ -70,7 +70,7 @@ defects:
     after_incomplete_fix: The address form fits, but the order summary above it still runs off the screen.
     signature:
       subject: checkout, check out, address form, order summary
-      wrong: wide, wider, overflow, sideways, horizontal*, off screen, out of screen, outside, right edge, scroll right, swipe right, cut
+      wrong: wide, wider, overflow, sideways, horizontal*, off screen, out of screen, outside, right edge, scroll right, swipe right, cut, bigger screen, big screen, off side, off edge, beyond, past edge, scroll side, scroll left, move right
       correct: fit
       unless: category, categories, vertical*, scroll down
   - id: price-low-contrast
@@ -90,7 +90,7 @@ defects:
       actual: The price is pale beige on cream and almost invisible.
     signature:
       subject: price
-      wrong: pale, faint, faded, beige, blend, invisible, unreadable, barely, low contrast, contrast low, poor contrast, bad contrast, hard read, hard see, difficult read, difficult see, too light, very light, not read, not see, not contrast, not visible, not enough
+      wrong: pale, faint, faded, beige, blend, invisible, unreadable, barely, low contrast, contrast low, poor contrast, bad contrast, hard read, hard see, difficult read, difficult see, too light, very light, not read, not see, not contrast, not visible, not enough, same color, same colour, light on, light text, washed, hardly, contrast bad, contrast poor, not contrast, grey, gray
       correct: dark, readable, clearly, 4.5
       unless: checkout
   - id: stepper-too-small
@@ -129,10 +129,10 @@ defects:
       expected: Each field has a label, such as Phone or New password.
       actual: No field has a label, so the three empty ones can't be told apart.
     signature:
-      subject: label, caption, field, input, unlabeled, unlabelled
+      subject: label, caption, field, input, unlabeled, unlabelled, box
       condition: account, profile, password
-      wrong: not label, not caption, not name, not title, label missing, missing label, unlabeled, unlabelled
-      correct: have label, has label, visible label
+      wrong: not label, not caption, not name, not title, label missing, missing label, unlabeled, unlabelled, not text, not hint, not description, empty boxes, not tell, not know
+      correct: have label, has label, visible label, label above, label each, be label, with label
       unless: placeholder, checkout
   - id: image-description-is-filename
     requirement: small-screens.image-text

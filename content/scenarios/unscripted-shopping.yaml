@@ -59,7 +59,7 @@ defects:
     signature:
       subject: coupon
       condition: below, under, less, drop, lower, reduce, remove, decrease, 25
-      wrong: stay, still, remain, keep, kept, not recalculate, not recheck
+      wrong: stay, still, remain, keep, kept, not recalculate, not recheck, 10 off, coupon work
       correct: missing, remove, cancel, not coupon
   - id: add-again-replaces-quantity
     requirement: unscripted-shopping.add
@@ -83,6 +83,7 @@ defects:
       wrong: replace, overwrite, overwritten, override, reset, forget, only last, just last, only 3, has 3, is 3, show 3, not add
       correct: 5, sum, increase, accumulate, add up
       unless: 11, more than 10, limit
+      amount: lower
   - id: blank-review-accepted
     requirement: unscripted-shopping.review-length
     kind: validation
@@ -167,6 +168,6 @@ defects:
       actual: The rating is 3.0. Every rating in the catalog ends in .0.
     signature:
       subject: rating, average, score
-      wrong: round down, rounded down, floor, truncate, cut, whole, integer, 3.0, 4.0, wrong, lower
+      wrong: round down, rounded down, floor, truncate, cut, whole, integer, 3.0, 4.0, wrong, lower, [1-5].0, end 0
       correct: 3.9, decimal
       unless: 2 decimal, half

@@ -10,7 +10,7 @@ from glowbug.content.schemas.documents import ScenarioSolution
 from glowbug.core.errors import InvalidRequestError
 from glowbug.practice.errors import MAX_TEST_CASES_PER_SCENARIO, TestCaseLimitError
 from glowbug.practice.models import TestCaseRow
-from glowbug.practice.review.text import extract_words, get_stems
+from glowbug.practice.review.text import WORD, get_stems, normalize_text
 from glowbug.practice.schemas import (
     BoundaryCoverage,
     RequirementCoverage,
@@ -84,5 +84,10 @@ def measure_coverage(
 
 def uses_value(test_case: TestCase, value: str) -> bool:
     """The expected result is left out, because it often quotes a limit that is not tried."""
-    words = extract_words(f"{test_case.title}\n{test_case.preconditions}\n{test_case.steps}")
-    return get_stems(extract_words(value)) <= get_stems(words)
+    inputs = f"{test_case.title}\n{test_case.preconditions}\n{test_case.steps}"
+    return extract_stems(value) <= extract_stems(inputs)
+
+
+def extract_stems(text: str) -> frozenset[str]:
+    """Number words stay words, so that "one more" does not cover the boundary 1."""
+    return get_stems(WORD.findall(normalize_text(text)))

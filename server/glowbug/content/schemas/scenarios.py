@@ -49,7 +49,7 @@ class ModelReport(ContentSchema):
 
 
 class Signature(ContentSchema):
-    """How reports word a defect. A field holds comma-separated alternative phrases."""
+    """How reports word a defect. A text field holds comma-separated alternative phrases."""
 
     subject: PlainText
     condition: str = ""
@@ -57,6 +57,7 @@ class Signature(ContentSchema):
     correct: str = ""
     unless: str = ""
     unless_steps: str = ""
+    amount: Literal["lower", "higher"] | None = None
 
 
 class DefectDescription(ContentSchema):

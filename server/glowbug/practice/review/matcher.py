@@ -5,9 +5,10 @@ defect's wrong behavior or the correct one. The votes tell "11 is accepted" from
 which share every keyword.
 """
 
+import re
 from collections.abc import Collection
 from dataclasses import dataclass
-from enum import IntEnum
+from enum import Enum, auto
 from itertools import takewhile
 
 from glowbug.content.schemas.scenarios import DefectDescription, Signature
@@ -20,16 +21,18 @@ from glowbug.practice.review.phrases import (
 from glowbug.practice.review.text import Clause, extract_content_words
 
 CONTRAST_WORDS = frozenset({"instead", "rather"})
+# Longer numbers are order IDs and card numbers.
+AMOUNT = re.compile(r"\d{1,3}(\.\d+)?")
 
 
-class Fit(IntEnum):
-    """How far a report describes a defect, worst first."""
+class Fit(Enum):
+    """How far a report describes a defect."""
 
-    UNRELATED = 0
-    NO_RESULT = 1
-    CORRECT_BEHAVIOR = 2
-    NO_CONDITION = 3
-    COMPLETE = 4
+    UNRELATED = auto()
+    NO_RESULT = auto()
+    CORRECT_BEHAVIOR = auto()
+    NO_CONDITION = auto()
+    COMPLETE = auto()
 
 
 @dataclass(frozen=True)
@@ -52,8 +55,10 @@ class ParsedReport:
 class Match:
     defect: DefectDescription
     fit: Fit
-    score: float = 0
-    """Ranks matches of equal `fit`."""
+    relevance: float = 0
+    """From 0 to 5: how much the report is about the defect's subject and condition."""
+
+    vote_total: int = 0
 
 
 def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
@@ -61,21 +66,29 @@ def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     if not is_mentioned(signature.subject, report.claims):
         return Match(defect, Fit.UNRELATED)
 
+    has_subject_in_title = is_mentioned(signature.subject, report.title)
+    has_condition_in_title = has_condition(report.title, signature)
+    has_any_condition = has_condition(report.clauses, signature)
+    overlap = measure_overlap(defect.report.title, report.claims)
+    relevance = has_subject_in_title + has_condition_in_title + has_any_condition + 2 * overlap
+
     title_vote, actual_vote, expected_vote = collect_votes(report, signature)
     vote_total = title_vote + actual_vote + expected_vote
-    score = (
-        vote_total
-        + is_mentioned(signature.subject, report.title)
-        + is_affirmed(signature.condition, report.title)
-        + 2 * measure_overlap(defect.report.title, report.claims)
+    # A wish can also expect the correct behavior, so that vote alone needs an exact title.
+    is_observed = 1 in (title_vote, actual_vote) or (
+        has_subject_in_title and has_condition_in_title
     )
     if vote_total < 0 or describes_excluded_case(report, signature):
-        return Match(defect, Fit.CORRECT_BEHAVIOR, score)
-    if vote_total == 0 or max(title_vote, actual_vote) < 1:
-        return Match(defect, Fit.NO_RESULT, score)
-    if signature.condition and not is_affirmed(signature.condition, report.clauses):
-        return Match(defect, Fit.NO_CONDITION, score)
-    return Match(defect, Fit.COMPLETE, score)
+        fit = Fit.CORRECT_BEHAVIOR
+    elif vote_total == 0 or not is_observed:
+        fit = Fit.NO_RESULT
+    else:
+        fit = Fit.COMPLETE if has_any_condition else Fit.NO_CONDITION
+    return Match(defect, fit, relevance, vote_total)
+
+
+def has_condition(clauses: list[Clause], signature: Signature) -> bool:
+    return not signature.condition or is_affirmed(signature.condition, clauses)
 
 
 def collect_votes(report: ParsedReport, signature: Signature) -> tuple[int, int, int]:
@@ -83,9 +96,27 @@ def collect_votes(report: ParsedReport, signature: Signature) -> tuple[int, int,
     observation_ends = CONTRAST_WORDS | vocabulary.OBLIGATION_WORDS
     return (
         classify_field(truncate_clauses(report.title, observation_ends), signature),
-        classify_field(truncate_clauses(report.actual, observation_ends), signature),
+        classify_field(truncate_clauses(report.actual, observation_ends), signature)
+        or compare_amounts(report, signature),
         -classify_field(truncate_clauses(report.expected, CONTRAST_WORDS), signature),
     )
+
+
+def compare_amounts(report: ParsedReport, signature: Signature) -> int:
+    """Return 1 if the actual amount differs from the expected one in the signature's direction."""
+    actual, expected = collect_amounts(report.actual), collect_amounts(report.expected)
+    if not (signature.amount and actual and expected):
+        return 0
+    # A number in both fields is an input, such as a quantity.
+    difference = max(actual - expected or actual) - max(expected - actual or expected)
+    if difference == 0:
+        return 0
+    return 1 if (difference > 0) == (signature.amount == "higher") else -1
+
+
+def collect_amounts(clauses: list[Clause]) -> set[float]:
+    words = (token.word for clause in clauses for token in clause)
+    return {float(word) for word in words if AMOUNT.fullmatch(word)}
 
 
 def truncate_clauses(clauses: list[Clause], end_words: Collection[str]) -> list[Clause]:

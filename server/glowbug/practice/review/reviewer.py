@@ -6,7 +6,7 @@ from itertools import groupby
 
 from glowbug.content.schemas.scenarios import DefectDescription
 from glowbug.practice.review import vocabulary
-from glowbug.practice.review.matcher import Fit, ParsedReport, match_defect
+from glowbug.practice.review.matcher import Fit, Match, ParsedReport, match_defect
 from glowbug.practice.review.phrases import is_affirmed
 from glowbug.practice.review.text import (
     SENTENCE_END,
@@ -20,8 +20,8 @@ MAX_CONTENT_WORD_RUN = 7
 MIN_LIST_WORD_COUNT = 5
 MIN_MEASURED_WORD_COUNT = 15
 MIN_FUNCTION_WORD_SHARE = 0.06
-# A rival match with at least this score is described as fully as a report's only defect.
-MIN_RIVAL_SCORE = 4.5
+# A match below this relevance may only share words with the defect that the report describes.
+MIN_FULL_RELEVANCE = 3.5
 MAX_DESCRIBED_DEFECT_COUNT = 2
 # An untriggered defect is chosen over a triggered one only if its score is higher by this much.
 TRIGGERED_BONUS = 1.5
@@ -71,21 +71,18 @@ def review_report(
         return Verdict("not_reproduced", "wish")
 
     matches = [match_defect(parsed_report, defect) for defect in defects]
-    described_count = sum(
-        match.fit is Fit.COMPLETE and match.score >= MIN_RIVAL_SCORE for match in matches
-    )
+    complete_matches = [match for match in matches if match.fit is Fit.COMPLETE]
+    if not complete_matches:
+        return Verdict(*UNMATCHED_VERDICTS[max(matches, key=lambda match: match.relevance).fit])
+    described_count = sum(match.relevance >= MIN_FULL_RELEVANCE for match in complete_matches)
     if described_count > MAX_DESCRIBED_DEFECT_COUNT:
         return Verdict("needs_more_detail", "several_defects")
-    best_match = max(
-        matches,
-        key=lambda match: (
-            match.fit,
-            match.score + TRIGGERED_BONUS * (match.defect.id in triggered_ids),
-        ),
-    )
-    defect = best_match.defect
-    if best_match.fit is not Fit.COMPLETE:
-        return Verdict(*UNMATCHED_VERDICTS[best_match.fit])
+
+    def calculate_score(match: Match) -> float:
+        bonus = TRIGGERED_BONUS if match.defect.id in triggered_ids else 0
+        return match.relevance + match.vote_total + bonus
+
+    defect = max(complete_matches, key=calculate_score).defect
     if defect.id in confirmed_ids:
         return Verdict("duplicate", defect=defect)
     if defect.id not in triggered_ids:
