@@ -51,7 +51,7 @@ test("report and retest", async ({ device: { page } }) => {
   await getButton(page, "Send report").click();
   await captureWithText(page, "Give it a title.", "report-form-errors");
 
-  const vagueFields = { Title: "Basket bug", "Actual result": "It is wrong" };
+  const vagueFields = { Title: "Quantity bug", "Actual result": "It is wrong" };
   await fillFields(page, { ...QUANTITY_REPORT, ...vagueFields });
   await page.getByRole("radio", { name: "High" }).click();
   await captureScreen(page, "report-form-filled");

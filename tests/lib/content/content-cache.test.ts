@@ -20,7 +20,7 @@ beforeEach(async () => {
 afterEach(() => device.close());
 
 test("only the documents that the plan opens are downloaded", () => {
-  expect(takeRequestedIds()).toEqual(["basics-1", "basics-2", "basics-3", "glossary", "rest-1", "rest-2"]);
+  expect(takeRequestedIds()).toEqual(["basics-1", "basics-2", "basics-3", "coupons", "glossary", "rest-1", "rest-2"]);
 });
 
 test("after a relaunch only a changed document is downloaded", async () => {
