@@ -1,6 +1,7 @@
 import { CourseScreen } from "@/app/course/course-screen";
 import { LessonScreen } from "@/app/lesson/lesson-screen";
 import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
+import { PLUS_REVIEW_SCREENS } from "@/app/navigation/plus-review-screens";
 import { PRACTICE_SCREENS } from "@/app/navigation/practice-screens";
 import { REVIEW_SCREENS } from "@/app/navigation/review-screens";
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
@@ -21,6 +22,7 @@ export function SignedInNavigator() {
       />
       {REVIEW_SCREENS}
       {PRACTICE_SCREENS}
+      {PLUS_REVIEW_SCREENS}
     </Stack.Navigator>
   );
 }

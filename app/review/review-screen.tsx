@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DueCardsPanel } from "@/components/cards/due-cards-panel";
 import { CatalogGate } from "@/components/course/catalog-gate";
+import { PlusRows } from "@/components/review/plus-rows";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
@@ -50,6 +51,7 @@ export function ReviewScreen() {
                 />
                 <MistakesRow />
               </RowGroup>
+              <PlusRows />
               <RowGroup>
                 <Row
                   title={t("cards:decks.title")}

@@ -17,8 +17,8 @@ import type { Question } from "@/lib/content/types";
 import { playHaptic } from "@/lib/haptics";
 import { convertQuestionToTask } from "@/lib/review/quiz-items";
 import { checkAnswer } from "@/lib/tasks/check-answer";
-import { filterMarks, markAnswer, type Marks, markSolution } from "@/lib/tasks/marks";
-import type { Answer, Task } from "@/lib/tasks/types";
+import { markEveryOption } from "@/lib/tasks/marks";
+import type { Answer } from "@/lib/tasks/types";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const SCROLL_MARGIN = 16;
@@ -30,11 +30,6 @@ interface QuestionPlayerProps {
   /** Icon buttons, shown above the prompt. */
   accessory?: ReactNode;
   onCheck: (isCorrect: boolean) => void;
-}
-
-/** Explains every option, and marks a wrong choice beside the correct one. */
-function markEveryOption(task: Task, answer: Answer): Marks {
-  return new Map([...markSolution(task), ...filterMarks(markAnswer(task, answer), "incorrect")]);
 }
 
 function ResultBar({ isCorrect, nextAction }: { isCorrect: boolean; nextAction: ButtonProps }) {

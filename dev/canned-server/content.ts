@@ -1,9 +1,11 @@
+import { CHEAT_SHEET_SET, DRILL_SET } from "@/dev/canned-server/plus-content";
 import { SCENARIO } from "@/dev/canned-server/scenario";
 import type { Catalog, ContentDocument, Course, Glossary, Lesson, Step } from "@/lib/content/types";
 import type { Plan } from "@/lib/plans/plan";
 import type { Task } from "@/lib/tasks/types";
 
 const FREE_LESSON_COUNT = 2;
+const PLUS_KINDS = ["drillSet", "cheatSheetSet"];
 
 export const CANNED_IMAGE_PATH = "/v1/content/images/checkout.webp";
 
@@ -169,6 +171,8 @@ export function createCannedDocuments(): ContentDocument[] {
     buildLesson("rest", "rest-3", "The double charge"),
     GLOSSARY,
     SCENARIO,
+    DRILL_SET,
+    CHEAT_SHEET_SET,
   ];
 }
 
@@ -203,7 +207,8 @@ export function buildCatalog(documents: ContentDocument[]): Catalog {
     version: documents.map(({ id, version }) => `${id}.${version}`).join("_"),
     courses,
     documents: documents.map(({ kind, id, version }) => {
-      const requiredPlan = lessons.find((lesson) => lesson.id === id)?.requiredPlan ?? "free";
+      const planOfKind = PLUS_KINDS.includes(kind) ? "plus" : "free";
+      const requiredPlan = lessons.find((lesson) => lesson.id === id)?.requiredPlan ?? planOfKind;
       return { kind, id, version, requiredPlan };
     }),
   };

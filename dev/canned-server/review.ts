@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { type CannedUser, getRecordData, putRecord } from "@/dev/canned-server/state";
 import type { ApiSchemas } from "@/lib/api/api-client";
+import { isNewBest } from "@/lib/drills/scores";
 import { mergeReviewResults } from "@/lib/review/review-results";
 
 export function applyCardState(
@@ -18,6 +19,14 @@ export function applyReviewResult(
 ): void {
   const stored = getRecordData(user, "reviewResult", key);
   putRecord(user, "reviewResult", key, mergeReviewResults(stored, data));
+}
+
+export function applyDrillBest(
+  user: CannedUser,
+  { key, data }: ApiSchemas["DrillBestChange"],
+): void {
+  if (isNewBest(data, getRecordData(user, "drillBest", key)))
+    putRecord(user, "drillBest", key, data);
 }
 
 /** Unlike the real server, this resolves a conflict by order of arrival. */

@@ -12,6 +12,7 @@ export function listBenefits(t: TFunction<"paywall">, catalog: Catalog): Record<
     plus: [
       t("benefits.allCourses", { count: catalog.courses.length }),
       t("benefits.allLessons", { lessonCount: lessons.length, taskCount }),
+      t("benefits.review"),
       t("benefits.offline"),
     ],
     pro: [t("benefits.everythingInPlus")],

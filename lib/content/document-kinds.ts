@@ -6,6 +6,8 @@ const IMAGE_PATH_GETTERS: {
 } = {
   lesson: (lesson) => lesson.steps.flatMap((step) => (step.kind === "image" ? step.image.path : [])),
   glossary: () => [],
+  drillSet: () => [],
+  cheatSheetSet: () => [],
   scenario: () => [],
 };
 

@@ -15,6 +15,12 @@ export type Question = ApiSchemas["Question"];
 export type Glossary = ApiSchemas["Glossary"];
 export type GlossaryTerm = ApiSchemas["GlossaryTerm"];
 
+export type DrillSet = ApiSchemas["DrillSet"];
+export type Drill = ApiSchemas["Drill"];
+export type CheatSheetSet = ApiSchemas["CheatSheetSet"];
+export type CheatSheet = ApiSchemas["CheatSheet"];
+export type Snippet = ApiSchemas["Snippet"];
+
 export type Scenario = ApiSchemas["Scenario"];
-export type ContentDocument = Lesson | Glossary | Scenario;
+export type ContentDocument = Lesson | Glossary | DrillSet | CheatSheetSet | Scenario;
 export type DocumentOfKind<Kind extends DocumentKind> = Extract<ContentDocument, { kind: Kind }>;

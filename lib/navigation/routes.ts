@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CardReference } from "@/lib/cards/due-cards";
+import type { CheatSheet, Drill } from "@/lib/content/types";
+import type { AnsweredQuestion } from "@/lib/exams/breakdown";
 import type { LockedItem } from "@/lib/plans/plan";
 import type { BugReportValues } from "@/lib/practice/form-schemas";
 import type { TestCase } from "@/lib/practice/types";
@@ -28,6 +30,13 @@ export type StackRoutes = {
   Mistakes: undefined;
   Quiz: { items: ItemReference[] };
   Glossary: undefined;
+  Exams: undefined;
+  Exam: { examId: string };
+  ExamReview: { examId: string; questions: AnsweredQuestion[] };
+  Drills: undefined;
+  Drill: { drill: Drill };
+  CheatSheets: undefined;
+  CheatSheet: { sheet: CheatSheet };
   Notes: undefined;
   Search: undefined;
   Scenario: { scenarioId: string };

@@ -5,6 +5,7 @@ import type { ApiError } from "@/lib/api/api-error";
 import { createReceiptDelivery, type ReceiptDelivery } from "@/lib/billing/receipt-delivery";
 import { type CardActions, createCardActions } from "@/lib/cards/card-actions";
 import { type ContentCache, openContentCache } from "@/lib/content/content-cache";
+import { createExamActions, type ExamActions } from "@/lib/exams/exam-actions";
 import { createNoteActions, type NoteActions } from "@/lib/notes/note-actions";
 import { getEffectivePlan, type Plan } from "@/lib/plans/plan";
 import { createProgressActions, type ProgressActions } from "@/lib/progress/progress-actions";
@@ -37,6 +38,7 @@ export interface AccountScope {
   progress: ProgressActions;
   cards: CardActions;
   review: ReviewActions;
+  exams: ExamActions;
   notes: NoteActions;
   receipts: ReceiptDelivery;
   /** Starts syncing and downloading in the background. */
@@ -120,6 +122,7 @@ export async function openAccountScope(
     progress,
     cards: createCardActions(records, services.clock, serverClock),
     review: createReviewActions(records, services),
+    exams: createExamActions({ api, records, sync, clock: services.clock, serverClock }),
     notes: createNoteActions(records, serverClock, services),
     receipts,
     start,

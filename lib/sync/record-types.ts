@@ -1,4 +1,6 @@
 import type { ApiSchemas } from "@/lib/api/api-client";
+import { selectBestScore } from "@/lib/drills/scores";
+import { mergeExamAnswers } from "@/lib/exams/answers";
 import { toNoteChangeData } from "@/lib/notes/notes";
 import { mergeLessonProgress, toProgressChangeData } from "@/lib/progress/lesson-progress";
 import { mergeReviewResults } from "@/lib/review/review-results";
@@ -36,6 +38,9 @@ const RECORD_TYPES: { [Type in RecordType]: RecordTypeDefinition<Type> } = {
   activityDay: { isEditable: true },
   attempt: { isEditable: true, toChangeData: ({ isCorrect, ...attempt }) => attempt },
   cardState: { isEditable: true },
+  drillBest: { isEditable: true, merge: selectBestScore },
+  exam: { isEditable: false },
+  examAnswers: { isEditable: true, merge: mergeExamAnswers },
   lessonProgress: {
     isEditable: true,
     merge: mergeLessonProgress,

@@ -72,6 +72,11 @@ export function markSolution(task: Task): Marks {
   );
 }
 
+/** Explains every option, and marks a wrong choice beside the correct one. */
+export function markEveryOption(task: Task, answer: Answer): Marks {
+  return new Map([...markSolution(task), ...filterMarks(markAnswer(task, answer), "incorrect")]);
+}
+
 export function filterMarks(marks: Marks, status: Mark["status"]): Marks {
   return new Map([...marks].filter(([, mark]) => mark.status === status));
 }

@@ -1,8 +1,11 @@
 import accounts from "@/locales/en/accounts.json";
 import cards from "@/locales/en/cards.json";
+import cheatSheets from "@/locales/en/cheat-sheets.json";
 import common from "@/locales/en/common.json";
 import course from "@/locales/en/course.json";
+import drills from "@/locales/en/drills.json";
 import errors from "@/locales/en/errors.json";
+import exams from "@/locales/en/exams.json";
 import home from "@/locales/en/home.json";
 import languageModel from "@/locales/en/language-model.json";
 import lesson from "@/locales/en/lesson.json";
@@ -21,9 +24,12 @@ import welcome from "@/locales/en/welcome.json";
 export const en = {
   accounts,
   cards,
+  cheatSheets,
   common,
   course,
+  drills,
   errors,
+  exams,
   home,
   languageModel,
   lesson,

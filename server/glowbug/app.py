@@ -17,6 +17,7 @@ from glowbug.core.health import router as health_router
 from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
+from glowbug.exams.router import router as exams_router
 from glowbug.language_model.router import router as language_model_router
 from glowbug.pages.router import router as pages_router
 from glowbug.practice.router import router as practice_router
@@ -66,6 +67,7 @@ def create_api() -> FastAPI:
     app.include_router(practice_router, prefix="/v1")
     app.include_router(language_model_router, prefix="/v1")
     app.include_router(speech_router, prefix="/v1")
+    app.include_router(exams_router, prefix="/v1")
     app.include_router(sql_console_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
     return app

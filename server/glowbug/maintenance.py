@@ -5,6 +5,7 @@ from glowbug.billing.service import replace_expired_plans
 from glowbug.core.database import open_session
 from glowbug.core.rate_limits import delete_expired_counters
 from glowbug.core.settings import DatabaseSettings
+from glowbug.exams.service import finish_overdue_exams
 from glowbug.speech.service import delete_expired_transcriptions
 from glowbug.sync.pull import delete_expired_checkpoints
 
@@ -15,6 +16,11 @@ async def delete_expired_rows(settings: DatabaseSettings) -> None:
         await delete_expired_counters(session)
         await delete_expired_transcriptions(session)
         await delete_expired_checkpoints(session)
+
+
+async def expire_exams(settings: DatabaseSettings) -> None:
+    async with open_session(settings) as session:
+        await finish_overdue_exams(session)
 
 
 async def update_expired_plans(settings: DatabaseSettings) -> None:

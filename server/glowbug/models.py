@@ -4,6 +4,7 @@ import glowbug.accounts.models
 import glowbug.billing.models
 import glowbug.content.models
 import glowbug.core.rate_limits
+import glowbug.exams.models
 import glowbug.language_model.models
 import glowbug.practice.models
 import glowbug.problem_reports.models

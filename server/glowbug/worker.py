@@ -8,7 +8,7 @@ from sqlalchemy import make_url
 
 from glowbug.core.logs import configure_logging
 from glowbug.core.settings import WorkerSettings
-from glowbug.maintenance import delete_expired_rows, update_expired_plans
+from glowbug.maintenance import delete_expired_rows, expire_exams, update_expired_plans
 
 
 def get_broker_url(settings: WorkerSettings) -> str:
@@ -19,6 +19,10 @@ def get_broker_url(settings: WorkerSettings) -> str:
 
 def run_cleanup() -> None:
     asyncio.run(delete_expired_rows(settings))
+
+
+def run_exam_expiry() -> None:
+    asyncio.run(expire_exams(settings))
 
 
 def run_plan_update() -> None:
@@ -39,4 +43,5 @@ app.conf.update(
     beat_scheduler="celery.beat:Scheduler",
 )
 app.add_periodic_task(timedelta(hours=1), app.task(run_cleanup).s())
+app.add_periodic_task(timedelta(minutes=1), app.task(run_exam_expiry).s())
 app.add_periodic_task(timedelta(minutes=1), app.task(run_plan_update).s())

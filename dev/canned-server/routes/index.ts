@@ -2,6 +2,7 @@ import type { Route } from "@/dev/canned-server/route";
 import { ACCOUNT_ROUTES } from "@/dev/canned-server/routes/accounts";
 import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
+import { EXAM_ROUTES } from "@/dev/canned-server/routes/exams";
 import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
 import { SPEECH_ROUTES } from "@/dev/canned-server/routes/speech";
 import { PRACTICE_ROUTES } from "@/dev/canned-server/routes/practice";
@@ -11,6 +12,7 @@ export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
   ...BILLING_ROUTES,
   ...CONTENT_ROUTES,
+  ...EXAM_ROUTES,
   ...LANGUAGE_MODEL_ROUTES,
   ...SPEECH_ROUTES,
   ...PRACTICE_ROUTES,

@@ -1,5 +1,11 @@
+import { applyExamAnswers } from "@/dev/canned-server/exams";
 import { applyAttempt, applyLessonProgress } from "@/dev/canned-server/progress";
-import { applyCardState, applyNote, applyReviewResult } from "@/dev/canned-server/review";
+import {
+  applyCardState,
+  applyDrillBest,
+  applyNote,
+  applyReviewResult,
+} from "@/dev/canned-server/review";
 import { defineRoute } from "@/dev/canned-server/route";
 import {
   type CannedState,
@@ -39,6 +45,10 @@ function applyChange(state: CannedState, user: CannedUser, change: SyncChange): 
       return applyCardState(user, change);
     case "reviewResult":
       return applyReviewResult(user, change);
+    case "examAnswers":
+      return applyExamAnswers(state, user, change.key, change.data);
+    case "drillBest":
+      return applyDrillBest(user, change);
     case "note":
       return applyNote(user, change);
     case "problemReport":

@@ -7,6 +7,8 @@ from typing_extensions import TypeAliasType
 
 from glowbug.accounts.service import ACCOUNT_RECORD_TYPE
 from glowbug.activity.records import ACTIVITY_DAY_RECORD_TYPE
+from glowbug.drills.records import DRILL_BEST_RECORD_TYPE
+from glowbug.exams.records import EXAM_ANSWERS_RECORD_TYPE, EXAM_RECORD_TYPE
 from glowbug.notes.records import NOTE_RECORD_TYPE
 from glowbug.problem_reports.records import PROBLEM_REPORT_RECORD_TYPE
 from glowbug.progress.attempts import ATTEMPT_RECORD_TYPE, TASK_SUMMARY_RECORD_TYPE
@@ -24,6 +26,9 @@ RECORD_TYPES = (
     LESSON_PROGRESS_RECORD_TYPE,
     CARD_STATE_RECORD_TYPE,
     REVIEW_RESULT_RECORD_TYPE,
+    EXAM_RECORD_TYPE,
+    EXAM_ANSWERS_RECORD_TYPE,
+    DRILL_BEST_RECORD_TYPE,
     NOTE_RECORD_TYPE,
     PROBLEM_REPORT_RECORD_TYPE,
 )

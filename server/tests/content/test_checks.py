@@ -3,17 +3,7 @@ from pathlib import Path
 import pytest
 
 from glowbug.content.checks import load_checked_tree
-from glowbug.content.source.errors import InvalidContentError
-from tests.support.content import build_options, build_question, build_text_step
-
-
-def list_causes(content):
-    """Return the cause of each violation, with paths relative to the content directory."""
-    try:
-        load_checked_tree(content.write())
-    except InvalidContentError as error:
-        return [violation.cause.replace(f"{content.path}/", "") for violation in error.violations]
-    return []
+from tests.support.content import build_options, build_question, build_text_step, list_causes
 
 
 def test_shipped_content_passes():

@@ -48,6 +48,8 @@ class TestCatalog:
             ("lesson", "statuses", "free"),
             ("lesson", "tokens", "plus"),
             ("glossary", "glossary", "free"),
+            ("drillSet", "drills", "plus"),
+            ("cheatSheetSet", "cheat-sheets", "plus"),
         ]
 
     @pytest.mark.parametrize("template", ['"{}"', 'W/"{}"', '"other", "{}"'])

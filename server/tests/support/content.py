@@ -7,6 +7,9 @@ The course `basics` is free and has the lessons `intro` and `reports`. The cours
 import yaml
 from PIL import Image
 
+from glowbug.content.checks import load_checked_tree
+from glowbug.content.source.errors import InvalidContentError
+
 LESSON_IDS_BY_COURSE = {"basics": ["intro", "reports"], "rest": ["methods", "statuses", "tokens"]}
 
 CORRECT_ANSWERS = {
@@ -140,6 +143,15 @@ class ContentDirectory:
             path.parent.mkdir(parents=True, exist_ok=True)
             path.write_text(yaml.dump(value, Dumper=yaml.CSafeDumper, sort_keys=False))
         return self.path
+
+
+def list_causes(content):
+    """Return the cause of each violation, with paths relative to the content directory."""
+    try:
+        load_checked_tree(content.write())
+    except InvalidContentError as error:
+        return [violation.cause.replace(f"{content.path}/", "") for violation in error.violations]
+    return []
 
 
 async def get_catalog(client):

@@ -40,7 +40,7 @@ test("an upgrade downloads the documents that it opens", async () => {
   updateAccount(device.services.server.getLoginUser("free"), { plan: "plus" });
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(takeRequestedIds()).toEqual(["rest-3"]);
+  expect(takeRequestedIds()).toEqual(["cheat-sheets", "drills", "rest-3"]);
 });
 
 test("a document that left the catalog is removed", async () => {

@@ -2,6 +2,8 @@
 
 from pathlib import Path
 
+from glowbug.content.checks.cheat_sheets import check_cheat_sheets
+from glowbug.content.checks.drills import check_drills
 from glowbug.content.checks.exercises import check_exercises
 from glowbug.content.checks.glossary import check_glossary
 from glowbug.content.checks.hints import check_hints
@@ -18,6 +20,8 @@ CHECKS = (
     check_exercises,
     check_hints,
     check_glossary,
+    check_drills,
+    check_cheat_sheets,
     check_sandboxes,
     check_scenarios,
 )

@@ -1,8 +1,10 @@
 """File names, IDs, ordering and references between files."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 
 from glowbug.content.checks.duplicates import Occurrence, check_unique
+from glowbug.content.schemas.cheat_sheets import CheatSheet
+from glowbug.content.schemas.drills import Drill
 from glowbug.content.schemas.sources import (
     CardSource,
     CourseSource,
@@ -21,6 +23,8 @@ YAML_PATTERNS = (
     "glossary/*.yaml",
     "courses/*/course.yaml",
     "courses/*/*/*.yaml",
+    "drills/*.yaml",
+    "cheat-sheets/*.yaml",
     "sandboxes/*.yaml",
     "scenarios/*.yaml",
 )
@@ -61,6 +65,19 @@ def list_item_ids(tree: SourceTree) -> Iterator[Occurrence]:
             yield scenario, ("requirements", index, "id"), requirement.id
         for index, defect in enumerate(scenario.value.defects):
             yield scenario, ("defects", index, "id"), defect.id
+
+
+def check_listed_files(
+    label: str, files: Sequence[SourceFile[Drill | CheatSheet]]
+) -> Iterator[ContentViolation]:
+    """Check the `id` and `order` of files that the app shows as one list."""
+    yield from check_unique(
+        f"{label} order", [(file, ("order",), str(file.value.order)) for file in files]
+    )
+    for file in files:
+        if file.value.id != file.path.stem:
+            cause = f"id '{file.value.id}' must equal the file name '{file.path.stem}'"
+            yield file.create_violation(("id",), cause)
 
 
 def _list_child_ids(lesson: LessonSource) -> Iterator[tuple[Location, str]]:

@@ -7,6 +7,8 @@ from glowbug.content.release.versions import build_image_path
 from glowbug.content.schemas.documents import (
     BaseDocument,
     Brief,
+    CheatSheetSet,
+    DrillSet,
     ExamBank,
     Glossary,
     ImageStep,
@@ -29,6 +31,8 @@ from glowbug.content.source.tree import CourseDirectory, SourceTree
 
 FREE_LESSON_COUNT = 2
 GLOSSARY_ID = "glossary"
+DRILL_SET_ID = "drills"
+CHEAT_SHEET_SET_ID = "cheat-sheets"
 
 # A builder yields documents, each with the plan that it requires.
 BuiltDocuments = Iterator[tuple[BaseDocument, Plan]]
@@ -55,6 +59,16 @@ def build_exam_banks(tree: SourceTree) -> BuiltDocuments:
     for course in tree.courses:
         questions = [question for exam in course.exams for question in filter_active(exam.value)]
         yield ExamBank(id=course.file.value.id, questions=[*questions]), Plan.PLUS
+
+
+def build_drill_set(tree: SourceTree) -> BuiltDocuments:
+    drills = sorted((file.value for file in tree.drills), key=lambda drill: drill.order)
+    yield DrillSet(id=DRILL_SET_ID, drills=drills), Plan.PLUS
+
+
+def build_cheat_sheet_set(tree: SourceTree) -> BuiltDocuments:
+    sheets = sorted((file.value for file in tree.cheat_sheets), key=lambda sheet: sheet.order)
+    yield CheatSheetSet(id=CHEAT_SHEET_SET_ID, sheets=sheets), Plan.PLUS
 
 
 def build_sandboxes(tree: SourceTree) -> BuiltDocuments:
@@ -90,6 +104,8 @@ DOCUMENT_BUILDERS = (
     build_lessons,
     build_glossary,
     build_exam_banks,
+    build_drill_set,
+    build_cheat_sheet_set,
     build_sandboxes,
     build_scenarios,
 )

@@ -5,6 +5,8 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from glowbug.content.schemas.cheat_sheets import CheatSheet
+from glowbug.content.schemas.drills import Drill
 from glowbug.content.schemas.fields import (
     ClockTime,
     ContentId,
@@ -88,6 +90,16 @@ class Glossary(BaseDocument):
     terms: list[GlossaryTerm]
 
 
+class DrillSet(BaseDocument):
+    kind: Literal["drillSet"] = "drillSet"
+    drills: list[Drill]
+
+
+class CheatSheetSet(BaseDocument):
+    kind: Literal["cheatSheetSet"] = "cheatSheetSet"
+    sheets: list[CheatSheet]
+
+
 class ExamBank(BaseDocument):
     """A course's exam-only questions, under the course's ID. Server-only."""
 
@@ -132,7 +144,11 @@ class DocumentKind(StrEnum):
 
     LESSON = "lesson"
     GLOSSARY = "glossary"
+    DRILL_SET = "drillSet"
+    CHEAT_SHEET_SET = "cheatSheetSet"
     SCENARIO = "scenario"
 
 
-Document = Annotated[Lesson | Glossary | Scenario, Field(discriminator="kind")]
+Document = Annotated[
+    Lesson | Glossary | DrillSet | CheatSheetSet | Scenario, Field(discriminator="kind")
+]

@@ -6,6 +6,8 @@ from typing import TypeVar
 
 from pydantic import TypeAdapter
 
+from glowbug.content.schemas.cheat_sheets import CheatSheet
+from glowbug.content.schemas.drills import Drill
 from glowbug.content.schemas.lessons import GlossaryTerm
 from glowbug.content.schemas.sandboxes import SandboxSource
 from glowbug.content.schemas.scenarios import ScenarioSource
@@ -30,6 +32,8 @@ COURSE_ADAPTER = TypeAdapter(CourseSource)
 MODULE_ADAPTER = TypeAdapter(ModuleSource)
 LESSON_ADAPTER = TypeAdapter(LessonSource)
 EXAM_ADAPTER = TypeAdapter(list[ExamQuestionSource])
+DRILL_ADAPTER = TypeAdapter(Drill)
+CHEAT_SHEET_ADAPTER = TypeAdapter(CheatSheet)
 SANDBOX_ADAPTER = TypeAdapter(SandboxSource)
 SCENARIO_ADAPTER = TypeAdapter(ScenarioSource)
 
@@ -72,6 +76,8 @@ class SourceTree:
     cast: SourceFile[list[CastMember]] | None = None
     glossaries: list[SourceFile[list[GlossaryTerm]]] = field(default_factory=list)
     courses: list[CourseDirectory] = field(default_factory=list)
+    drills: list[SourceFile[Drill]] = field(default_factory=list)
+    cheat_sheets: list[SourceFile[CheatSheet]] = field(default_factory=list)
     sandboxes: list[SourceFile[SandboxSource]] = field(default_factory=list)
     scenarios: list[SourceFile[ScenarioSource]] = field(default_factory=list)
     # Keyed by the path relative to images/.
@@ -103,6 +109,12 @@ def load_tree(directory: Path) -> SourceTree:
         if course := _load_course(tree, path):
             tree.courses.append(course)
     tree.courses.sort(key=lambda course: course.file.value.order)
+    for path in sorted(directory.glob("drills/[!.]*.yaml")):
+        if drill := _try_load_file(tree, path, DRILL_ADAPTER):
+            tree.drills.append(drill)
+    for path in sorted(directory.glob("cheat-sheets/[!.]*.yaml")):
+        if cheat_sheet := _try_load_file(tree, path, CHEAT_SHEET_ADAPTER):
+            tree.cheat_sheets.append(cheat_sheet)
     for path in sorted(directory.glob("sandboxes/[!.]*.yaml")):
         if sandbox := _try_load_file(tree, path, SANDBOX_ADAPTER):
             tree.sandboxes.append(sandbox)

@@ -30,6 +30,10 @@
     the dates you last answered each question. Deleting a note erases its text.
   </li>
   <li>
+    <strong>Your mock exams and drills:</strong> when you took each exam, your answers and score,
+    and your best round of each drill.
+  </li>
+  <li>
     <strong>Problems you report</strong> in a task or question. Our editors see your comment, but
     not your name.
   </li>

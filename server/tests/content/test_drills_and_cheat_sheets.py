@@ -1,0 +1,98 @@
+import pytest
+
+from tests.support.content import list_causes
+
+DOCUMENT_PATHS = [
+    "/v1/content/documents/drillSet/drills",
+    "/v1/content/documents/cheatSheetSet/cheat-sheets",
+]
+LISTING = {"title": "Title", "description": "About it", "order": 1, "icon": "bug", "color": "sky"}
+
+
+@pytest.fixture
+def drill(content):
+    content.files["drills/codes.yaml"] = {
+        **LISTING,
+        "id": "codes",
+        "prompt": "Which code?",
+        "hint": "Whose fault is it?",
+        "choices": [{"id": code, "text": code, "meaning": "A code."} for code in ("200", "404")],
+        "items": [
+            {"evidence": f"Case {number}", "answer": "404", "explanation": "It is missing."}
+            for number in range(25)
+        ],
+    }
+    return content.files["drills/codes.yaml"]
+
+
+@pytest.fixture
+def section(content):
+    section = {"title": "Search", "body": "Use grep."}
+    content.files["cheat-sheets/shell.yaml"] = {**LISTING, "id": "shell", "sections": [section]}
+    return section
+
+
+@pytest.mark.parametrize("path", DOCUMENT_PATHS)
+async def test_free_plan_cannot_download(client, lesson_versions, path):
+    assert (await client.get(path)).json()["code"] == "plan_required"
+
+
+async def test_plus_plan_downloads_the_drills(plus_client, drill, publish_content):
+    await publish_content()
+
+    response = await plus_client.get(DOCUMENT_PATHS[0])
+
+    assert [item["id"] for item in response.json()["drills"]] == ["codes"]
+
+
+async def test_plus_plan_downloads_the_cheat_sheets(plus_client, section, publish_content):
+    await publish_content()
+
+    response = await plus_client.get(DOCUMENT_PATHS[1])
+
+    assert [item["id"] for item in response.json()["sheets"]] == ["shell"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_cause"),
+    [
+        ({"answer": "500"}, "'500' is not the ID of a choice"),
+        ({"distractors": ["200", "404"]}, "answer '404' is also a distractor"),
+        ({"alternatives": ["missing"]}, "alternatives need a drill without choices"),
+        ({"evidence": "Case 1"}, "duplicate item 'Case 1'"),
+    ],
+)
+def test_rejects_faulty_item(content, drill, fields, expected_cause):
+    drill["items"][0] |= fields
+
+    assert list_causes(content)[0].startswith(expected_cause)
+
+
+def test_rejects_item_with_one_option(content, drill):
+    del drill["choices"][0]
+
+    assert list_causes(content)[0] == "an item needs 2 to 6 options, got 1"
+
+
+def test_rejects_drill_with_24_items(content, drill):
+    drill["items"].pop()
+
+    assert "at least 25 items" in list_causes(content)[0]
+
+
+def test_rejects_id_that_differs_from_file_name(content, drill):
+    drill["id"] = "status"
+
+    assert list_causes(content) == ["id 'status' must equal the file name 'codes'"]
+
+
+def test_rejects_empty_section(content, section):
+    del section["body"]
+
+    assert list_causes(content) == ["a section needs a body or snippets"]
+
+
+def test_rejects_wide_snippet(content, section):
+    section["snippets"] = [{"label": "Find", "language": "bash", "code": "grep " + "x" * 38}]
+
+    assert list_causes(content) == ["a line has 43 characters; the limit is 42"]
