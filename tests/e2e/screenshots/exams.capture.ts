@@ -1,0 +1,106 @@
+import type { Page } from "@playwright/test";
+
+import { grantPlan } from "@/tests/e2e/support/accounts";
+import { captureScreen } from "@/tests/e2e/support/capture-screen";
+import {
+  answerQuestions,
+  backdateRunningExam,
+  openReviewRow,
+  selectFirstCourse,
+} from "@/tests/e2e/support/exams";
+import { expect, test } from "@/tests/e2e/support/fixtures";
+import { getButton } from "@/tests/e2e/support/lessons";
+import { openReviewTab, pushEdits } from "@/tests/e2e/support/review";
+
+async function captureAfter(page: Page, text: string | RegExp, stateName: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeInViewport();
+  await captureScreen(page, stateName);
+}
+
+test("free plan", async ({ device: { page } }) => {
+  await openReviewTab(page);
+  await captureAfter(page, "Mock exam", "locked-rows");
+  await openReviewRow(page, /^Mock exam/);
+  await captureAfter(page, "“Mock exam” opens with Plus.", "paywall");
+});
+
+test.describe("Plus plan", () => {
+  test.beforeEach(({ account }) => grantPlan(account.email, "plus"));
+
+  test("running exam", async ({ account, openDevice }) => {
+    const { page } = await openDevice({ account });
+    await selectFirstCourse(page);
+    await captureAfter(page, "Start exam", "start");
+    await getButton(page, "Start exam").click();
+    await answerQuestions(page, 3);
+    await page.getByRole("radio").nth(1).click();
+    await getButton(page, "Flag this question").click();
+    await captureAfter(page, "Question 4 of 40", "question");
+    await getButton(page, "All questions").click();
+    await captureAfter(page, "4 of 40 answered", "grid");
+    await getButton(page, "Finish exam").click();
+    await captureAfter(page, "Submit your exam?", "submit");
+  });
+
+  test("result", async ({ account, openDevice }) => {
+    const { data } = await account.api.POST("/v1/exams", { body: { courseId: "manual-testing" } });
+    const answer = { optionId: "1", isFlagged: false, updatedAt: new Date().toISOString() };
+    const answers = data!.record.data.questions.slice(0, 37).map(({ id }) => [id, answer]);
+    await account.api.POST("/v1/exams/{id}/submission", {
+      params: { path: { id: data!.record.key } },
+      body: { byQuestionId: Object.fromEntries(answers) },
+    });
+    await account.api.POST("/v1/exams", { body: { courseId: "rest" } });
+    const { page } = await openDevice({ account });
+    await openReviewRow(page, /^Mock exam/);
+    await captureAfter(page, "Continue your exam", "courses");
+    await page.getByRole("button", { name: /^Manual testing from zero, \d/ }).click();
+    await captureAfter(page, "By module", "result");
+    await getButton(page, "Review answers").click();
+    await captureAfter(page, "Question 1 of 40", "review");
+    await getButton(page, "All questions").click();
+    await captureAfter(page, "All questions", "review-grid");
+  });
+
+  test("time runs out offline", async ({ account, openDevice }) => {
+    await account.api.POST("/v1/exams", { body: { courseId: "manual-testing" } });
+    await backdateRunningExam(account, 56);
+    const { page, clock, goOffline } = await openDevice({ account, time: new Date() });
+    await selectFirstCourse(page);
+    await goOffline();
+    await captureAfter(page, /^You’re offline/, "offline-last-minutes");
+    await clock.fastForward("05:00");
+    await captureAfter(page, "Needs connection", "time-up-offline");
+  });
+
+  test("drills", async ({ account, openDevice }) => {
+    const data = { correctCount: 8, durationSeconds: 74 };
+    await pushEdits(account, [{ type: "drillBest", key: "status-codes", data }]);
+    const { page } = await openDevice({ account });
+    await openReviewRow(page, /^Drills/);
+    await captureAfter(page, "Best: 8 of 10 in 1:14", "drills");
+    await page.getByRole("button", { name: /^Predict the query/ }).click();
+    await captureAfter(page, "1 / 10", "drill-sql");
+    await getButton(page, "Close").click();
+    await page.getByRole("button", { name: /^Reading logs/ }).click();
+    for (let index = 0; index < 10; index += 1) {
+      await page.getByRole("radio").first().click();
+      await getButton(page, "Check").click();
+      if (index === 0) await captureScreen(page, "drill-feedback");
+      const nextButton = page.getByRole("button", { name: /^(Continue|Finish)$/ });
+      await nextButton.or(getButton(page, "See solution")).waitFor();
+      if (!(await nextButton.isVisible())) await getButton(page, "See solution").click();
+      await nextButton.click();
+    }
+    await captureAfter(page, "Another round", "drill-summary");
+  });
+
+  test("cheat sheets", async ({ account, openDevice }) => {
+    const { page } = await openDevice({ account });
+    await openReviewRow(page, /^Cheat sheets/);
+    await captureAfter(page, "Bug reports", "cheat-sheets");
+    await page.getByRole("button", { name: /^SQL and databases/ }).click();
+    await getButton(page, "Copy: The five newest paid orders").click();
+    await captureAfter(page, "Read rows", "cheat-sheet");
+  });
+});
