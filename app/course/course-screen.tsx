@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { CourseCertificate } from "@/components/certificates/course-certificate";
 import { CatalogGate } from "@/components/course/catalog-gate";
 import { CourseHeader } from "@/components/course/course-header";
 import { ModuleSection } from "@/components/course/module-section";
-import { PassMarkCard } from "@/components/course/pass-mark-card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -19,7 +19,7 @@ function CourseOutline({ course }: { course: Course }) {
   return (
     <>
       <CourseHeader course={course} summary={summary} />
-      <PassMarkCard passMark={course.passMark} summary={summary} />
+      <CourseCertificate course={course} summary={summary} />
       {course.modules.map((module, index) => (
         <ModuleSection key={module.id} module={module} number={index + 1} />
       ))}

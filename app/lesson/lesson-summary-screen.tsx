@@ -12,6 +12,7 @@ import { GradientScreen } from "@/components/ui/gradient-screen";
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { useCatalog } from "@/hooks/use-catalog";
+import { useUnclaimedCourses } from "@/hooks/use-certificates";
 import { useLesson } from "@/hooks/use-lesson";
 import { usePlan } from "@/hooks/use-plan";
 import { useLessonProgress } from "@/hooks/use-progress";
@@ -23,11 +24,12 @@ import { isPlanSufficient } from "@/lib/plans/plan";
 
 export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSummary">) {
   const { lessonId } = route.params;
-  const { t } = useTranslation(["lesson", "common"]);
+  const { t } = useTranslation(["lesson", "certificates", "common"]);
   const result = useLesson(lessonId);
   const progress = useLessonProgress(lessonId);
   const catalog = useCatalog();
   const plan = usePlan();
+  const unclaimedCourses = useUnclaimedCourses();
   useEffect(() => playHaptic("success"), []);
 
   if (result.status === "loading") return <GradientScreen>{null}</GradientScreen>;
@@ -40,6 +42,8 @@ export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSu
     .map((step) => step.id);
   const nextLesson =
     catalog.status === "ready" ? findNextLesson(catalog.catalog, lessonId) : undefined;
+
+  const passedCourse = unclaimedCourses.find(({ id }) => id === result.lesson.courseId);
 
   function openLesson({ id, requiredPlan }: LessonSummary): void {
     if (isPlanSufficient(plan, requiredPlan)) navigation.replace("Lesson", { lessonId: id });
@@ -63,11 +67,25 @@ export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSu
           </LessonResolution>
         </ScreenScroll>
         <ActionBar>
-          <Button
-            variant="accent"
-            label={t(nextLesson ? "summary.nextLesson" : "summary.done")}
-            onPress={() => (nextLesson ? openLesson(nextLesson) : navigation.goBack())}
-          />
+          {passedCourse ? (
+            <Button
+              variant="accent"
+              icon="ribbon"
+              label={t("certificates:claim")}
+              onPress={() =>
+                navigation.replace("Certificate", {
+                  courseId: passedCourse.id,
+                  courseTitle: passedCourse.title,
+                })
+              }
+            />
+          ) : (
+            <Button
+              variant="accent"
+              label={t(nextLesson ? "summary.nextLesson" : "summary.done")}
+              onPress={() => (nextLesson ? openLesson(nextLesson) : navigation.goBack())}
+            />
+          )}
           {scenarioId ? (
             <Button
               variant="translucent"

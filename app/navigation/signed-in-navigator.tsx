@@ -1,3 +1,4 @@
+import { CertificateScreen } from "@/app/certificates/certificate-screen";
 import { CourseScreen } from "@/app/course/course-screen";
 import { LessonScreen } from "@/app/lesson/lesson-screen";
 import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
@@ -13,6 +14,7 @@ export function SignedInNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Course" component={CourseScreen} />
+      <Stack.Screen name="Certificate" component={CertificateScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen name="Lesson" component={LessonScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { CertificateList } from "@/components/certificates/certificate-list";
 import { PlanCard } from "@/components/paywall/plan-card";
 import { PortfolioRow } from "@/components/practice/portfolio-row";
 import { ActivityCalendar } from "@/components/profile/activity-calendar";
@@ -20,6 +21,7 @@ export function ProfileScreen() {
         <ProfileHeader />
         <RejectedChangesNotice />
         <ActivityCalendar />
+        <CertificateList />
         <RowGroup>
           <PortfolioRow />
         </RowGroup>

@@ -42,3 +42,5 @@ export const signInSchema = z.object({
 });
 
 export const createAccountSchema = z.object({ displayName, email, password: newPassword });
+
+export const certificateNameSchema = z.object({ nameOnCert: displayName });

@@ -56,3 +56,24 @@ export function getRunPosition(
     fraction,
   };
 }
+
+export function getCourseOutcome(
+  { completedCount, lessonCount, scorePct }: ProgressSummary,
+  passMark: number,
+): "unfinished" | "belowPassMark" | "passed" {
+  if (completedCount < lessonCount || scorePct === null) return "unfinished";
+  return scorePct >= passMark ? "passed" : "belowPassMark";
+}
+
+/** Returns the completed lessons that score under the pass mark, lowest first. */
+export function listLessonsToRetake(
+  course: Course,
+  progressByLessonId: ProgressByLessonId,
+): LessonSummary[] {
+  const getScore = ({ id }: LessonSummary) => progressByLessonId[id]?.scorePct ?? 0;
+  return listLessons(course)
+    .filter(
+      (lesson) => progressByLessonId[lesson.id]?.completed && getScore(lesson) < course.passMark,
+    )
+    .sort((first, second) => getScore(first) - getScore(second));
+}

@@ -22,6 +22,7 @@ export type StackRoutes = {
   CreateAccount: { email: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Course: { courseId: string };
+  Certificate: { courseId: string; courseTitle: string };
   Lesson: { lessonId: string; stepId?: string; practiceTaskIds?: string[] };
   LessonSummary: { lessonId: string };
   Decks: undefined;

@@ -1,5 +1,6 @@
 import accounts from "@/locales/en/accounts.json";
 import cards from "@/locales/en/cards.json";
+import certificates from "@/locales/en/certificates.json";
 import cheatSheets from "@/locales/en/cheat-sheets.json";
 import common from "@/locales/en/common.json";
 import course from "@/locales/en/course.json";
@@ -24,6 +25,7 @@ import welcome from "@/locales/en/welcome.json";
 export const en = {
   accounts,
   cards,
+  certificates,
   cheatSheets,
   common,
   course,

@@ -9,6 +9,8 @@ from pydantic.alias_generators import to_camel
 
 from glowbug.accounts.router import router as accounts_router
 from glowbug.billing.router import router as billing_router
+from glowbug.certificates.pages import router as certificate_pages_router
+from glowbug.certificates.router import router as certificates_router
 from glowbug.content.router import router as content_router
 from glowbug.core.database import Database
 from glowbug.core.error_handlers import register_error_handlers
@@ -60,7 +62,9 @@ def create_api() -> FastAPI:
 
     app.include_router(health_router)
     app.include_router(pages_router)
+    app.include_router(certificate_pages_router)
     app.include_router(sync_router, prefix="/v1")
+    app.include_router(certificates_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
     app.include_router(sandboxes_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")

@@ -1,6 +1,7 @@
 import type { Route } from "@/dev/canned-server/route";
 import { ACCOUNT_ROUTES } from "@/dev/canned-server/routes/accounts";
 import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
+import { CERTIFICATE_ROUTES } from "@/dev/canned-server/routes/certificates";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
 import { EXAM_ROUTES } from "@/dev/canned-server/routes/exams";
 import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
@@ -11,6 +12,7 @@ import { SYNC_ROUTES } from "@/dev/canned-server/routes/sync";
 export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
   ...BILLING_ROUTES,
+  ...CERTIFICATE_ROUTES,
   ...CONTENT_ROUTES,
   ...EXAM_ROUTES,
   ...LANGUAGE_MODEL_ROUTES,

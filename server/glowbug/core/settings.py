@@ -43,6 +43,7 @@ class Settings(DatabaseSettings, ChatModelSettings):
     transcription_url: HttpUrl | None = None
     transcription_model_name: str | None = None
     transcription_api_key: SecretStr | None = None
+    certificate_lookup_limit_per_address: PositiveInt = 300
     session_idle_days: PositiveInt = 90
     sign_up_limit_per_address: PositiveInt = 100
     sign_in_limit_per_address: PositiveInt = 300

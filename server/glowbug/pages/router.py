@@ -1,7 +1,11 @@
+from pathlib import Path
+
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
+from fastapi.responses import FileResponse, HTMLResponse
 
 from glowbug.pages.rendering import render_page
+
+ICON_PATH = Path(__file__).parent / "static" / "icon.png"
 
 router = APIRouter(include_in_schema=False)
 
@@ -14,3 +18,9 @@ async def get_terms_page() -> HTMLResponse:
 @router.get("/privacy")
 async def get_privacy_page() -> HTMLResponse:
     return render_page("privacy.html")
+
+
+@router.get("/icon.png")
+async def get_icon() -> FileResponse:
+    """The image of link previews."""
+    return FileResponse(ICON_PATH)

@@ -7,6 +7,7 @@ from typing_extensions import TypeAliasType
 
 from glowbug.accounts.service import ACCOUNT_RECORD_TYPE
 from glowbug.activity.records import ACTIVITY_DAY_RECORD_TYPE
+from glowbug.certificates.service import CERTIFICATE_RECORD_TYPE
 from glowbug.drills.records import DRILL_BEST_RECORD_TYPE
 from glowbug.exams.records import EXAM_ANSWERS_RECORD_TYPE, EXAM_RECORD_TYPE
 from glowbug.notes.records import NOTE_RECORD_TYPE
@@ -22,6 +23,7 @@ RECORD_TYPES = (
     ACCOUNT_RECORD_TYPE,
     ACTIVITY_DAY_RECORD_TYPE,
     ATTEMPT_RECORD_TYPE,
+    CERTIFICATE_RECORD_TYPE,
     TASK_SUMMARY_RECORD_TYPE,
     LESSON_PROGRESS_RECORD_TYPE,
     CARD_STATE_RECORD_TYPE,

@@ -3,6 +3,7 @@ import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { fetchLesson } from "@/tests/e2e/support/lessons";
 import {
+  fetchFreeCourseLessons,
   seedActivity,
   seedFinishedLesson,
   seedStartedLesson,
@@ -21,10 +22,8 @@ test("new learner", async ({ device }) => {
 });
 
 test("returning learner", async ({ account, openDevice }) => {
-  const { data: catalog } = await account.api.GET("/v1/content/catalog");
-  const lessons = catalog?.courses[0]?.modules.flatMap((module) => module.lessons) ?? [];
-  for (const [index, { id }] of lessons.slice(0, 8).entries()) {
-    const lesson = await fetchLesson(account, id);
+  const lessons = await fetchFreeCourseLessons(account);
+  for (const [index, lesson] of lessons.slice(0, 8).entries()) {
     if (index < 7) await seedFinishedLesson(account, lesson, index % 2);
     else await seedStartedLesson(account, lesson, 3);
   }

@@ -4,8 +4,10 @@ import dayjs from "dayjs";
 
 import type { ApiSchemas } from "@/lib/api/api-client";
 import type { Lesson } from "@/lib/content/types";
+import { listLessons } from "@/lib/courses/course-progress";
 import { getSolution } from "@/lib/tasks/check-answer";
 import type { TestAccount } from "@/tests/e2e/support/accounts";
+import { type CourseLesson, fetchLesson } from "@/tests/e2e/support/lessons";
 
 type SyncChange = ApiSchemas["SyncChange"];
 
@@ -79,4 +81,11 @@ export function seedActivity(account: TestAccount, daysAgo: number[]): Promise<v
       data: { date },
     })),
   );
+}
+
+/** Returns the lessons of the free course, in order. */
+export async function fetchFreeCourseLessons(account: TestAccount): Promise<CourseLesson[]> {
+  const { data: catalog } = await account.api.GET("/v1/content/catalog");
+  const summaries = catalog?.courses.filter((course) => course.freeAll).flatMap(listLessons) ?? [];
+  return Promise.all(summaries.map(({ id }) => fetchLesson(account, id)));
 }

@@ -42,6 +42,10 @@
     them, your test cases, and the hints you asked for.
   </li>
   <li>
+    <strong>Your certificates:</strong> the name you chose, the course, the score and the date.
+    Anyone with a certificate’s code can see these. Deleting your account removes the name.
+  </li>
+  <li>
     <strong>Your plan:</strong> the product, its expiry date, whether it is a trial or renews, and
     the store’s ID for the subscription. The store takes the payment; we never see your card.
   </li>

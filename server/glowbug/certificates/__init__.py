@@ -1,0 +1,1 @@
+"""Course certificates and their public verification."""
