@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Appearance as SystemAppearance } from "react-native";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -17,4 +18,13 @@ export const useAppearanceStore = create<AppearanceState>()(
     name: "appearance",
     storage: createJSONStorage(() => AsyncStorage),
   }),
+);
+
+/** One listener serves every icon and button, so that they all change scheme in one render. */
+export const useSystemSchemeStore = create(() => ({
+  colorScheme: SystemAppearance.getColorScheme(),
+}));
+
+SystemAppearance.addChangeListener(({ colorScheme }) =>
+  useSystemSchemeStore.setState({ colorScheme }),
 );
