@@ -1,6 +1,8 @@
 import type { Course, LessonSummary } from "@/lib/content/types";
 import type { LessonProgress } from "@/lib/progress/lesson-progress";
 
+const MAX_RETAKE_COUNT = 5;
+
 export type ProgressByLessonId = Record<string, LessonProgress>;
 
 export interface ProgressSummary {
@@ -65,7 +67,7 @@ export function getCourseOutcome(
   return scorePct >= passMark ? "passed" : "belowPassMark";
 }
 
-/** Returns the completed lessons that score under the pass mark, lowest first. */
+/** Returns the lowest-scoring completed lessons under the pass mark, lowest first. */
 export function listLessonsToRetake(
   course: Course,
   progressByLessonId: ProgressByLessonId,
@@ -75,5 +77,6 @@ export function listLessonsToRetake(
     .filter(
       (lesson) => progressByLessonId[lesson.id]?.completed && getScore(lesson) < course.passMark,
     )
-    .sort((first, second) => getScore(first) - getScore(second));
+    .sort((first, second) => getScore(first) - getScore(second))
+    .slice(0, MAX_RETAKE_COUNT);
 }

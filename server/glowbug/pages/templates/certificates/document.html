@@ -26,6 +26,9 @@
         color: #4f46e5;
       }
       {% include "certificates/card.css" %}
+      .certificate > div {
+        padding-block: 5em 4em;
+      }
     </style>
   </head>
   <body>
