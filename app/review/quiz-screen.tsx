@@ -40,6 +40,7 @@ function ItemPlayer({ item, isLast, onCheck, onNext }: ItemPlayerProps) {
     <TaskPlayer
       {...props}
       task={item.task}
+      taskId={item.id}
       onCheck={(answer) => onCheck(checkAnswer(item.task, answer))}
     />
   );

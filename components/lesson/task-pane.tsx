@@ -40,6 +40,7 @@ export function TaskPane({ lesson, session }: { lesson: Lesson; session: LessonS
       <TaskPlayer
         key={step.id}
         task={step.task}
+        taskId={step.id}
         seed={`${session.seed}:${step.id}`}
         nextAction={{ label: t(isLastStep ? "finish" : "continue"), onPress: session.advance }}
         accessory={

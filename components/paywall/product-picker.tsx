@@ -11,6 +11,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { Checkout } from "@/hooks/use-checkout";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { usePlan } from "@/hooks/use-plan";
+import { useLanguageModel } from "@/hooks/use-language-model";
 import { listBenefits } from "@/lib/billing/benefits";
 import type { BillingPeriod, Product, Tier } from "@/lib/billing/billing";
 import { findClosestProduct } from "@/lib/billing/find-product";
@@ -42,6 +43,7 @@ export function ProductPicker({
   const [selectedId, setSelectedId] = useState<string>();
 
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? defaultProduct;
+  const hasChatModel = useLanguageModel().data?.isAvailable ?? false;
   const periods = PERIODS.filter((period) => products.some((product) => product.period === period));
   const options = TIERS.flatMap((tier) =>
     products.filter(
@@ -53,7 +55,7 @@ export function ProductPicker({
     setSelectedId(findClosestProduct(products, { tier: selectedProduct.tier, period })?.id);
   }
 
-  const benefits = listBenefits(t, catalog);
+  const benefits = listBenefits(t, catalog, hasChatModel);
   const savingPct = calculateYearlySavingPct(products, selectedProduct.tier);
   const periodLabels = {
     month: t("monthly"),

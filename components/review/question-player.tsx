@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { type ScrollView, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { AskHelperButton } from "@/components/helper/ask-helper-button";
+import { TaskHelper } from "@/components/helper/task-helper";
 import { TaskInput } from "@/components/tasks/task-input";
 import { TaskPrompt } from "@/components/tasks/task-prompt";
 import { ActionBar } from "@/components/ui/action-bar";
@@ -32,7 +34,7 @@ interface QuestionPlayerProps {
   onCheck: (isCorrect: boolean) => void;
 }
 
-function ResultBar({ isCorrect, nextAction }: { isCorrect: boolean; nextAction: ButtonProps }) {
+function ResultBar({ isCorrect, children }: { isCorrect: boolean; children: ReactNode }) {
   const { t } = useTranslation("tasks");
   const tone = TONE_STYLES[isCorrect ? "success" : "error"];
   const title = t(isCorrect ? "result.correct" : "result.incorrect");
@@ -45,7 +47,7 @@ function ResultBar({ isCorrect, nextAction }: { isCorrect: boolean; nextAction: 
           {title}
         </Text>
       </View>
-      <Button {...nextAction} />
+      {children}
     </ActionBar>
   );
 }
@@ -65,6 +67,7 @@ export function QuestionPlayer({
   const scrollRef = useRef<ScrollView>(null);
   const inputOffsetRef = useRef(0);
   const optionOffsetsRef = useRef(new Map<string, number>());
+  const [isHelperOpen, setIsHelperOpen] = useState(false);
   const task = convertQuestionToTask(question);
   const isCorrect = checkAnswer(task, answer);
 
@@ -81,6 +84,17 @@ export function QuestionPlayer({
     const optionOffset = optionOffsetsRef.current.get(answer[0] ?? "") ?? 0;
     scrollRef.current?.scrollTo({ y: inputOffsetRef.current + optionOffset - SCROLL_MARGIN });
   }
+
+  const mainAction = isChecked
+    ? nextAction
+    : { label: t("check"), disabled: answer.length === 0, onPress: submitAnswer };
+  const actions = (
+    <View className="flex-row gap-2.5">
+      <AskHelperButton onPress={() => setIsHelperOpen(true)} />
+      <Button className="flex-1 px-2" {...mainAction} />
+    </View>
+  );
+  const attempt = isChecked ? { answer, isCorrect } : null;
 
   return (
     <>
@@ -112,12 +126,15 @@ export function QuestionPlayer({
         </Animated.View>
       </ScreenScroll>
       {isChecked ? (
-        <ResultBar isCorrect={isCorrect} nextAction={nextAction} />
+        <ResultBar isCorrect={isCorrect}>{actions}</ResultBar>
       ) : (
-        <ActionBar>
-          <Button label={t("check")} disabled={answer.length === 0} onPress={submitAnswer} />
-        </ActionBar>
+        <ActionBar>{actions}</ActionBar>
       )}
+      <TaskHelper
+        topic={{ taskId: question.id, attempt, shownHintCount: 0 }}
+        isOpen={isHelperOpen}
+        onClose={() => setIsHelperOpen(false)}
+      />
     </>
   );
 }

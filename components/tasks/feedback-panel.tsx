@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { InlineMarkdown } from "@/components/markdown/inline-markdown";
 import { ActionBar } from "@/components/ui/action-bar";
+import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TONE_STYLES } from "@/components/ui/tones";
@@ -35,11 +36,12 @@ interface FeedbackPanelProps {
   task: Task;
   phase: Exclude<TaskPhase, "answering">;
   marks: Marks;
+  titleAction?: ButtonProps;
   /** The actions. */
   children: ReactNode;
 }
 
-export function FeedbackPanel({ task, phase, marks, children }: FeedbackPanelProps) {
+export function FeedbackPanel({ task, phase, marks, titleAction, children }: FeedbackPanelProps) {
   const { t } = useTranslation("tasks");
   const { height } = useWindowDimensions();
   const tone = TONE_STYLES[TONE_BY_PHASE[phase]];
@@ -56,6 +58,14 @@ export function FeedbackPanel({ task, phase, marks, children }: FeedbackPanelPro
           <Text variant="subheading" className={mergeClasses("flex-1", tone.textClass)}>
             {title}
           </Text>
+          {titleAction && (
+            <Button
+              variant="plain"
+              size="compact"
+              className="-my-2.5 -mr-2 max-w-[45%] px-2"
+              {...titleAction}
+            />
+          )}
         </View>
         <ScrollView persistentScrollbar style={{ maxHeight: height * MAX_MESSAGE_HEIGHT_RATIO }}>
           <InlineMarkdown variant="detail">{message}</InlineMarkdown>

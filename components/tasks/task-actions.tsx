@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AskHelperButton } from "@/components/helper/ask-helper-button";
 import { FeedbackPanel } from "@/components/tasks/feedback-panel";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -13,19 +14,34 @@ interface TaskActionsProps {
   attempt: TaskAttempt;
   nextAction: ButtonProps;
   onHint: () => void;
+  onAskHelper?: () => void;
   onCheck: () => void;
 }
 
-/** Hint and Check while answering, and afterwards the feedback with the ways to go on. */
-export function TaskActions({ task, attempt, nextAction, onHint, onCheck }: TaskActionsProps) {
+/** Hint, helper and Check while answering, and afterwards the feedback with the ways to go on. */
+export function TaskActions({
+  task,
+  attempt,
+  nextAction,
+  onHint,
+  onAskHelper,
+  onCheck,
+}: TaskActionsProps) {
   const { t } = useTranslation("tasks");
   if (attempt.phase === "answering") {
     return (
       <ActionBar className="bg-background">
-        <View className="flex-row gap-2.5">
-          <Button variant="secondary" icon="bulb-outline" label={t("hint")} onPress={onHint} />
+        <View className="flex-row flex-wrap gap-2.5">
           <Button
-            className="flex-1"
+            variant="secondary"
+            icon="bulb-outline"
+            className="px-3"
+            label={t("hint")}
+            onPress={onHint}
+          />
+          {onAskHelper && <AskHelperButton isAbbreviated onPress={onAskHelper} />}
+          <Button
+            className="grow"
             label={t("check")}
             disabled={!isAnswerComplete(attempt.answer)}
             onPress={onCheck}
@@ -34,21 +50,23 @@ export function TaskActions({ task, attempt, nextAction, onHint, onCheck }: Task
       </ActionBar>
     );
   }
+  const isIncorrect = attempt.phase === "incorrect";
+  const mainAction = isIncorrect
+    ? { label: t("tryAgain"), onPress: attempt.retryTask }
+    : nextAction;
   return (
-    <FeedbackPanel task={task} phase={attempt.phase} marks={attempt.marks}>
-      {attempt.phase === "incorrect" ? (
-        <View className="flex-row gap-2.5">
-          <Button
-            variant="secondary"
-            className="flex-1 px-2"
-            label={t("seeSolution")}
-            onPress={attempt.revealSolution}
-          />
-          <Button className="flex-1 px-2" label={t("tryAgain")} onPress={attempt.retryTask} />
-        </View>
-      ) : (
-        <Button {...nextAction} />
-      )}
+    <FeedbackPanel
+      task={task}
+      phase={attempt.phase}
+      marks={attempt.marks}
+      titleAction={
+        isIncorrect ? { label: t("seeSolution"), onPress: attempt.revealSolution } : undefined
+      }
+    >
+      <View className="flex-row gap-2.5">
+        {onAskHelper && <AskHelperButton onPress={onAskHelper} />}
+        <Button className="flex-1 px-2" {...mainAction} />
+      </View>
     </FeedbackPanel>
   );
 }

@@ -8,6 +8,8 @@ import {
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { HelperTopic } from "@/components/helper/helper-chat";
+import { TaskHelper } from "@/components/helper/task-helper";
 import { HintCard } from "@/components/tasks/hint-card";
 import { TaskActions } from "@/components/tasks/task-actions";
 import { TaskInput } from "@/components/tasks/task-input";
@@ -24,6 +26,8 @@ const MARGIN = 16;
 
 interface TaskPlayerProps {
   task: Task;
+  /** The ID of a lesson's task. Without it, as in a timed drill, there is no helper. */
+  taskId?: string;
   seed: string;
   /** Offered after a correct answer or the solution. */
   nextAction: ButtonProps;
@@ -33,8 +37,15 @@ interface TaskPlayerProps {
   onCheck: (answer: Answer) => void;
 }
 
-/** One task with its hint, checking and feedback. Give each task its own `key`. */
-export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskPlayerProps) {
+/** One task with its hint, helper, checking and feedback. Give each task its own `key`. */
+export function TaskPlayer({
+  task,
+  taskId,
+  seed,
+  nextAction,
+  accessory,
+  onCheck,
+}: TaskPlayerProps) {
   const attempt = useTaskAttempt(task);
   const { shakeStyle, startShake } = useShake();
   const { bottom } = useSafeAreaInsets();
@@ -43,6 +54,9 @@ export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskP
   const partOffsetsRef = useRef(new Map<string, number>());
   const [actionsHeight, setActionsHeight] = useState(0);
   const [isHintVisible, setIsHintVisible] = useState(false);
+  const [isHelperOpen, setIsHelperOpen] = useState(false);
+  const [lastAttempt, setLastAttempt] = useState<HelperTopic["attempt"]>(null);
+  const [shownHintCount, setShownHintCount] = useState(0);
   const isAnswering = attempt.phase === "answering";
   const [firstHint = ""] = task.hints;
   // The keyboard covers the bottom inset, so the actions move down by it, less their padding.
@@ -65,12 +79,16 @@ export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskP
     playHaptic(isCorrect ? "success" : "error");
     if (!isCorrect) startShake();
     setIsHintVisible(false);
+    // The feedback on a wrong answer shows the first hint, except on an order task.
+    if (!isCorrect && task.type !== "order") setShownHintCount(1);
+    setLastAttempt({ answer: attempt.answer, isCorrect });
     onCheck(attempt.answer);
   }
 
   function showHint(): void {
     Keyboard.dismiss();
     setIsHintVisible(true);
+    setShownHintCount(1);
     scrollRef.current?.scrollToEnd();
   }
 
@@ -117,9 +135,17 @@ export function TaskPlayer({ task, seed, nextAction, accessory, onCheck }: TaskP
           attempt={attempt}
           nextAction={nextAction}
           onHint={showHint}
+          onAskHelper={taskId ? () => setIsHelperOpen(true) : undefined}
           onCheck={submitAnswer}
         />
       </KeyboardStickyView>
+      {taskId ? (
+        <TaskHelper
+          topic={{ taskId, attempt: lastAttempt, shownHintCount }}
+          isOpen={isHelperOpen}
+          onClose={() => setIsHelperOpen(false)}
+        />
+      ) : null}
     </View>
   );
 }

@@ -19,6 +19,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** The full name of an abbreviated `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: "regular" | "compact";
@@ -31,6 +33,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = "primary",
   size = "regular",
@@ -44,7 +47,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}

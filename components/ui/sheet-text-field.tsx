@@ -3,7 +3,7 @@ import { cssInterop } from "nativewind";
 
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 
-const SheetInput = cssInterop(BottomSheetTextInput, { className: "style" });
+export const SheetInput = cssInterop(BottomSheetTextInput, { className: "style" });
 
 /** A `TextField` that keeps its `Sheet` above the keyboard. */
 export function SheetTextField(props: Omit<TextFieldProps, "ref">) {

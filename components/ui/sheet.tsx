@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,12 +26,16 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+interface SheetModalProps extends Omit<SheetProps, "title"> {
+  modalRef: RefObject<BottomSheetModal | null>;
+  /** A fixed height, which only the handle drags. Without it, the sheet fits its content. */
+  height?: `${number}%`;
+}
+
 /** A bottom sheet that opens when mounted. Its children render in a portal outside the navigator. */
-export function Sheet({ title, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
+export function SheetModal({ modalRef, height, onClose, children }: SheetModalProps) {
   const { colors } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
+  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     modalRef.current?.present();
@@ -41,13 +45,16 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [modalRef]);
 
   return (
     <BottomSheetModal
       ref={modalRef}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
+      snapPoints={height && [height]}
+      enableDynamicSizing={!height}
+      enableContentPanningGesture={!height}
       topInset={top + 16}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
@@ -60,6 +67,18 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       handleIndicatorStyle={{ backgroundColor: colors.border, width: 40 }}
       onDismiss={onClose}
     >
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+/** A `SheetModal` with a title, a close button and scrolling content. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  return (
+    <SheetModal modalRef={modalRef} onClose={onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           aria-modal
@@ -82,6 +101,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           {children}
         </View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </SheetModal>
   );
 }

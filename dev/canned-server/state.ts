@@ -14,6 +14,11 @@ export interface CannedUser {
   account: Account;
   password: string;
   isDeleted: boolean;
+  helperMessages: {
+    taskId: string;
+    request: ApiSchemas["HelperMessageRequest"];
+    isReported: boolean;
+  }[];
   modelConsent: ApiSchemas["LanguageModelStatus"]["consent"];
   version: number;
   /** By `<type>/<key>`. */
@@ -82,6 +87,7 @@ export function createUser(
     account: { id: randomUUID(), createdAt: getTimestamp(state), ...profile, ...grant },
     password,
     isDeleted: false,
+    helperMessages: [],
     modelConsent: "undecided",
     version: 0,
     records: new Map(),

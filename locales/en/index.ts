@@ -7,6 +7,7 @@ import course from "@/locales/en/course.json";
 import drills from "@/locales/en/drills.json";
 import errors from "@/locales/en/errors.json";
 import exams from "@/locales/en/exams.json";
+import helper from "@/locales/en/helper.json";
 import home from "@/locales/en/home.json";
 import languageModel from "@/locales/en/language-model.json";
 import lesson from "@/locales/en/lesson.json";
@@ -32,6 +33,7 @@ export const en = {
   drills,
   errors,
   exams,
+  helper,
   home,
   languageModel,
   lesson,

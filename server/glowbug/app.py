@@ -20,6 +20,8 @@ from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
 from glowbug.exams.router import router as exams_router
+from glowbug.helper.library_cache import LibraryCache
+from glowbug.helper.router import router as helper_router
 from glowbug.language_model.router import router as language_model_router
 from glowbug.pages.router import router as pages_router
 from glowbug.practice.router import router as practice_router
@@ -69,6 +71,7 @@ def create_api() -> FastAPI:
     app.include_router(sandboxes_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")
     app.include_router(practice_router, prefix="/v1")
+    app.include_router(helper_router, prefix="/v1")
     app.include_router(language_model_router, prefix="/v1")
     app.include_router(speech_router, prefix="/v1")
     app.include_router(exams_router, prefix="/v1")
@@ -83,6 +86,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     mount_sandboxes(app, AccountShopOwners())
     app.state.settings = settings
     app.state.services = services
+    app.state.helper_libraries = LibraryCache()
     app.state.sql_process_limiter = ProcessLimiter()
     app.state.database = Database(settings)
     app.state.notification_listener = NotificationListener(settings.database_url)

@@ -10,6 +10,7 @@ from glowbug.certificates.cli import certificates_cli
 from glowbug.content.cli import cli as content_cli
 from glowbug.core.migrations import migrate_database
 from glowbug.core.settings import DatabaseSettings
+from glowbug.helper.cli import helper_cli
 from glowbug.openapi import OPENAPI_PATH, render_openapi_document
 from glowbug.problem_reports.cli import problems_cli
 
@@ -21,6 +22,7 @@ database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 cli.add_typer(certificates_cli, name="certificates")
 cli.add_typer(content_cli, name="content")
 cli.add_typer(database_cli, name="db")
+cli.add_typer(helper_cli, name="helper")
 cli.add_typer(plans_cli, name="plans")
 cli.add_typer(problems_cli, name="problems")
 

@@ -6,6 +6,7 @@ import glowbug.certificates.models
 import glowbug.content.models
 import glowbug.core.rate_limits
 import glowbug.exams.models
+import glowbug.helper.models
 import glowbug.language_model.models
 import glowbug.practice.models
 import glowbug.problem_reports.models

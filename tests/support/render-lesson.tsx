@@ -51,11 +51,11 @@ export async function renderLesson(
   lessonId = "basics-1",
 ) {
   render(
-    <UiProvider>
-      <DataProvider services={services}>
+    <DataProvider services={services}>
+      <UiProvider>
         <LessonStack lessonId={lessonId} />
-      </DataProvider>
-    </UiProvider>,
+      </UiProvider>
+    </DataProvider>,
   );
   await flushBackgroundWork();
   return services;

@@ -4,6 +4,7 @@ import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CERTIFICATE_ROUTES } from "@/dev/canned-server/routes/certificates";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
 import { EXAM_ROUTES } from "@/dev/canned-server/routes/exams";
+import { HELPER_ROUTES } from "@/dev/canned-server/routes/helper";
 import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
 import { SPEECH_ROUTES } from "@/dev/canned-server/routes/speech";
 import { PRACTICE_ROUTES } from "@/dev/canned-server/routes/practice";
@@ -15,6 +16,7 @@ export const ROUTES: Route[] = [
   ...CERTIFICATE_ROUTES,
   ...CONTENT_ROUTES,
   ...EXAM_ROUTES,
+  ...HELPER_ROUTES,
   ...LANGUAGE_MODEL_ROUTES,
   ...SPEECH_ROUTES,
   ...PRACTICE_ROUTES,

@@ -46,6 +46,18 @@
     Anyone with a certificate’s code can see these. Deleting your account removes the name.
   </li>
   <li>
+    <strong>Your helper chats:</strong> your questions, the replies, and how many you sent today. If
+    you report a reply, our editors see it and your question, but not your name.
+  </li>
+  <li>
+    <strong>Your choice about AI replies.</strong> Only if you allow them do your questions and
+    answers go to an AI model, which we run ourselves. You can turn them off in the helper.
+  </li>
+  <li>
+    <strong>Your voice:</strong> a recording is deleted as soon as we have turned it into text, and
+    that text within two hours, unless you send it.
+  </li>
+  <li>
     <strong>Your plan:</strong> the product, its expiry date, whether it is a trial or renews, and
     the store’s ID for the subscription. The store takes the payment; we never see your card.
   </li>

@@ -1,0 +1,46 @@
+import type { BottomSheetModal } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import { HelperChat, type HelperChatProps } from "@/components/helper/helper-chat";
+import { SheetModal } from "@/components/ui/sheet";
+
+/** Below this window height, the sheet takes all of it. Above, the task's prompt stays in view. */
+const MIN_HEIGHT_FOR_PROMPT = 700;
+
+type HelperSheetProps = Pick<HelperChatProps, "topic" | "draft" | "onChangeDraft" | "onClose">;
+
+export function HelperSheet({ onClose, ...chatProps }: HelperSheetProps) {
+  const { t } = useTranslation("helper");
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  function openPaywall(): void {
+    modalRef.current?.dismiss();
+    navigation.navigate("Paywall");
+  }
+
+  return (
+    <SheetModal
+      modalRef={modalRef}
+      height={height < MIN_HEIGHT_FOR_PROMPT ? "100%" : "78%"}
+      onClose={onClose}
+    >
+      <View
+        aria-modal
+        role="dialog"
+        aria-label={t("title")}
+        className="w-full max-w-readable flex-1 self-center"
+      >
+        <HelperChat
+          {...chatProps}
+          onUpgrade={openPaywall}
+          onClose={() => modalRef.current?.dismiss()}
+        />
+      </View>
+    </SheetModal>
+  );
+}

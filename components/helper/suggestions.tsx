@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView } from "react-native";
+
+import { Text } from "@/components/ui/text";
+import { mergeClasses } from "@/lib/theme/merge-classes";
+
+const GENERAL_KEYS = ["hint", "simpler", "example"] as const;
+
+interface SuggestionsProps {
+  hasMistake: boolean;
+  disabled: boolean;
+  onSelect: (text: string) => void;
+}
+
+export function Suggestions({ hasMistake, disabled, onSelect }: SuggestionsProps) {
+  const { t } = useTranslation("helper");
+  const keys = hasMistake ? (["mistake", ...GENERAL_KEYS] as const) : GENERAL_KEYS;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {keys.map((key) => (
+        <Pressable
+          key={key}
+          role="button"
+          disabled={disabled}
+          onPress={() => onSelect(t(`suggestions.${key}`))}
+          className={mergeClasses(
+            "min-h-11 justify-center rounded-full border border-border px-3.5 active:opacity-60",
+            disabled && "opacity-40",
+          )}
+        >
+          <Text variant="label" className="text-[14px]">
+            {t(`suggestions.${key}`)}
+          </Text>
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,132 @@
+"""Finds the glossary terms and theory steps for a question, in the lessons that are open."""
+
+import re
+from dataclasses import dataclass
+
+from glowbug.accounts.plans import Plan
+from glowbug.content.schemas.lessons import GlossaryTerm
+from glowbug.helper.library import Library, LibraryTask, TheoryStep
+from glowbug.helper.questions import ParsedQuestion
+from glowbug.helper.search_index import QueryTerm, SearchIndex
+from glowbug.helper.vocabulary import FILLER_WORDS
+from glowbug.helper.words import STOP_WORDS, list_bigrams, list_content_stems, list_words, stem_word
+
+# A question is usually about the lesson on screen.
+CURRENT_LESSON_BOOST = 3.5
+CURRENT_COURSE_BOOST = 1.3
+MIN_COVERAGE_IN_LESSON = 0.2
+MIN_COVERAGE_ELSEWHERE = 0.5
+MIN_DEFINITION_COVERAGE = 0.5
+MAX_TERM_WORD_COUNT = 4
+PHRASE_WEIGHT = 0.4
+# Matched against a question whose glossary terms are replaced by TERM.
+TERM = r"(?:an? |the |this |that )?TERM(?: (?:TERM|tests?|testing|server|bugs?|thing|stuff))?"
+DEFINITION_REQUEST = re.compile(
+    r"\b(?:whats|whos|(?:what|who)(?: \w+){0,2} (?:is|are)|explain|define|meaning of"
+    r"|mean by|meant by|"
+    rf"word|term|heard of) {TERM}(?:$| (?:again|exactly|even|here|anyway|actually|please|pls|i|im|"
+    r"it|is it|like|and|then|though|in (?:this|the lesson|plain|simple|testing))\b)"
+    rf"|\b(?:what|does|do) {TERM} (?:\w+ )?(?:means?|stands? for)\b|\bwhat {TERM} (?:is|are)$"
+    rf"|\b(?:between|is) {TERM} (?:and|the same (?:thing )?as|different (?:from|to)) {TERM}$"
+)
+
+
+@dataclass(frozen=True)
+class NamedTerms:
+    terms: list[GlossaryTerm]
+    other_stems: set[str]
+    """The question's topic outside `terms`."""
+    is_definition_request: bool
+
+
+@dataclass(frozen=True)
+class Retriever:
+    library: Library
+    task: LibraryTask
+    plan: Plan
+
+    def find_steps(self, question: ParsedQuestion) -> list[TheoryStep]:
+        """Return the steps that cover enough of `question`, best first."""
+        phrase_query = [(bigram,) for bigram in list_bigrams(question.words)]
+        phrase_scores = {
+            match.index: match.score
+            for match in self.library.step_phrase_index.search(phrase_query)
+        }
+        scores_by_step = {}
+        for match in self.library.step_index.search(question.query):
+            step = self.library.steps[match.index]
+            # One common word in the current lesson is not enough.
+            is_near_match = step.lesson_id == self.task.lesson_id and match.term_count > 1
+            min_coverage = MIN_COVERAGE_IN_LESSON if is_near_match else MIN_COVERAGE_ELSEWHERE
+            if match.coverage >= min_coverage and self._is_open(step.lesson_id):
+                score = match.score + PHRASE_WEIGHT * phrase_scores.get(match.index, 0)
+                scores_by_step[step] = score * self._get_boost(step)
+        return sorted(scores_by_step, key=lambda step: -scores_by_step[step])
+
+    def find_task_steps(self) -> list[TheoryStep]:
+        """Return the steps of the task's lesson, the most relevant to the task first."""
+        ranked_steps = [
+            self.library.steps[match.index]
+            for match in self.library.step_index.search(self.build_task_query())
+        ]
+        steps = dict.fromkeys([*ranked_steps, *self.library.steps])
+        return [step for step in steps if step.lesson_id == self.task.lesson_id]
+
+    def build_task_query(self) -> list[QueryTerm]:
+        task = self.task.task
+        hints = task.hints if self.task.has_authored_hints else []
+        return [(stem,) for stem in list_content_stems(" ".join([task.prompt, *hints]))]
+
+    def find_named_terms(self, question: ParsedQuestion) -> NamedTerms:
+        terms_by_key = {
+            _build_key(list_words(term.term)): term
+            for term in self.library.terms
+            if self._is_open(term.lesson)
+        }
+        terms_by_id: dict[str, GlossaryTerm] = {}
+        other_stems, template_words = set(question.topic_stems), []
+        start = 0
+        while start < len(question.words):
+            # The longest term wins: "boundary value analysis" before "boundary".
+            spans = (question.words[start : start + n] for n in range(MAX_TERM_WORD_COUNT, 0, -1))
+            span = next((span for span in spans if _build_key(span) in terms_by_key), [])
+            # WHERE is a term, but only in a question that has no other topic.
+            if span and (set(span) - STOP_WORDS - FILLER_WORDS or (start and not other_stems)):
+                term = terms_by_key[_build_key(span)]
+                terms_by_id[term.id] = term
+                other_stems -= set(map(stem_word, span))
+                template_words.append("TERM")
+            else:
+                span = [question.words[start]]
+                template_words += span
+            start += len(span)
+        is_asked_about = bool(DEFINITION_REQUEST.search(" ".join(template_words)))
+        return NamedTerms(list(terms_by_id.values()), other_stems, is_asked_about)
+
+    def find_described_term(self, question: ParsedQuestion) -> GlossaryTerm | None:
+        """Return the term whose definition `question` paraphrases."""
+        terms = (
+            self.library.terms[match.index]
+            for match in self.library.term_index.search(question.query)
+            if match.coverage >= MIN_DEFINITION_COVERAGE
+        )
+        return next((term for term in terms if self._is_open(term.lesson)), None)
+
+    def _get_boost(self, step: TheoryStep) -> float:
+        if step.lesson_id == self.task.lesson_id:
+            return CURRENT_LESSON_BOOST
+        return CURRENT_COURSE_BOOST if step.course_id == self.task.course_id else 1
+
+    def _is_open(self, lesson_id: str) -> bool:
+        required_plan = self.library.plans_by_lesson_id.get(lesson_id)
+        return required_plan is not None and self.plan.includes(required_plan)
+
+
+def rank_passages(passages: list[str], query: list[QueryTerm]) -> list[str]:
+    matches = SearchIndex([list_content_stems(passage) for passage in passages]).search(query)
+    return list(dict.fromkeys([*(passages[match.index] for match in matches), *passages]))
+
+
+def _build_key(words: list[str]) -> str:
+    """Equal for "work around", "workaround" and "workarounds"."""
+    return stem_word("".join(words))

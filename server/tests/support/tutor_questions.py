@@ -1,0 +1,25 @@
+"""Model-labelled beginner questions, on which the built-in tutor was tuned."""
+
+import csv
+from pathlib import Path
+
+from glowbug.helper.evaluation import ask_tutor, load_library
+
+QUESTIONS_PATH = Path(__file__).parents[1] / "helper/questions.tsv"
+
+
+def read_questions():
+    with QUESTIONS_PATH.open(encoding="utf-8") as file:
+        return list(csv.DictReader(file, delimiter="\t", quoting=csv.QUOTE_NONE))
+
+
+def is_answered_correctly(row):
+    """`task` is a task ID or a lesson ID. `expected` lists kinds, term IDs, step IDs or titles."""
+    task_id = next(
+        key for key in load_library().tasks_by_id if f"{key}.".startswith(f"{row['task']}.")
+    )
+    reply = ask_tutor(task_id, row["question"], attempt=["wrong"])
+    labels = {reply.kind, *reply.term_ids}
+    if reply.kind == "passage":
+        labels |= {reply.source_step.id, reply.source_step.title}
+    return bool(labels & set(row["expected"].split("|")))
