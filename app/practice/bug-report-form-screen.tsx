@@ -59,7 +59,8 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
     <DraftFormScreen
       title={t(reportId ? "reportForm.editTitle" : "reportForm.title")}
       error={saveError ?? submitReport.error}
-      choiceError={formState.errors.severity?.message}
+      fieldErrors={formState.errors}
+      choiceName="severity"
       submission={{
         label: t(reportId ? "reportForm.resend" : "reportForm.send"),
         isLoading: submitReport.isPending,

@@ -47,7 +47,8 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
     <DraftFormScreen
       title={t(testCase ? "testCase.edit" : "testCase.new")}
       error={saveError ?? saveTestCase.error}
-      choiceError={formState.errors.requirementId?.message}
+      fieldErrors={formState.errors}
+      choiceName="requirementId"
       submission={{
         label: t("testCase.save"),
         isLoading: saveTestCase.isPending,

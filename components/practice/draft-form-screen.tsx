@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { DeleteButton } from "@/components/practice/delete-button";
@@ -12,8 +13,9 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 interface DraftFormScreenProps {
   title: string;
   error: Error | null;
-  /** The error of a choice, which takes no focus and so may be scrolled out of view. */
-  choiceError: string | undefined;
+  fieldErrors: FieldErrors;
+  /** The field that takes no focus, so that its error may be scrolled out of view. */
+  choiceName: string;
   submission: ButtonProps;
   onDiscard: () => void;
   children: ReactNode;
@@ -21,9 +23,10 @@ interface DraftFormScreenProps {
 
 /** A form that can be closed without a question, because its draft is stored. */
 export function DraftFormScreen(props: DraftFormScreenProps) {
-  const { title, error, choiceError, submission, onDiscard, children } = props;
+  const { title, error, fieldErrors, choiceName, submission, onDiscard, children } = props;
   const { t } = useTranslation("practice");
   const navigation = useNavigation();
+  const choiceError = Object.keys(fieldErrors).length === 1 && fieldErrors[choiceName]?.message;
 
   function discardDraft(): void {
     onDiscard();
@@ -42,7 +45,7 @@ export function DraftFormScreen(props: DraftFormScreenProps) {
       actions={
         <>
           <FailureNotice error={error} offlineMessage={t("draftKept")} />
-          {choiceError ? <Notice tone="error" message={choiceError} /> : null}
+          {typeof choiceError === "string" && <Notice tone="error" message={choiceError} />}
           <Button {...submission} />
         </>
       }

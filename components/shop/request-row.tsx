@@ -7,6 +7,7 @@ import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatBody, formatEntries, type RequestEntry } from "@/lib/practice/inspector-log";
+import { joinDetails } from "@/lib/text/join-details";
 
 const FIRST_ERROR_STATUS = 400;
 
@@ -28,16 +29,14 @@ export function RequestLine({ method, url, status, durationMs }: RequestLineProp
           tone={status === 0 || status >= FIRST_ERROR_STATUS ? "error" : "success"}
         />
       )}
-      <Text
-        variant="code"
-        className="min-w-0 flex-1 text-[12px] leading-[16px]"
-        style={NO_LIGATURES}
-      >
-        {method} {url}
-      </Text>
-      <Text variant="caption" className="shrink-0">
-        {t("inspector.duration", { durationMs })}
-      </Text>
+      <View className="flex-1">
+        <Text variant="code" className="text-[12px] leading-[16px]" style={NO_LIGATURES}>
+          {url}
+        </Text>
+        <Text variant="caption">
+          {joinDetails(method, t("inspector.duration", { durationMs }))}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -90,7 +90,7 @@ defects:
     after_incomplete_fix: Apostrophes are accepted, but a name with a hyphen, such as Ana Smith-Jones, is still refused.
     signature:
       subject: name, surname
-      condition: apostrophe, hyphen, hyphenated, dash, punctuation, o'*, d'*, jones, irish, barrelled, double name, double surname
+      condition: apostrophe, hyphen, hyphenated, dash, punctuation, o'*, d'*, jones, irish, barrelled, double name, double surname, anna maria, mary jane, jean, anne marie
       wrong: refused, is invalid, enter name
       correct: accepted
       unless: digit, number, underscore, emoji, 51, @
@@ -134,10 +134,10 @@ defects:
       actual: The shop says "This password isn't allowed." Without the spaces it is accepted.
     signature:
       subject: password
-      condition: space, passphrase
-      wrong: refused, is invalid
+      condition: space, passphrase, sentence
+      wrong: refused, is invalid, turned away, turned down
       correct: accepted, change
-      unless: too short, 5, 6, 7, not match
+      unless: too short, 5, 6, 7, not match, space remove
   - id: password-confirmation-ignored
     requirement: account-forms.confirmation
     kind: validation
@@ -157,7 +157,7 @@ defects:
       actual: The shop says "Your password is changed."
     signature:
       subject: password
-      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm, confirm not, repeat not, confirmation not, confirm check, other password
+      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm, confirm not, repeat not, confirmation not, confirm check, other password, other text
       wrong: accepted, change, update, ignore, not check, not compare, not validate
       correct: refused
       unless: old password, current password
@@ -178,8 +178,8 @@ defects:
       expected: The order is placed.
       actual: The shop says "Enter a ZIP code of 5 digits." and no order is placed. 97205 works.
     signature:
-      subject: zip, zipcode, postal, postcode, post code
+      subject: zip, zipcode, postal, postcode, post code, index, 0????
       condition: 0????, leading 0, start 0, begin 0, first 0, 0 start, 0 beginning, 0 first
       wrong: refused, is invalid, enter zip, not order, not place
       correct: accepted, order placed
-      unless: 4 digit, 6 digit, 9 digit, letter, dash, hyphen
+      unless: plus 4, 4 digit, 6 digit, 9 digit, letter, dash, hyphen

@@ -56,9 +56,9 @@ defects:
     signature:
       subject: total
       condition: 4, fourth, fifth, 5 product, more than 3, after third, first 3, only 3
-      wrong: missing, ignore, exclude, leave out, left out, wrong, lower, less, free, first 3, only 3, not total, not count, not add, not change, not increase
-      correct: include, sum of all, all 4
-      unless: delivery, coupon
+      wrong: missing, ignore, exclude, leave out, left out, wrong, lower, less, free, first 3, only 3, not total, not count, not add, not change, not increase, too cheap, too low, too small, stay same, not difference
+      correct: include, sum of all, all 4, go up, gone up, increase
+      unless: delivery, coupon, not delivery
       amount: lower
   - id: apartment-loses-letter
     requirement: checkout-complaints.address
@@ -122,7 +122,7 @@ defects:
       expected: The shop says that the card was declined, and the order stays Placed.
       actual: The order becomes Paid, with a charge to card 0002.
     signature:
-      subject: declined, 0002
+      subject: declined, 0002, bank refuse, refused card
       wrong: accepted, paid, charge
       correct: error, reject, refuse, fail, is declined, be declined, was declined, stay placed, remain placed, keep placed, still placed
   - id: basket-kept-after-express
@@ -143,7 +143,7 @@ defects:
       actual: Camp lantern is still in it. With Standard delivery the basket is emptied.
     signature:
       subject: basket
-      condition: express
+      condition: express, fast delivery
       wrong: still, stay, remain, keep, kept, left in, not remove, leave product, same product, full, not reset
       correct: empty, clear, clean
   - id: history-oldest-first

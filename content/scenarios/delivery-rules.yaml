@@ -55,10 +55,10 @@ defects:
       expected: Express delivery is $12.00 and the total is $36.99.
       actual: Express delivery is free and the total is $24.99.
     signature:
-      subject: express
+      subject: express, fast delivery
       condition: member, membership
-      wrong: free, 0, nothing, not charge, not fee, not pay
-      correct: 12
+      wrong: free, 0, nothing, not charge, not fee, not pay, remove fee, waive
+      correct: 12, still cost, still pay, paid
       unless: not member
       amount: lower
   - id: express-free-over-threshold
@@ -78,7 +78,7 @@ defects:
       actual: Express delivery is free and the total is $100.00.
     after_incomplete_fix: Express costs $12.00 without a coupon, but is still free when a basket comes to $75.00 or more after NIGHT10.
     signature:
-      subject: express
+      subject: express, fast delivery
       condition: 75, 100, large, big, over, above, threshold, not member, threshold, 80, 90, expensive
       wrong: free, 0, nothing, not charge, not fee, not pay
       correct: 12
@@ -101,10 +101,10 @@ defects:
       actual: Delivery is free and the total is $65.00.
     signature:
       subject: delivery
-      condition: 6[5-9], 7[0-4], 6[5-9].??, 7[0-4].??, below, under, less, ignore coupon, not coupon
+      condition: 6[5-9], 7[0-4], 6[5-9].??, 7[0-4].??, below, under, less, ignore coupon, not coupon, pre coupon, after coupon, coupon ignore
       wrong: free, 0, ignore coupon, not coupon, not charge, not fee, not pay
       correct: 5, free missing, missing free, remove free, cancel free
-      unless: express, member, 85
+      unless: express, member, 85, 100, 120, big, large
       unless_steps: become member, join
       amount: lower
   - id: coupon-cancels-member-delivery

@@ -53,7 +53,7 @@ defects:
       actual: The page says "Something went wrong." POST /shop/api/products/104/reviews answers 500. "It is very bright" works.
     signature:
       subject: review
-      condition: apostrophe, quote, contraction, it's
+      condition: apostrophe, quote, contraction, it'[s], i'[m], symbol
       wrong: 500, refused, crash, break, went wrong
       correct: 201, accepted
       unless: 422, 501, short
@@ -156,6 +156,6 @@ defects:
       actual: The request has the number and gets 200, but phone is null in the response and the field is empty again.
     signature:
       subject: phone
-      wrong: null, empty, blank, missing, clear, reset
+      wrong: null, empty, blank, missing, clear, reset, nothing, not there, not phone
       correct: accepted, keep, kept, persist, remain, still there
       unless: 422, letter, 9 digit, 11 digit, short, optional, leave empty, dash

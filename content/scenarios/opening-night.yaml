@@ -71,7 +71,7 @@ defects:
     signature:
       subject: picture, teapot
       condition: camp, lantern, lamp, teapot
-      wrong: teapot, pot, kettle, wrong picture, picture wrong, picture another product, not match
+      wrong: teapot, pot, kettle, wrong picture, picture wrong, picture another product, not match, tea, teakettle, different product, not lantern, not lamp
   - id: price-sort-reversed
     requirement: opening-night.sorting
     kind: sorting-and-paging
@@ -114,7 +114,7 @@ defects:
       condition: quantity, multiple, several, more than 1, 2, 3, 4, 5
       wrong: ignore, same, stay, remain, for 1, of 1, only 1, single, unit price, 25, wrong, not change, not update, not increase, not count, not calculate, of single, 1 price, not effect
       correct: multiply, times, 50, 75
-      unless: delivery, coupon, tax
+      unless: delivery, coupon, tax, not delivery
       amount: lower
   - id: badge-counts-lines
     requirement: opening-night.basket-count
@@ -133,7 +133,7 @@ defects:
       expected: The icon shows 3.
       actual: The icon shows 1.
     signature:
-      subject: icon, badge, counter, bubble, basket count, number on basket, basket number
+      subject: icon, badge, counter, bubble, basket count, number on basket, basket number, count basket, header count, indicator
       wrong: show 1, says 1, display 1, only 1, is 1, stay 1, different, distinct, unique, kind, type, count lines, count positions, count products, number of products, number of lines, ignore, not quantity, not items, not count, wrong, not match, not change, not increase, product lines, count rows
       correct: show 3, says 3, display 3, is 3, be 3, show 4, show 5, every item, all items, count items, number of items, total quantity
       amount: lower
@@ -156,6 +156,6 @@ defects:
     after_incomplete_fix: The first two lines are removed correctly, but Remove on the third or a later line deletes the second.
     signature:
       subject: remove
-      wrong: wrong, first product, first 1, first in, was first, delete first, always first, top, above, another product, other 1, different product, not chosen, not selected, not product i, not 1 i, second instead, top 1, other product remove, remove other
+      wrong: wrong, first product, first 1, first in, was first, delete first, always first, top, above, another product, other 1, different product, not chosen, not selected, not product i, not 1 i, top 1, other product remove, remove other, not right, not correct, other product delete, delete other
       correct: chosen, selected, first stay, first remain, second remove, third remove
       unless: confirmation, undo

@@ -58,7 +58,7 @@ defects:
       actual: The page says "No products found".
     after_incomplete_fix: A capital first letter works, but capitals anywhere else, as in LANTERN, still find nothing.
     signature:
-      subject: search
+      subject: search, query
       condition: capital, capitalized, uppercase, upper case, case sensitive, big letter, caps, case, lowercase, lower case, small letter, large letter, different results
       wrong: sensitive, nothing, empty, 0, refused, not result, not product, not accepted, only lowercase, only small
       correct: find, found, same, insensitive, 3
@@ -79,7 +79,7 @@ defects:
       expected: The space is ignored and 3 products are found.
       actual: The page says "No products found".
     signature:
-      subject: search
+      subject: search, query
       condition: space, blank, not trim
       wrong: nothing, empty, 0, break, refused, not result, not product, not accepted
       correct: find, found, same, ignore, trim, 3
@@ -125,7 +125,7 @@ defects:
       subject: sort, low high, high low
       condition: price
       wrong: text, string, alphabet*, lexicograph*, first digit, 119, wrong, mixed, random, not order, not correct, not accepted, out of order, jumbled, messy, 100 10
-      correct: numeric*, 4.99, ascending, cheapest first
+      correct: numeric*, 4.99, ascending
       unless: name, equal price, same price
   - id: page-repeats-product
     requirement: search-and-browse.page-size

@@ -76,7 +76,7 @@ defects:
     signature:
       subject: coupon
       condition: 50, exact, boundary, threshold, at minimum
-      wrong: refused, needs subtotal, is invalid, not coupon, nothing, needs more 50, only above, only over, says need, not enough, not off
+      wrong: refused, needs subtotal, is invalid, not coupon, nothing, needs more 50, only above, only over, says need, not enough, not off, turned down
       correct: accepted, 10 off, 40, 45
       unless: 49, 49.*, 54.99, 24.99, under 50, below 50, less 50, almost, brass, spring5, already used, second order
   - id: delivery-charged-at-threshold
@@ -119,7 +119,7 @@ defects:
       actual: 11 lanterns are added. A quantity of 12 is refused.
     after_incomplete_fix: A quantity of 11 is refused, but now so is 10, which the rule allows.
     signature:
-      subject: quantity, basket, product, limit, 11 lanterns, max
+      subject: quantity, basket, product, limit, 11 lanterns, max, add 11
       condition: 11, more than 10, over 10, above 10
       wrong: accepted, exceed, basket 11, 11 basket, not enforce, is 11, max 11, not respect, not check
       correct: refused, be 10, stay 10
@@ -164,9 +164,10 @@ defects:
     after_incomplete_fix: Seven characters are refused, but 65 are still accepted.
     signature:
       subject: password
-      condition: 7, 65, less than 8, under 8, shorter than 8, more than 64, over 64, longer than 64, off by 1
+      condition: 7, 65, less than 8, under 8, shorter than 8, more than 64, over 64, longer than 64, off by 1, 1234567, too short
       wrong: accepted, change, update, not enforce, off by 1, not check
       correct: refused
+      unless: 8 characters long, exactly 8, exactly 64, 12345678
   - id: return-refused-on-last-day
     requirement: shop-limits.returns
     kind: boundary
@@ -186,6 +187,6 @@ defects:
     signature:
       subject: return
       condition: 30, last day, final day, 5773
-      wrong: refused, not return, stay delivered, only 29, early, too late, expired
+      wrong: refused, not return, stay delivered, only 29, early, too late, expired, be returned for 30, still delivered, too soon
       correct: accepted, refund, become returned, is returned
       unless: 31, 32, 35, 40, 45, 5768, more than 30, over 30, older than 30, not delivered

@@ -131,7 +131,7 @@ defects:
     signature:
       subject: label, caption, field, input, unlabeled, unlabelled, box
       condition: account, profile, password
-      wrong: not label, not caption, not name, not title, label missing, missing label, unlabeled, unlabelled, not text, not hint, not description, empty boxes, not tell, not know
+      wrong: not label, not input, not field, not caption, not name, not title, label missing, missing label, unlabeled, unlabelled, not text, not hint, not description, empty boxes, not tell, not know
       correct: have label, has label, visible label, label above, label each, be label, with label
       unless: placeholder, checkout
   - id: image-description-is-filename

@@ -58,7 +58,7 @@ defects:
       actual: $10.00 is still taken off the $25.00 subtotal, and the total is $20.00.
     signature:
       subject: coupon
-      condition: below, under, less, drop, lower, reduce, remove, decrease, 25
+      condition: below, under, less, small, take out, drop, lower, reduce, remove, decrease, 25
       wrong: stay, still, remain, keep, kept, not recalculate, not recheck, 10 off, coupon work
       correct: missing, remove, cancel, not coupon
   - id: add-again-replaces-quantity
@@ -79,7 +79,7 @@ defects:
       actual: The basket holds 3.
     signature:
       subject: quantity, add, basket
-      condition: again, second, same product, already, more, 2 times
+      condition: again, second, same product, already, more, 2 times, re add, replace, overwrite, twice
       wrong: replace, overwrite, overwritten, override, reset, forget, only last, just last, only 3, has 3, is 3, show 3, not add
       correct: 5, sum, increase, accumulate, add up
       unless: 11, more than 10, limit
@@ -170,4 +170,4 @@ defects:
       subject: rating, average, score
       wrong: round down, rounded down, floor, truncate, cut, whole, integer, 3.0, 4.0, wrong, lower, [1-5].0, end 0
       correct: 3.9, decimal
-      unless: 2 decimal, half
+      unless: 2 decimal, half, my review, my rating

@@ -65,6 +65,11 @@ def test_report_of_no_bug_confirms_nothing(scenario_id, report):
         ("Coupon is refused | Apply NIGHT10 | It is applied | An error", "no_condition"),
         ("Coupon bug | Apply NIGHT10 at $50 | All is fine | It is odd", "no_result"),
         ("Can't add 11 items | Add 11 | They are added | An error", "as_required"),
+        (
+            "Edges | Try them | They work | The coupon is refused at $50, delivery is $5 at $75, "
+            "and a password of 7 is accepted",
+            "several_defects",
+        ),
         ("The logo is ugly | Look at it | A nice one | An ugly one", "no_match"),
         ("Please add a wish list | Look | There is one | There is none", "wish"),
         ("Coupon refused at $50 | Apply it | An error | An error", "same_results"),

@@ -89,6 +89,17 @@ test("a confirmed report gets its severity compared with a reason", async () => 
   expect(screen.getByText(/raise it to Medium. It happens at one exact/)).toBeOnTheScreen();
 });
 
+test("a missing severity is named beside the field and above the button", async () => {
+  await openReportForm();
+  for (const label of ["Title", "Steps", "Expected result", "Actual result"]) {
+    await enterText(label, "Coupon");
+  }
+
+  await pressLabels("Send report");
+
+  expect(screen.getAllByText("Choose a severity.")).toHaveLength(2);
+});
+
 test("markup in a report stays text", async () => {
   await openReportForm();
 

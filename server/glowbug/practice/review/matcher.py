@@ -11,9 +11,10 @@ from dataclasses import dataclass
 from enum import Enum, auto
 from itertools import takewhile
 
-from glowbug.content.schemas.scenarios import DefectDescription, Signature
+from glowbug.content.schemas.scenarios import DefectDescription, ModelReport, Signature
 from glowbug.practice.review import vocabulary
 from glowbug.practice.review.phrases import (
+    compile_term,
     find_mentions,
     is_affirmed,
     is_mentioned,
@@ -21,6 +22,8 @@ from glowbug.practice.review.phrases import (
 from glowbug.practice.review.text import Clause, extract_content_words
 
 CONTRAST_WORDS = frozenset({"instead", "rather"})
+GRAMMATICAL_SUBJECT_LENGTH = 2
+MIN_ACTUAL_OVERLAP = 0.3
 # Longer numbers are order IDs and card numbers.
 AMOUNT = re.compile(r"\d{1,3}(\.\d+)?")
 
@@ -47,8 +50,10 @@ class ParsedReport:
         return [*self.title, *self.expected, *self.actual]
 
     @property
-    def clauses(self) -> list[Clause]:
-        return [*self.claims, *self.steps]
+    def topic_clauses(self) -> list[Clause]:
+        """Where the report names what it is about. An expected result does so only at its start."""
+        expected_start = [clause[:GRAMMATICAL_SUBJECT_LENGTH] for clause in self.expected[:1]]
+        return [*self.title, *self.actual, *expected_start]
 
 
 @dataclass(frozen=True)
@@ -63,16 +68,16 @@ class Match:
 
 def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     signature = defect.signature
-    if not is_mentioned(signature.subject, report.claims):
+    if not is_mentioned(signature.subject, report.topic_clauses):
         return Match(defect, Fit.UNRELATED)
 
     has_subject_in_title = is_mentioned(signature.subject, report.title)
     has_condition_in_title = has_condition(report.title, signature)
-    has_any_condition = has_condition(report.clauses, signature)
+    has_any_condition = has_condition([*report.title, *report.steps, *report.actual], signature)
     overlap = measure_overlap(defect.report.title, report.claims)
     relevance = has_subject_in_title + has_condition_in_title + has_any_condition + 2 * overlap
 
-    title_vote, actual_vote, expected_vote = collect_votes(report, signature)
+    title_vote, actual_vote, expected_vote = collect_votes(report, defect)
     vote_total = title_vote + actual_vote + expected_vote
     # A wish can also expect the correct behavior, so that vote alone needs an exact title.
     is_observed = 1 in (title_vote, actual_vote) or (
@@ -87,17 +92,29 @@ def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     return Match(defect, fit, relevance, vote_total)
 
 
+def is_stated_in_one_clause(report: ParsedReport, signature: Signature) -> bool:
+    """Unlike a match, this also finds a defect that a report lists among others."""
+    return any(
+        is_mentioned(signature.subject, [clause])
+        and has_condition([clause], signature)
+        and classify_clause(clause, signature) == 1
+        for clause in [*report.title, *report.actual]
+    )
+
+
 def has_condition(clauses: list[Clause], signature: Signature) -> bool:
     return not signature.condition or is_affirmed(signature.condition, clauses)
 
 
-def collect_votes(report: ParsedReport, signature: Signature) -> tuple[int, int, int]:
+def collect_votes(report: ParsedReport, defect: DefectDescription) -> tuple[int, int, int]:
     """Return the votes of title, actual and expected: 1 for the defect, -1 against, or 0."""
+    signature = defect.signature
     observation_ends = CONTRAST_WORDS | vocabulary.OBLIGATION_WORDS
     return (
         classify_field(truncate_clauses(report.title, observation_ends), signature),
         classify_field(truncate_clauses(report.actual, observation_ends), signature)
-        or compare_amounts(report, signature),
+        or compare_amounts(report, signature)
+        or compare_with_model(report, defect.report),
         -classify_field(truncate_clauses(report.expected, CONTRAST_WORDS), signature),
     )
 
@@ -114,6 +131,13 @@ def compare_amounts(report: ParsedReport, signature: Signature) -> int:
     return 1 if (difference > 0) == (signature.amount == "higher") else -1
 
 
+def compare_with_model(report: ParsedReport, model: ModelReport) -> int:
+    """Return 1 if the actual result shares the model's wording, such as a quoted message."""
+    overlap = measure_overlap(model.actual, report.actual)
+    is_nearer_to_actual = overlap > measure_overlap(model.expected, report.actual)
+    return int(is_nearer_to_actual and overlap >= MIN_ACTUAL_OVERLAP)
+
+
 def collect_amounts(clauses: list[Clause]) -> set[float]:
     words = (token.word for clause in clauses for token in clause)
     return {float(word) for word in words if AMOUNT.fullmatch(word)}
@@ -124,7 +148,7 @@ def truncate_clauses(clauses: list[Clause], end_words: Collection[str]) -> list[
 
 
 def classify_field(clauses: list[Clause], signature: Signature) -> int:
-    """Return the class of the clause that is most about the defect, among those that have one."""
+    """Return the class of the first clause that has one, taking clauses on the condition first."""
     ordered_clauses = sorted(
         clauses,
         key=lambda clause: (
@@ -179,4 +203,6 @@ def describes_excluded_case(report: ParsedReport, signature: Signature) -> bool:
 def measure_overlap(text: str, clauses: list[Clause]) -> float:
     """Return the share of the content words of `text` that `clauses` use."""
     words = set(extract_content_words(text))
-    return sum(is_mentioned(word, clauses) for word in words) / len(words)
+    stems = {token.stem for clause in clauses for token in clause}
+    shared_count = sum(not compile_term(word).stems.isdisjoint(stems) for word in words)
+    return shared_count / max(len(words), 1)

@@ -2,27 +2,26 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from itertools import groupby
 
 from glowbug.content.schemas.scenarios import DefectDescription
 from glowbug.practice.review import vocabulary
-from glowbug.practice.review.matcher import Fit, Match, ParsedReport, match_defect
+from glowbug.practice.review.keyword_lists import is_keyword_list
+from glowbug.practice.review.matcher import (
+    Fit,
+    Match,
+    ParsedReport,
+    is_stated_in_one_clause,
+    match_defect,
+)
 from glowbug.practice.review.phrases import is_affirmed
 from glowbug.practice.review.text import (
-    SENTENCE_END,
     SpellingCorrector,
     extract_words,
     parse_clauses,
 )
 from glowbug.practice.schemas import Outcome, Reason, ReportText
 
-MAX_CONTENT_WORD_RUN = 7
-MIN_LIST_WORD_COUNT = 5
-MIN_MEASURED_WORD_COUNT = 15
-MIN_FUNCTION_WORD_SHARE = 0.06
-# A match below this relevance may only share words with the defect that the report describes.
-MIN_FULL_RELEVANCE = 3.5
-MAX_DESCRIBED_DEFECT_COUNT = 2
+MAX_SUBJECT_COUNT = 2
 # An untriggered defect is chosen over a triggered one only if its score is higher by this much.
 TRIGGERED_BONUS = 1.5
 
@@ -74,8 +73,13 @@ def review_report(
     complete_matches = [match for match in matches if match.fit is Fit.COMPLETE]
     if not complete_matches:
         return Verdict(*UNMATCHED_VERDICTS[max(matches, key=lambda match: match.relevance).fit])
-    described_count = sum(match.relevance >= MIN_FULL_RELEVANCE for match in complete_matches)
-    if described_count > MAX_DESCRIBED_DEFECT_COUNT:
+    subjects = {
+        match.defect.signature.subject
+        for match in matches
+        if match.fit is Fit.COMPLETE
+        or is_stated_in_one_clause(parsed_report, match.defect.signature)
+    }
+    if len(subjects) > MAX_SUBJECT_COUNT:
         return Verdict("needs_more_detail", "several_defects")
 
     def calculate_score(match: Match) -> float:
@@ -95,27 +99,3 @@ def parse_report(report: ReportText, defects: Sequence[DefectDescription]) -> Pa
     corrector = SpellingCorrector(GENERAL_WORDS.union(extract_words(scenario_text)))
     fields = (report.title, report.steps, report.expected, report.actual)
     return ParsedReport(*(parse_clauses(text, corrector) for text in fields))
-
-
-def is_keyword_list(report: ReportText) -> bool:
-    """Even terse sentences have function words between their keywords."""
-    fields = (report.title, report.expected, report.actual)
-    if all(
-        len(words) >= MIN_LIST_WORD_COUNT and vocabulary.FUNCTION_WORDS.isdisjoint(words)
-        for words in map(extract_words, fields)
-    ):
-        return True
-    sentences = [
-        [word in vocabulary.FUNCTION_WORDS for word in extract_words(sentence) if word.isalpha()]
-        for sentence in SENTENCE_END.split("\n".join(fields))
-    ]
-    has_long_run = any(
-        not is_function_word and len(list(run)) > MAX_CONTENT_WORD_RUN
-        for sentence in sentences
-        for is_function_word, run in groupby(sentence)
-    )
-    word_count = sum(map(len, sentences))
-    return has_long_run or (
-        word_count >= MIN_MEASURED_WORD_COUNT
-        and sum(map(sum, sentences)) / word_count < MIN_FUNCTION_WORD_SHARE
-    )

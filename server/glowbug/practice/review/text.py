@@ -20,6 +20,7 @@ LIST_MARKER = re.compile(
     r"(?:^|(?<=[.;] ))[ \t]*(?:step ?)?\d{1,2}[.):](?= ?[^\W\d])", re.MULTILINE | re.IGNORECASE
 )
 QUOTED_QUESTION_MARK = re.compile(r"\?{2,}|(?<=[\s\"'])\?")
+LONE_APOSTROPHE = re.compile(r"(?<=[\s\"(])'(?=[\s\")]|$)")
 DECIMAL_COMMA = re.compile(r"(?<=\d),(?=\d\d\b)")
 ZERO_CENTS = re.compile(r"(?<=\d)\.00\b")
 MULTIPLIER = re.compile(r"\bx(?=\d)|(?<=\d)x\b")
@@ -55,10 +56,11 @@ EXISTENCE_STEMS = get_stems(vocabulary.EXISTENCE_VERBS)
 
 
 def normalize_text(text: str) -> str:
-    """Lower-case `text`, drop step numbers, and write `$50.00` and `50,00` as `50`."""
+    """Lower-case `text`, drop step numbers, name lone symbols and write `50.00` as `50`."""
     text = unicodedata.normalize("NFKC", text).casefold().replace("\u2019", "'")
     text = DECIMAL_COMMA.sub(".", LIST_MARKER.sub("", text))
     text = QUOTED_QUESTION_MARK.sub(" question mark ", text)
+    text = LONE_APOSTROPHE.sub(" apostrophe ", text)
     return MULTIPLIER.sub("", ZERO_CENTS.sub("", text))
 
 
@@ -124,6 +126,9 @@ def mark_negated_tokens(clause: Clause) -> None:
             is_in_scope = True
             if index > 0 and clause[index - 1].word in ("can", "could"):
                 clause[index - 1].is_negated = True
+            # An elliptical clause negates its subject: "the phone is not".
+            elif next_word is None and previous_content_token:
+                previous_content_token.is_negated = True
             continue
         token.is_negated = is_in_scope
         if token.word in vocabulary.FUNCTION_WORDS:

@@ -65,7 +65,7 @@ SYNONYMS = {
     "accepted": """able add allow applied approve can could let ok pass permit possible post save
         store succeed success successful successfully take taken through took work""",
     "refused": """block complain decline denied deny disallow error fail forbid forbidden
-        prevent refusal reject rejection stop warn warning""",
+        message prevent refusal reject rejection stop warn warning""",
     "again": "another repeat repeatedly twice",
     "basket": "bag cart",
     "character": "char letter sign symbol",
@@ -77,7 +77,7 @@ SYNONYMS = {
     "missing": "absent disappear gone hidden hide invisible lack lose lost omit skip vanish",
     "order": "purchase",
     "password": "pass passphrase pw pwd",
-    "phone": "mobile tel telephone",
+    "phone": "fone mobile tel telefone telephone",
     "picture": "foto illustration image img photo pic thumbnail",
     "price": "amount cost",
     "product": "article goods item line position row thing",
