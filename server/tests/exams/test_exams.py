@@ -1,6 +1,6 @@
 import asyncio
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -15,8 +15,8 @@ PAST_DEADLINE = timedelta(minutes=61)
 
 ENDPOINTS = [
     ("POST", "/v1/exams"),
-    ("GET", f"/v1/exams/{uuid4()}"),
-    ("POST", f"/v1/exams/{uuid4()}/submission"),
+    ("GET", f"/v1/exams/{UUID(int=1)}"),
+    ("POST", f"/v1/exams/{UUID(int=1)}/submission"),
 ]
 
 
