@@ -9,6 +9,7 @@ No capture shows a defect of the scenarios that these lessons link to.
 """
 
 import json
+import os
 import shutil
 import subprocess
 import sys
@@ -19,7 +20,7 @@ from playwright.sync_api import Browser, Page, sync_playwright
 
 from element_capture import SCALE, save_page
 
-API_ADDRESS = "127.0.0.1:8260"
+API_ADDRESS = os.getenv("API_ADDRESS", "127.0.0.1:8260")
 DEBUGGING_PORT = 8261
 DEBUGGING_ORIGIN = f"http://127.0.0.1:{DEBUGGING_PORT}"
 SHOP_ORIGIN = "http://moonbasket.example"

@@ -3,6 +3,7 @@
 Needs Debian's xterm, fonts-dejavu-core, jq, xvfb and xdotool, and permission to create
 HOME_DIRECTORY, which the lessons show and which must not exist. The curl sessions need the
 development server at API_ADDRESS and its sandbox token in TOKEN (see docs/sandboxes.md).
+The grpcurl sessions also need grpcurl, and the gRPC sandbox at GRPC_ADDRESS.
 From the repository root, optionally with lesson IDs as arguments:
 
     xvfb-run -a server/.venv/bin/python scripts/lesson-screenshots/terminal.py
@@ -23,6 +24,7 @@ from crop_and_mark import save_screenshot
 SCRIPT_DIRECTORY = Path(__file__).parent
 HOME_DIRECTORY = Path("/home/tester")
 API_ADDRESS = "localhost:8240/sandbox/v1"
+GRPC_ADDRESS = "localhost:8241"
 COLUMNS, ROWS, BORDER = 45, 24, 18
 CELL_WIDTH, CELL_HEIGHT = 18, 36
 WIDTH = COLUMNS * CELL_WIDTH + 2 * BORDER
@@ -45,6 +47,7 @@ def capture_session(directory: str, commands: list[str]) -> Image.Image:
         cwd=HOME_DIRECTORY / directory,
         env={name: os.environ[name] for name in ("PATH", "DISPLAY", "XAUTHORITY")}
         | {"HOME": str(HOME_DIRECTORY), "PS1": "$ ", "GIT_PAGER": "cat", "LANG": "C.UTF-8"}
+        | {"GRPC": GRPC_ADDRESS}
         | {"API": API_ADDRESS, "AUTH": f"Authorization: Bearer {os.getenv('TOKEN')}"},
     )
     try:

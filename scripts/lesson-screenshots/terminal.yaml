@@ -51,3 +51,60 @@
   commands: [curl -v $API/basket]
   row_count: 10
   marked_rows: [10, 10]
+- file: grpc-proto/describe.webp
+  directory: .
+  commands: ["grpcurl -plaintext $GRPC describe \\\nmoonbasket.v1.StockAnswer"]
+  row_count: 8
+  marked_rows: [5, 7]
+- file: grpc-unary/get-product.webp
+  directory: .
+  commands:
+    [
+      "grpcurl -plaintext -H \"$AUTH\" \\\n-d '{\"id\": 105}' \\\n$GRPC moonbasket.v1.Shop/GetProduct",
+    ]
+  row_count: 12
+  marked_rows: [2, 2]
+- file: grpc-status-codes/not-found.webp
+  directory: .
+  commands:
+    [
+      "grpcurl -plaintext -H \"$AUTH\" \\\n-d '{\"id\": 999}' \\\n$GRPC moonbasket.v1.Shop/GetProduct",
+    ]
+  row_count: 6
+  marked_rows: [5, 5]
+- file: grpc-defaults/emit-defaults.webp
+  directory: .
+  commands:
+    [
+      "grpcurl -plaintext -H \"$AUTH\" \\\n-emit-defaults -d '{\"id\": 108}' \\\n$GRPC moonbasket.v1.Shop/GetProduct",
+    ]
+  row_count: 12
+  marked_rows: [8, 8]
+- file: grpc-metadata/no-token.webp
+  directory: .
+  commands:
+    [
+      "grpcurl -plaintext \\\n$GRPC moonbasket.v1.Shop/GetProfile",
+      "grpcurl -plaintext -H \"$AUTH\" \\\n$GRPC moonbasket.v1.Shop/GetProfile",
+    ]
+  row_count: 11
+  marked_rows: [4, 4]
+- file: grpc-deadlines/max-time.webp
+  directory: .
+  commands:
+    ["grpcurl -plaintext -H \"$AUTH\" \\\n-max-time 0.4 \\\n$GRPC moonbasket.v1.Shop/QuoteDelivery"]
+  row_count: 6
+  marked_rows: [5, 5]
+- file: grpc-streams/list.webp
+  directory: .
+  commands:
+    [
+      "grpcurl -plaintext -H \"$AUTH\" \\\n-d '{\"search\": \"lantern\"}' \\\n$GRPC moonbasket.v1.Shop/ListProducts \\\n| jq -c '{id, name}'",
+    ]
+  row_count: 7
+  marked_rows: [5, 7]
+- file: grpc-compatibility/describe.webp
+  directory: .
+  commands: ["grpcurl -plaintext $GRPC describe \\\nmoonbasket.v1.Product"]
+  row_count: 14
+  marked_rows: [7, 7]

@@ -1,0 +1,58 @@
+"""Compares the key of each task that is solved in the sandbox with the real response."""
+
+from pathlib import Path
+
+import pytest
+import yaml
+
+from glowbug.content.checks.markdown import PARSER
+
+COURSES_DIRECTORY = Path(__file__).parents[3] / "content" / "courses"
+
+
+def load_task(step_id):
+    (path,) = COURSES_DIRECTORY.glob(f"*/*/{step_id.partition('.')[0]}.yaml")
+    steps = yaml.safe_load(path.read_bytes())["steps"]
+    return next(step["task"] for step in steps if step["id"] == step_id)
+
+
+@pytest.mark.parametrize(
+    ("step_id", "expected_template"),
+    [
+        ("rest-validation.run-review", '"message":"Write {} to 500 characters."'),
+        ("rest-pagination.run-count", '"total_count":{}}}'),
+        ("rest-access.run-review", '"code":"{}"'),
+        ("rest-idempotency.run-keys", '"quantity":{},'),
+        ("rest-caching.run-conditional", "HTTP {}\n"),
+        ("rest-contracts.run-version", '"availability":"{}"'),
+        ("graphql-variables.run-aliases", '"second":{{"stock":{}}}'),
+        ("graphql-mutations.run-sequence", '"c":{{"subtotalCents":{}}}'),
+        ("graphql-errors.run-code", '"code":"{}"'),
+        ("graphql-authorization.run-phone", '"code":"{}"'),
+        ("graphql-limits.run-cost", '"cost":{}}}'),
+    ],
+)
+async def test_last_response_holds_accepted_answer(create_sandbox, step_id, expected_template):
+    task = load_task(step_id)
+    sandbox = await create_sandbox(None)
+
+    results = [
+        await sandbox.run_text(token.info.split()[0], token.content)
+        for token in PARSER.parse(task["evidence"])
+        if token.type == "fence"
+    ]
+
+    response_text = f"HTTP {results[-1].status}\n{results[-1].text}"
+    assert expected_template.format(task["accepted"][0]) in response_text
+
+
+async def test_second_graphql_page_starts_with_accepted_answer(create_sandbox):
+    task = load_task("graphql-pagination.run-page")
+    sandbox = await create_sandbox(None)
+    (query,) = [token.content for token in PARSER.parse(task["evidence"])]
+    first_page = (await sandbox.send_graphql(query)).json["data"]["products"]
+    cursor = first_page["pageInfo"]["endCursor"]
+
+    result = await sandbox.send_graphql(query.replace("first:", f'after: "{cursor}", first:'))
+
+    assert result.json["data"]["products"]["nodes"][0]["id"] == task["accepted"][0]
