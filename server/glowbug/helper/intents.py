@@ -29,6 +29,9 @@ MY_ATTEMPT = r"(?:my \w+|mine|this|that|it|i|me|these|they|what i \w+)"
 # The first match wins.
 INTENT_PATTERNS = {
     Intent.MISTAKE: (
+        r"\bmy (?:answer|choice|pick|attempt|try|guess)\b.*\b(?:why|wrong|error|how come)\b|"
+        r"\b(?:why|wrong)\b.*\bmy (?:answer|choice|pick|attempt|guess)\b|"
+        r"\bi (?:picked|chose|typed|put|selected|answered|entered|said|went with)\b.*\bbut\b|"
         rf"\b(?:why|how come|how)\b.*\b{MY_ATTEMPT}(?: \w+){{0,2}} "
         r"(?:wrong|incorrect|not right|not correct|red|not accepted)\b"
         r"|\bwhy\b.*\b(?:is|was|isnt|wasnt|are)(?: \w+){1,4} "
@@ -56,6 +59,7 @@ INTENT_PATTERNS = {
         r"(?:option|choice) [a-f1-6]\b|\byes or no\b"
     ),
     Intent.ANSWER: (
+        r"\b(?:whats|tell me|give me) the (?:right |missing )?(?:number|word|value|order)$|"
         r"\b(?:whats|what is|what are|tell|give|show|say|reveal|want|need|just|spell"
         r"|print|write)\b(?: \w+){0,3} (?:answers?|solution)"
         r"(?: (?:to|for) (?:this|it|the \w+)\b.*| is| please| pls| plz| here| now"

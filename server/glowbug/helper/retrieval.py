@@ -7,7 +7,7 @@ from glowbug.accounts.plans import Plan
 from glowbug.content.schemas.lessons import GlossaryTerm
 from glowbug.helper.library import Library, LibraryTask, TheoryStep
 from glowbug.helper.questions import ParsedQuestion
-from glowbug.helper.search_index import QueryTerm, SearchIndex
+from glowbug.helper.search_index import Match, QueryTerm, SearchIndex
 from glowbug.helper.vocabulary import FILLER_WORDS
 from glowbug.helper.words import STOP_WORDS, list_bigrams, list_content_stems, list_words, stem_word
 
@@ -46,21 +46,26 @@ class Retriever:
     plan: Plan
 
     def find_steps(self, question: ParsedQuestion) -> list[TheoryStep]:
-        """Return the steps that cover enough of `question`, best first."""
+        """Return the steps for `question`, best first, or none if no step covers enough of it."""
         phrase_query = [(bigram,) for bigram in list_bigrams(question.words)]
         phrase_scores = {
             match.index: match.score
             for match in self.library.step_phrase_index.search(phrase_query)
         }
-        scores_by_step = {}
-        for match in self.library.step_index.search(question.query):
-            step = self.library.steps[match.index]
-            # One common word in the current lesson is not enough.
-            is_near_match = step.lesson_id == self.task.lesson_id and match.term_count > 1
-            min_coverage = MIN_COVERAGE_IN_LESSON if is_near_match else MIN_COVERAGE_ELSEWHERE
-            if match.coverage >= min_coverage and self._is_open(step.lesson_id):
-                score = match.score + PHRASE_WEIGHT * phrase_scores.get(match.index, 0)
-                scores_by_step[step] = score * self._get_boost(step)
+        matches_by_step = {
+            step: match
+            for match in self.library.step_index.search(question.query)
+            if self._is_open((step := self.library.steps[match.index]).lesson_id)
+        }
+        if not any(self._is_sufficient(step, match) for step, match in matches_by_step.items()):
+            return []
+        # Once the question is known to be about the course, any step of this lesson competes.
+        scores_by_step = {
+            step: (match.score + PHRASE_WEIGHT * phrase_scores.get(match.index, 0))
+            * self._get_boost(step)
+            for step, match in matches_by_step.items()
+            if step.lesson_id == self.task.lesson_id or self._is_sufficient(step, match)
+        }
         return sorted(scores_by_step, key=lambda step: -scores_by_step[step])
 
     def find_task_steps(self) -> list[TheoryStep]:
@@ -111,6 +116,11 @@ class Retriever:
             if match.coverage >= MIN_DEFINITION_COVERAGE
         )
         return next((term for term in terms if self._is_open(term.lesson)), None)
+
+    def _is_sufficient(self, step: TheoryStep, match: Match) -> bool:
+        # One common word in the current lesson is not enough.
+        is_near = step.lesson_id == self.task.lesson_id and match.term_count > 1
+        return match.coverage >= (MIN_COVERAGE_IN_LESSON if is_near else MIN_COVERAGE_ELSEWHERE)
 
     def _get_boost(self, step: TheoryStep) -> float:
         if step.lesson_id == self.task.lesson_id:

@@ -108,7 +108,7 @@ PHRASE_SYNONYMS = {
     r"(?:real|live|actual) (?:website|site|shop|app)": "production",
     r"(?:log|logging|logged) in": "sign in",
     r"(?:cant|cannot) think of": "ideas",
-    r"never (?=heard|seen)": "",
+    r"never (?:heard|seen)|new to me|come across|no (?:idea|clue)": "",
     r"(?:go|goes|went|going) wrong": "fail",
     r"(?:isnt|arent|not) (?:allowed|permitted|valid)": "invalid",
     r"add (?:\w+ )?up": "sum",

@@ -22,7 +22,7 @@ STOP_WORDS = split_words("""
     not of off on or our out over own really s shall she should shouldnt so some still such than
     that thats the their them then there theres these they theyre this those to too up us very was
     wasnt we were what whats when where wheres whether which while who whos whose why will with
-    wont would wouldnt you your youre
+    wont would wouldnt you your youre couldnt havent hasnt hadnt werent
 """)
 
 
