@@ -56,3 +56,28 @@ async def test_second_graphql_page_starts_with_accepted_answer(create_sandbox):
     result = await sandbox.send_graphql(query.replace("first:", f'after: "{cursor}", first:'))
 
     assert result.json["data"]["products"]["nodes"][0]["id"] == task["accepted"][0]
+
+
+@pytest.mark.parametrize(
+    ("step_id", "extract_answer"),
+    [
+        ("grpc-status-codes.run-cancel", lambda result: result.status),
+        (
+            "grpc-defaults.run-stock",
+            lambda result: ",".join({"product_id", "available", "stock"} - result.json.keys()),
+        ),
+        ("grpc-metadata.run-trailer", lambda result: result.headers["error-code"]),
+        ("grpc-deadlines.run-quote", lambda result: result.json["carrier"]),
+        ("grpc-streams.run-count", lambda result: str(len(result.messages))),
+        ("grpc-compatibility.run-price", lambda result: str(result.json["price"])),
+    ],
+)
+async def test_grpc_result_gives_accepted_answer(create_sandbox, step_id, extract_answer):
+    task = load_task(step_id)
+    sandbox = await create_sandbox(None)
+    call_text = PARSER.parse(task["evidence"])[-1].content
+
+    # grpc-deadlines.run-quote asks the learner to raise the deadline.
+    result = await sandbox.send_grpc(call_text.replace("deadline: 100ms", "deadline: 5000ms"))
+
+    assert extract_answer(result) == task["accepted"][0]

@@ -1,0 +1,8 @@
+id: grpc-basics
+title: Messages and calls
+order: 1
+lessons:
+  - grpc-proto
+  - grpc-unary
+  - grpc-status-codes
+  - grpc-defaults
