@@ -67,7 +67,7 @@ defects:
     after_incomplete_fix: An address without @ is refused, but one with no domain or no name, such as robin@, is still saved.
     signature:
       subject: email
-      condition: not @, not at, not sign, not symbol, not domain, not dot, invalid, malformed, wrong email, wrong format, not validation, any text, not email, not correct, not real, not proper, anything, any word, incomplete
+      condition: not @, not at, not sign, not symbol, not domain, not dot, invalid, malformed, wrong email, wrong format, not validation, any text, not email, not correct, not real, not proper, anything, any word, incomplete, remove at, remove @, broken address, never receive
       wrong: accepted, not validation, not check
       correct: refused
       unless: plus, uppercase, capital, subdomain, not exist
@@ -157,7 +157,7 @@ defects:
       actual: The shop says "Your password is changed."
     signature:
       subject: password
-      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm, confirm not, repeat not, confirmation not, confirm check, other password, other text
+      condition: different, mismatch, typo, not match, not same, not equal, not identical, not compare, repeat ignore, confirm ignore, ignore repeat, ignore confirm, confirm not, repeat not, confirmation not, confirm check, other password, other text, something else, second box, repeat box, second field
       wrong: accepted, change, update, ignore, not check, not compare, not validate
       correct: refused
       unless: old password, current password

@@ -122,7 +122,7 @@ defects:
       expected: The shop says that the card was declined, and the order stays Placed.
       actual: The order becomes Paid, with a charge to card 0002.
     signature:
-      subject: declined, 0002, bank refuse, refused card
+      subject: declined, 0002, bank refuse, refused card, bad card, bank reject, bank decline
       wrong: accepted, paid, charge
       correct: error, reject, refuse, fail, is declined, be declined, was declined, stay placed, remain placed, keep placed, still placed
   - id: basket-kept-after-express

@@ -53,7 +53,7 @@ defects:
       actual: The page says "Something went wrong." POST /shop/api/products/104/reviews answers 500. "It is very bright" works.
     signature:
       subject: review
-      condition: apostrophe, quote, contraction, it'[s], i'[m], symbol
+      condition: apostrophe, quote, contraction, it'[s], i'[m], symbol, punctuation
       wrong: 500, refused, crash, break, went wrong
       correct: 201, accepted
       unless: 422, 501, short
@@ -114,7 +114,7 @@ defects:
       expected: The status is 503, with a plain message that the bank didn't answer and nothing was charged.
       actual: The status is 500, and the page shows a SocketTimeoutException from BankClient.java:212.
     signature:
-      subject: bank, timeout, 0119, payment, card
+      subject: java, stack trace, *exception, bank, timeout, 0119, payment, card
       condition: 0119, timeout, time out, *exception, not answer, not respond
       wrong: 500, *exception, stack, stacktrace, trace, technical, java, raw
       correct: 503, plain, friendly

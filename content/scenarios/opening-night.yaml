@@ -112,7 +112,7 @@ defects:
     signature:
       subject: total, price, charge
       condition: quantity, multiple, several, more than 1, 2, 3, 4, 5
-      wrong: ignore, same, stay, remain, for 1, of 1, only 1, single, unit price, 25, wrong, not change, not update, not increase, not count, not calculate, of single, 1 price, not effect
+      wrong: ignore, same, stay, remain, for 1, of 1, only 1, single, unit price, 25, wrong, not change, not update, not increase, not count, not calculate, of single, 1 price, not effect, not raise, not rise, not go up, not double
       correct: multiply, times, 50, 75
       unless: delivery, coupon, tax, not delivery
       amount: lower

@@ -99,7 +99,7 @@ defects:
       condition: pack
       wrong: refused, not cancel, stay packed, remain packed
       correct: accepted, become cancelled, is cancelled, be cancelled
-      unless: ship, delivered, not undo, already cancelled
+      unless: ship, delivered, not undo, already cancelled, address
       unless_steps: ship
   - id: paid-order-charged-again
     requirement: order-states.payment

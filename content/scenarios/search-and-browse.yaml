@@ -100,7 +100,7 @@ defects:
       expected: Wildflower honey stays in the list.
       actual: Wildflower honey disappears, and the count drops from 7 products to 6.
     signature:
-      subject: in stock, stock filter, filter
+      subject: in stock, stock filter, filter, honey
       condition: 1, last, honey, available
       wrong: missing, remove, exclude, filter out, not list, treat sold, as sold
       correct: stay, show, shown, remain, visible
@@ -122,9 +122,9 @@ defects:
       expected: Prices rise from the cheapest, $4.99.
       actual: The prices are $10.00, $11.00, $11.50, $119.00 and $12.00.
     signature:
-      subject: sort, low high, high low
-      condition: price
-      wrong: text, string, alphabet*, lexicograph*, first digit, 119, wrong, mixed, random, not order, not correct, not accepted, out of order, jumbled, messy, 100 10
+      subject: sort, low high, high low, order by price
+      condition: price, 119, low high, high low, expensive, cheap
+      wrong: text, string, alphabet*, lexicograph*, first digit, 119, wrong, mixed, random, not order, not correct, not accepted, out of order, jumbled, messy, 100 10, between, middle, among
       correct: numeric*, 4.99, ascending
       unless: name, equal price, same price
   - id: page-repeats-product
@@ -164,7 +164,7 @@ defects:
       actual: The list stops at "Page 3 of 3" with Dream journal. The last 4 products never appear.
     signature:
       subject: page, pagination, next, catalog
-      condition: 3, 4, 36, 40, last, fourth
+      condition: 3, 4, 36, 40, last, fourth, final, end, remaining
       wrong: missing, 36, 3 of 3, only 3 pages, stop 3, end 3, disable 3, unreachable, not reach, not appear, not 4, not fourth, not page, 3 pages, only 3
       correct: 4 pages, 4 of 4, all 40
       unless: 4 of 4, only 4, filter, search, category, jump, page number

@@ -97,7 +97,7 @@ defects:
     after_incomplete_fix: A subtotal of $75.00 ships free, but $85.00 with NIGHT10, which is $75.00 after the coupon, still pays $5.00.
     signature:
       subject: delivery
-      condition: 75, exact, boundary, threshold
+      condition: 75, exact, boundary, threshold, 3 25, on nose, precisely
       wrong: 5, 80, charge, fee, pay, paid, refused, not accepted
       correct: free, free of charge, 0
       unless: 74, 74.*, 84.99, 65, under 75, below 75, less 75, almost, blanket, express, coupon

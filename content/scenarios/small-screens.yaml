@@ -69,8 +69,8 @@ defects:
       actual: Both run past the right edge. The total appears only after scrolling sideways.
     after_incomplete_fix: The address form fits, but the order summary above it still runs off the screen.
     signature:
-      subject: checkout, check out, address form, order summary
-      wrong: wide, wider, overflow, sideways, horizontal*, off screen, out of screen, outside, right edge, scroll right, swipe right, cut, bigger screen, big screen, off side, off edge, beyond, past edge, scroll side, scroll left, move right
+      subject: checkout, check out, address form, order summary, enter address, last step
+      wrong: wide, wider, overflow, sideways, horizontal*, off screen, out of screen, outside, right edge, scroll right, swipe right, cut, bigger screen, big screen, off side, off edge, beyond, past edge, scroll side, scroll left, move right, stick out, big then screen
       correct: fit
       unless: category, categories, vertical*, scroll down
   - id: price-low-contrast
@@ -110,7 +110,7 @@ defects:
       actual: They are less than half that size, and taps easily land on the wrong control.
     signature:
       subject: plus, minus, stepper, quantity
-      condition: basket
+      condition: basket, button, finger, thumb, tap
       wrong: small, smaller, tiny, little, hard tap, hard press, hard hit, difficult, less 44, under 44, below 44, smaller 44
       correct: 44, big, bigger, large, larger
   - id: account-labels-hidden

@@ -121,9 +121,9 @@ defects:
       expected: The second is refused, because the product has already been reviewed.
       actual: Both reviews are listed, and both count toward the rating.
     signature:
-      subject: review
-      condition: again, second, duplicate, 2 review, 2 times, multiple, more than 1, more than once, several, many, both, same product
-      wrong: accepted, duplicate, both, publish
+      subject: review, ratings
+      condition: again, second, duplicate, 2 review, 2 times, multiple, more than 1, more than once, several, many, both, same product, further, another review, 2 from
+      wrong: accepted, duplicate, both, publish, flood, 2 is show
       correct: refused, only 1
       unless: remove, different product, another product, other customers
       unless_steps: remove

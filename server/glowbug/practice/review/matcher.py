@@ -24,6 +24,7 @@ from glowbug.practice.review.text import Clause, extract_content_words
 CONTRAST_WORDS = frozenset({"instead", "rather"})
 GRAMMATICAL_SUBJECT_LENGTH = 2
 MIN_ACTUAL_OVERLAP = 0.3
+MIN_IMPLIED_OVERLAP = 0.3
 # Longer numbers are order IDs and card numbers.
 AMOUNT = re.compile(r"\d{1,3}(\.\d+)?")
 
@@ -68,7 +69,8 @@ class Match:
 
 def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     signature = defect.signature
-    if not is_mentioned(signature.subject, report.topic_clauses):
+    is_on_topic = is_mentioned(signature.subject, report.topic_clauses)
+    if not is_on_topic and not has_implied_subject(report, defect):
         return Match(defect, Fit.UNRELATED)
 
     has_subject_in_title = is_mentioned(signature.subject, report.title)
@@ -90,6 +92,17 @@ def match_defect(report: ParsedReport, defect: DefectDescription) -> Match:
     else:
         fit = Fit.COMPLETE if has_any_condition else Fit.NO_CONDITION
     return Match(defect, fit, relevance, vote_total)
+
+
+def has_implied_subject(report: ParsedReport, defect: DefectDescription) -> bool:
+    """Steps pass through many features, so a subject named only there needs stronger evidence."""
+    signature, model = defect.signature, defect.report
+    clauses = [*report.steps, *report.claims]
+    if not (is_mentioned(signature.subject, clauses) and has_condition(clauses, signature)):
+        return False
+    title_vote, actual_vote, expected_vote = collect_votes(report, defect)
+    overlap = measure_overlap(f"{model.title} {model.actual}", clauses)
+    return actual_vote == 1 and title_vote + expected_vote > 0 and overlap >= MIN_IMPLIED_OVERLAP
 
 
 def is_stated_in_one_clause(report: ParsedReport, signature: Signature) -> bool:

@@ -84,7 +84,7 @@ SYNONYMS = {
     "quantity": "amount count pcs piece qty unit",
     "remove": "delete erase",
     "review": "comment feedback",
-    "space": "spacebar whitespace",
+    "space": "blank spacebar whitespace",
     "stock": "availability inventory",
     "total": "subtotal sum",
     "wrong": "bad broken buggy false incorrect incorrectly miscalculated mismatch mistake wrongly",
