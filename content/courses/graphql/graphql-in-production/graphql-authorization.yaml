@@ -129,7 +129,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: With no scenario active, ask the sandbox for a reviewer's phone number. What is the error's `code`?
+      prompt: With any mission switched off, ask the sandbox for a reviewer's phone number. What is the error's `code`?
       evidence: |
         ```graphql setup
         {

@@ -142,7 +142,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: With no scenario active, run this, and then run it again with its `endCursor` as `after`. What is the ID of the first product on that second page?
+      prompt: With any mission switched off, run this, and then run it again with its `endCursor` as `after`. What is the ID of the first product on that second page?
       evidence: |
         ```graphql setup
         {

@@ -98,7 +98,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Old label printers still read the deprecated `price`. Run this in the sandbox, with no scenario active, and type what they get.
+      prompt: Old label printers still read the deprecated `price`. Run this in the sandbox, with any mission switched off, and type what they get.
       evidence: |
         ```grpc setup
         GetProduct
@@ -114,7 +114,7 @@ steps:
           explanation: That is `price_cents`, the newer field.
         - answers:
             - "0"
-          explanation: An absent price would read as 0. Check that no scenario is active.
+          explanation: An absent price would read as 0. Check whether a mission is on.
       hints:
         - The answer has two fields about money.
         - You want the older one.

@@ -117,7 +117,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Run this in the sandbox, with no scenario active. How many messages arrive?
+      prompt: Run this in the sandbox, with any mission switched off. How many messages arrive?
       evidence: |
         ```grpc setup
         ListProducts
@@ -132,7 +132,7 @@ steps:
         - answers:
             - "6"
             - six
-          explanation: Count again. If it is still six, a scenario's defect is active.
+          explanation: Count again. If it is still six, check whether a mission is on.
         - answers:
             - "1"
             - one
