@@ -20,7 +20,7 @@ async def prepare_sandbox(settings: DevSettings, scenario_id: str | None) -> str
         shop_id = await get_or_create_shop_id(session, (await session.scalars(query)).one())
         await open_shop(session, settings, shop_id, scenario_id)
         await reset_shop(session, shop_id)
-    return create_sandbox_token(shop_id, settings)
+        return await create_sandbox_token(session, shop_id, settings)
 
 
 def print_sandbox_token(scenario: str | None = None) -> None:

@@ -26,6 +26,9 @@ class ShopRow(Base):
     defect_states: Mapped[dict[str, Any]]
     """DefectState values by defect ID. A defect without an entry is present."""
 
+    sandbox_token_version: Mapped[int] = mapped_column(server_default="0")
+    """Part of what a sandbox token signs, so incrementing it revokes the earlier tokens."""
+
 
 class ObservationRow(Base):
     """One row per combination, updated in place, so that a shop's row count is bounded."""

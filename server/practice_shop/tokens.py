@@ -21,12 +21,16 @@ def create_token(shop_id: UUID, secret_key: str, audience: str) -> str:
     return f"{shop_id.hex}.{signature[:SIGNATURE_LENGTH]}"
 
 
-def verify_token(token: str, secret_key: str, audience: str) -> UUID:
-    """Return the shop ID of a token that was created for `audience`."""
+def parse_unverified_shop_id(token: str) -> UUID:
     try:
-        shop_id = UUID(hex=token.partition(".")[0])
+        return UUID(hex=token.partition(".")[0])
     except ValueError:
         raise InvalidShopTokenError from None
+
+
+def verify_token(token: str, secret_key: str, audience: str) -> UUID:
+    """Return the shop ID of a token that was created for `audience`."""
+    shop_id = parse_unverified_shop_id(token)
     expected_token = create_token(shop_id, secret_key, audience)
     if not hmac.compare_digest(token.encode(), expected_token.encode()):
         raise InvalidShopTokenError
