@@ -8,6 +8,11 @@ import type { Scenario } from "@/lib/content/types";
  */
 export function useOpenWorkspace(scenario: Scenario): (testCaseId?: string) => void {
   const navigation = useNavigation();
-  return (testCaseId) =>
-    navigation.navigate("Shop", { scenarioId: scenario.id, testCaseId }, { pop: true });
+  const { id: scenarioId, protocol } = scenario;
+  return (testCaseId) => {
+    const params = { scenarioId, testCaseId };
+    if (protocol === null) navigation.navigate("Shop", params, { pop: true });
+    else if (protocol === "sql") navigation.navigate("SqlConsole", params, { pop: true });
+    else navigation.navigate("Sandbox", { ...params, protocol }, { pop: true });
+  };
 }

@@ -5,6 +5,7 @@ import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
 import { PLUS_REVIEW_SCREENS } from "@/app/navigation/plus-review-screens";
 import { PRACTICE_SCREENS } from "@/app/navigation/practice-screens";
 import { REVIEW_SCREENS } from "@/app/navigation/review-screens";
+import { SANDBOX_SCREENS } from "@/app/navigation/sandbox-screens";
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
@@ -25,6 +26,7 @@ export function SignedInNavigator() {
       {REVIEW_SCREENS}
       {PRACTICE_SCREENS}
       {PLUS_REVIEW_SCREENS}
+      {SANDBOX_SCREENS}
     </Stack.Navigator>
   );
 }

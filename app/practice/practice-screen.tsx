@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { CatalogGate } from "@/components/course/catalog-gate";
 import { ShopScenarios } from "@/components/practice/shop-scenarios";
+import { SandboxRows, SandboxScenarios } from "@/components/sandbox/practice-rows";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
@@ -22,7 +23,16 @@ export function PracticeScreen() {
         {!isOnline && (
           <Notice icon="cloud-offline" title={t("common:needsConnection")} message={t("offline")} />
         )}
-        <CatalogGate>{(catalog) => <ShopScenarios catalog={catalog} />}</CatalogGate>
+        <CatalogGate>
+          {(catalog) => (
+            <>
+              <ShopScenarios catalog={catalog}>
+                <SandboxRows />
+              </ShopScenarios>
+              <SandboxScenarios catalog={catalog} />
+            </>
+          )}
+        </CatalogGate>
       </ScreenScroll>
     </Screen>
   );

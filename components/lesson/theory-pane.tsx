@@ -74,7 +74,7 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
                 <NoteButton lessonId={lesson.id} stepId={step.id} stepTitle={step.title} />
               </View>
             </View>
-            <Markdown>{step.body}</Markdown>
+            <Markdown isRunnable>{step.body}</Markdown>
             {step.kind === "image" && <LessonImage image={step.image} />}
           </View>
         ))}

@@ -16,16 +16,26 @@ const CATEGORY_COLORS: Record<CodeCategory, string> = {
   failure: PALETTES.dark.error,
 };
 
-export function CodeBlock({ code, language }: { code: string; language: string }) {
+interface CodeProps {
+  code: string;
+  language: string;
+}
+
+/** The colored spans of `code`, for a `Text` on the code background. */
+export function HighlightedCode({ code, language }: CodeProps) {
+  return highlightCode(code, language).map(({ text, category }, index) => (
+    <NativeText key={index} style={category && { color: CATEGORY_COLORS[category] }}>
+      {text}
+    </NativeText>
+  ));
+}
+
+export function CodeBlock({ code, language }: CodeProps) {
   return (
     <View className="overflow-hidden rounded-control border border-border bg-code">
       <ScrollView horizontal persistentScrollbar indicatorStyle="white">
         <Text selectable variant="code" className="p-3.5 text-white" style={NO_LIGATURES}>
-          {highlightCode(code, language).map(({ text, category }, index) => (
-            <NativeText key={index} style={category && { color: CATEGORY_COLORS[category] }}>
-              {text}
-            </NativeText>
-          ))}
+          <HighlightedCode code={code} language={language} />
         </Text>
       </ScrollView>
     </View>

@@ -5,12 +5,11 @@ import MarkdownDisplay, { type ASTNode, type RenderRules } from "react-native-ma
 import { CodeBlock } from "@/components/markdown/code-block";
 import { createMarkRules, renderChildren } from "@/components/markdown/inline-markdown";
 import { isFailingNode, Table, TableCell, TableRow } from "@/components/markdown/table";
+import { RunnableBlock } from "@/components/sandbox/runnable-block";
 import { Text } from "@/components/ui/text";
 import { blockParser } from "@/lib/markdown/parsers";
+import { listPrecedingFences, readFence } from "@/lib/sandbox/runnable-blocks";
 import { mergeClasses } from "@/lib/theme/merge-classes";
-
-// The library sets `sourceInfo` to a fence's language and options but omits it from its types.
-type FenceNode = ASTNode & { sourceInfo: string };
 
 function getTextClasses(parent: ASTNode | undefined): string | undefined {
   if (parent?.type === "th") return "font-semibold text-[12px] leading-[16px] text-muted";
@@ -71,13 +70,7 @@ const RULES: RenderRules = {
   bullet_list: renderList,
   ordered_list: renderList,
   list_item: renderListItem,
-  fence: (node) => (
-    <CodeBlock
-      key={node.key}
-      code={node.content.trimEnd()}
-      language={(node as FenceNode).sourceInfo.trim().replace(/\s.*/, "")}
-    />
-  ),
+  fence: (node) => <CodeBlock key={node.key} {...readFence(node)} />,
   table: (node, children) => (
     <Table key={node.key} node={node}>
       {children}
@@ -94,10 +87,27 @@ const RULES: RenderRules = {
   td: renderCell,
 };
 
+const RUNNABLE_RULES: RenderRules = {
+  ...RULES,
+  fence: (node, _children, ancestors) => (
+    <RunnableBlock
+      key={node.key}
+      fence={readFence(node)}
+      precedingFences={listPrecedingFences(ancestors.at(-1) ?? node, node)}
+    />
+  ),
+};
+
+interface MarkdownProps {
+  children: string;
+  /** Offers "Try it" under each runnable block. */
+  isRunnable?: boolean;
+}
+
 /** Paragraphs, lists, quotes, tables and highlighted code. */
-export function Markdown({ children }: { children: string }) {
+export function Markdown({ children, isRunnable = false }: MarkdownProps) {
   return (
-    <MarkdownDisplay markdownit={blockParser} rules={RULES}>
+    <MarkdownDisplay markdownit={blockParser} rules={isRunnable ? RUNNABLE_RULES : RULES}>
       {children}
     </MarkdownDisplay>
   );

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NextScenarioCard } from "@/components/practice/next-scenario-card";
@@ -14,7 +15,8 @@ import { isAwaitingRetest } from "@/lib/practice/reports";
 
 const MAX_RETEST_ROW_COUNT = 3;
 
-export function ShopScenarios({ catalog }: { catalog: Catalog }) {
+/** `children` stand between the next steps and the list of scenarios. */
+export function ShopScenarios({ catalog, children }: { catalog: Catalog; children: ReactNode }) {
   const { t } = useTranslation("practice");
   const { data: reports } = useBugReports();
   const fixedReports = reports?.filter(isAwaitingRetest) ?? [];
@@ -41,6 +43,7 @@ export function ShopScenarios({ catalog }: { catalog: Catalog }) {
                 </RowGroup>
               </>
             )}
+            {children}
             <SectionHeader title={t("shopScenarios")} />
             <RowGroup>
               {scenarios.map((scenario) => (

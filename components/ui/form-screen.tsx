@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionBar } from "@/components/ui/action-bar";
@@ -12,10 +16,18 @@ interface FormScreenProps {
   header: ReactNode;
   actions: ReactNode;
   children: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  onContentTouch?: () => void;
 }
 
 /** A screen whose actions ride above the keyboard, with the focused field kept above both. */
-export function FormScreen({ header, actions, children }: FormScreenProps) {
+export function FormScreen({
+  header,
+  actions,
+  children,
+  scrollRef,
+  onContentTouch,
+}: FormScreenProps) {
   const { bottom } = useSafeAreaInsets();
   const [actionBarHeight, setActionBarHeight] = useState(0);
   // The keyboard covers the bottom inset, so the bar moves down by that inset less its padding.
@@ -24,6 +36,8 @@ export function FormScreen({ header, actions, children }: FormScreenProps) {
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollRef}
+        onTouchStart={onContentTouch}
         bottomOffset={actionBarHeight - coveredInset + FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}

@@ -13,14 +13,14 @@ export function createInvalidResponseError(response: Response): ApiError {
   return new ApiError("invalid_response", message, response.status);
 }
 
-async function readError(response: Response): Promise<ApiError> {
+export async function readError(response: Response): Promise<ApiError> {
   const body = errorBodySchema.safeParse(await response.json().catch(() => null));
   if (!body.success) return createInvalidResponseError(response);
   return new ApiError(body.data.code, body.data.message, response.status);
 }
 
-/** Sends `request` and reads its body within the timeout. Every failure is an `ApiError`. */
-export async function sendRequest<Body>(
+/** Sends `request` and reads its body within the timeout, whatever its status. */
+export async function fetchWithTimeout<Body>(
   services: Pick<Services, "fetch">,
   request: Request,
   readBody: (response: Response) => Promise<Body>,
@@ -29,7 +29,6 @@ export async function sendRequest<Body>(
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await services.fetch(request, { signal: controller.signal });
-    if (!response.ok) throw await readError(response);
     return await readBody(response);
   } catch (error) {
     if (error instanceof ApiError) throw error;
@@ -40,4 +39,16 @@ export async function sendRequest<Body>(
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Like `fetchWithTimeout`, but an error status also rejects. Every failure is an `ApiError`. */
+export function sendRequest<Body>(
+  services: Pick<Services, "fetch">,
+  request: Request,
+  readBody: (response: Response) => Promise<Body>,
+): Promise<Body> {
+  return fetchWithTimeout(services, request, async (response) => {
+    if (!response.ok) throw await readError(response);
+    return readBody(response);
+  });
 }

@@ -20,6 +20,7 @@ export function listBenefits(
       t("benefits.allLessons", { lessonCount: lessons.length, taskCount }),
       t("benefits.review"),
       t(helperKey, { limit: HELPER_LIMITS.plus }),
+      t("benefits.sandboxes"),
       t("benefits.offline"),
     ],
     pro: [t("benefits.everythingInPlus"), t(helperKey, { limit: HELPER_LIMITS.pro })],

@@ -8,6 +8,8 @@ import type { LockedItem } from "@/lib/plans/plan";
 import type { BugReportValues } from "@/lib/practice/form-schemas";
 import type { TestCase } from "@/lib/practice/types";
 import type { ItemReference } from "@/lib/review/quiz-items";
+import type { Protocol } from "@/lib/sandbox/request";
+import type { LessonRequest } from "@/lib/sandbox/runnable-blocks";
 
 export type TabRoutes = {
   Home: undefined;
@@ -55,6 +57,13 @@ export type StackRoutes = {
   TestCase: { testCaseId: string };
   TestCaseForm: { scenarioId: string; requirementId?: string; testCase?: TestCase };
   Portfolio: undefined;
+  Sandbox: {
+    protocol?: Protocol;
+    scenarioId?: string;
+    testCaseId?: string;
+    lessonRequest?: LessonRequest;
+  };
+  SqlConsole: { scenarioId?: string; testCaseId?: string; lessonScript?: string };
   Paywall: { lessonId?: string; feature?: LockedItem } | undefined;
 };
 

@@ -5,6 +5,6 @@ export function openWebSocket(url: string, handlers: SocketHandlers): Socket {
   socket.onopen = () => handlers.onOpen();
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
   // A failed connection also ends in a close event.
-  socket.onclose = (event) => handlers.onClose(event.code);
+  socket.onclose = (event) => handlers.onClose(event.code, event.reason);
   return socket;
 }

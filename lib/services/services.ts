@@ -26,7 +26,7 @@ export interface TokenStore {
 export interface SocketHandlers {
   onOpen(): void;
   onMessage(text: string): void;
-  onClose(code: number): void;
+  onClose(code: number, reason?: string): void;
 }
 
 export interface Socket {

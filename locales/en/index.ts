@@ -16,6 +16,7 @@ import paywall from "@/locales/en/paywall.json";
 import practice from "@/locales/en/practice.json";
 import profile from "@/locales/en/profile.json";
 import review from "@/locales/en/review.json";
+import sandbox from "@/locales/en/sandbox.json";
 import search from "@/locales/en/search.json";
 import shop from "@/locales/en/shop.json";
 import tasks from "@/locales/en/tasks.json";
@@ -42,6 +43,7 @@ export const en = {
   practice,
   profile,
   review,
+  sandbox,
   search,
   shop,
   tasks,

@@ -8,6 +8,7 @@ import { HELPER_ROUTES } from "@/dev/canned-server/routes/helper";
 import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
 import { SPEECH_ROUTES } from "@/dev/canned-server/routes/speech";
 import { PRACTICE_ROUTES } from "@/dev/canned-server/routes/practice";
+import { SANDBOX_ROUTES } from "@/dev/canned-server/routes/sandbox";
 import { SYNC_ROUTES } from "@/dev/canned-server/routes/sync";
 
 export const ROUTES: Route[] = [
@@ -20,5 +21,6 @@ export const ROUTES: Route[] = [
   ...LANGUAGE_MODEL_ROUTES,
   ...SPEECH_ROUTES,
   ...PRACTICE_ROUTES,
+  ...SANDBOX_ROUTES,
   ...SYNC_ROUTES,
 ];

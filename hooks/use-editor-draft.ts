@@ -1,0 +1,48 @@
+import { useServices } from "@/hooks/use-services";
+import { useStoredState } from "@/hooks/use-stored-state";
+import { addHistoryEntry, type HistoryEntry } from "@/lib/sandbox/history";
+
+export interface EditorDraft<Value> {
+  value: Value;
+  isLoaded: boolean;
+  history: HistoryEntry<Value>[];
+  editValue(value: Value): void;
+  /** Replaces the draft. Edits that were never sent go to the history first. */
+  loadValue(value: Value): void;
+  markSent(): void;
+}
+
+/** A stored request or script with its history. A `lessonValue` leaves the stored draft alone. */
+export function useEditorDraft<Value>(
+  name: string,
+  starterValue: Value,
+  lessonValue?: Value,
+): EditorDraft<Value> {
+  const { clock } = useServices();
+  const history = useStoredState<HistoryEntry<Value>[]>(`sandbox/${name}/history`, []);
+  const draft = useStoredState(lessonValue === undefined ? `sandbox/${name}/draft` : null, {
+    value: lessonValue ?? starterValue,
+    isEdited: false,
+  });
+  const { value, isEdited } = draft.value;
+
+  function addToHistory(wasSent: boolean): void {
+    const time = new Date(clock.getTime()).toISOString();
+    history.storeValue(addHistoryEntry(history.value, { value, time, wasSent }));
+  }
+
+  return {
+    value,
+    isLoaded: draft.isLoaded && history.isLoaded,
+    history: history.value,
+    editValue: (nextValue) => draft.storeValue({ value: nextValue, isEdited: true }),
+    loadValue(nextValue) {
+      if (isEdited) addToHistory(false);
+      draft.storeValue({ value: nextValue, isEdited: false });
+    },
+    markSent() {
+      addToHistory(true);
+      draft.storeValue({ value, isEdited: false });
+    },
+  };
+}
