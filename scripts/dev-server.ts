@@ -9,6 +9,13 @@ import { GLOWBUG_CLI_PATH, PYTHON_PATH, SERVER_DIRECTORY } from "./repository";
 export const DATABASE_URL =
   process.env.DATABASE_URL || "postgresql://postgres@127.0.0.1:5432/glowbug_dev";
 
+// The API, the worker and the inbox also read SMTP_PORT, which the caller chooses.
+const MAIL_SETTINGS = {
+  SMTP_HOST: "127.0.0.1",
+  SMTP_SECURITY: "none",
+  SMTP_SENDER: "no-reply@glowbug.example",
+};
+
 const START_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 200;
 
@@ -17,7 +24,7 @@ export function startPython(args: string[], options: ProcessOptions = {}): Child
   return startProcess(PYTHON_PATH, args, {
     cwd: SERVER_DIRECTORY,
     ...options,
-    env: { DATABASE_URL, ...options.env },
+    env: { DATABASE_URL, ...MAIL_SETTINGS, ...options.env },
   });
 }
 
@@ -47,6 +54,15 @@ export function startApi(
 /** Starts the gRPC sandbox. It and the API read its port from GRPC_PORT. */
 export function startGrpcServer(host: string, options: ProcessOptions = {}): ChildProcess {
   return startPython(["-m", "dev.grpc_main", "--host", host], options);
+}
+
+/** Starts the SMTP server that prints the worker's mail, and saves it if given a directory. */
+export function startMailInbox(
+  outputDirectory?: string,
+  options: ProcessOptions = {},
+): ChildProcess {
+  const args = outputDirectory ? ["--output-directory", outputDirectory] : [];
+  return startPython(["-m", "dev.mail_inbox", ...args], options);
 }
 
 export function startWorker(options: ProcessOptions = {}): ChildProcess {

@@ -9,6 +9,7 @@ import {
   assertServerPackagesInstalled,
   startApi,
   startGrpcServer,
+  startMailInbox,
   startPython,
   startWorker,
   waitForServer,
@@ -68,10 +69,12 @@ async function startDevelopment(): Promise<void> {
   const metroPort = await getAvailablePort("METRO_PORT", 8081, host);
   // The API tells clients the gRPC port, so any free one will do.
   process.env.GRPC_PORT ||= String(await getPort({ port: 50_051, host }));
+  process.env.SMTP_PORT = String(await getPort({ port: 1025, host: "127.0.0.1" }));
   await prepareDatabase();
 
   const api = superviseProcess("The API", startApi({ host, port: apiPort, shouldReload: true }));
   superviseProcess("The gRPC server", startGrpcServer(host));
+  superviseProcess("The mail inbox", startMailInbox());
   superviseProcess("The worker", startWorker());
   await waitForServer(`http://127.0.0.1:${apiPort}/health`, api);
 

@@ -84,7 +84,14 @@ export function createUser(
     planSource: plan === "free" ? null : "grant",
   } as const;
   const user: CannedUser = {
-    account: { id: randomUUID(), createdAt: getTimestamp(state), ...profile, ...grant },
+    account: {
+      id: randomUUID(),
+      createdAt: getTimestamp(state),
+      isEmailVerified: false,
+      hasPassword: true,
+      ...profile,
+      ...grant,
+    },
     password,
     isDeleted: false,
     helperMessages: [],

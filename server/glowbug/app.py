@@ -16,14 +16,19 @@ from glowbug.core.database import Database
 from glowbug.core.error_handlers import register_error_handlers
 from glowbug.core.errors import ErrorBody
 from glowbug.core.health import router as health_router
+from glowbug.core.job_queue import JobQueue
 from glowbug.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
+from glowbug.email_codes.router import router as email_codes_router
 from glowbug.exams.router import router as exams_router
 from glowbug.helper.library_cache import LibraryCache
 from glowbug.helper.router import router as helper_router
+from glowbug.identities.router import router as identities_router
 from glowbug.language_model.router import router as language_model_router
 from glowbug.pages.router import router as pages_router
+from glowbug.personal_data.pages import router as deletion_page_router
+from glowbug.personal_data.router import router as personal_data_router
 from glowbug.practice.router import router as practice_router
 from glowbug.sandboxes.owners import AccountShopOwners
 from glowbug.sandboxes.router import router as sandboxes_router
@@ -65,9 +70,13 @@ def create_api() -> FastAPI:
     app.include_router(health_router)
     app.include_router(pages_router)
     app.include_router(certificate_pages_router)
+    app.include_router(deletion_page_router)
     app.include_router(sync_router, prefix="/v1")
     app.include_router(certificates_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
+    app.include_router(identities_router, prefix="/v1")
+    app.include_router(email_codes_router, prefix="/v1")
+    app.include_router(personal_data_router, prefix="/v1")
     app.include_router(sandboxes_router, prefix="/v1")
     app.include_router(content_router, prefix="/v1")
     app.include_router(practice_router, prefix="/v1")
@@ -89,5 +98,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.helper_libraries = LibraryCache()
     app.state.sql_process_limiter = ProcessLimiter()
     app.state.database = Database(settings)
+    app.state.job_queue = JobQueue(settings)
     app.state.notification_listener = NotificationListener(settings.database_url)
     return app

@@ -5,8 +5,10 @@ import glowbug.billing.models
 import glowbug.certificates.models
 import glowbug.content.models
 import glowbug.core.rate_limits
+import glowbug.email_codes.models
 import glowbug.exams.models
 import glowbug.helper.models
+import glowbug.identities.models
 import glowbug.language_model.models
 import glowbug.practice.models
 import glowbug.problem_reports.models

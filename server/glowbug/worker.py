@@ -4,17 +4,17 @@ import asyncio
 from datetime import timedelta
 
 from celery import Celery, signals
-from sqlalchemy import make_url
 
+from glowbug.core.job_queue import get_broker_url
 from glowbug.core.logs import configure_logging
 from glowbug.core.settings import WorkerSettings
-from glowbug.maintenance import delete_expired_rows, expire_exams, update_expired_plans
-
-
-def get_broker_url(settings: WorkerSettings) -> str:
-    """Return the configured broker, or else the application's database."""
-    database_url = make_url(settings.database_url).set(drivername="sqla+postgresql+psycopg")
-    return settings.broker_url or database_url.render_as_string(hide_password=False)
+from glowbug.email_codes.delivery import RETRY_DELAY, send_pending_codes
+from glowbug.maintenance import (
+    delete_expired_rows,
+    expire_exams,
+    revoke_apple_tokens,
+    update_expired_plans,
+)
 
 
 def run_cleanup() -> None:
@@ -27,6 +27,14 @@ def run_exam_expiry() -> None:
 
 def run_plan_update() -> None:
     asyncio.run(update_expired_plans(settings))
+
+
+def run_email_delivery() -> None:
+    asyncio.run(send_pending_codes(settings))
+
+
+def run_token_revocation() -> None:
+    asyncio.run(revoke_apple_tokens(settings))
 
 
 def configure_worker_logging(**_: object) -> None:
@@ -45,3 +53,5 @@ app.conf.update(
 app.add_periodic_task(timedelta(hours=1), app.task(run_cleanup).s())
 app.add_periodic_task(timedelta(minutes=1), app.task(run_exam_expiry).s())
 app.add_periodic_task(timedelta(minutes=1), app.task(run_plan_update).s())
+app.add_periodic_task(RETRY_DELAY, app.task(run_email_delivery).s())
+app.add_periodic_task(timedelta(minutes=5), app.task(run_token_revocation).s())

@@ -3,6 +3,7 @@
 from alembic import context
 from sqlalchemy import NullPool, create_engine, make_url
 
+from glowbug.core.migrations import is_application_object
 from glowbug.core.settings import DatabaseSettings
 from glowbug.models import metadata
 
@@ -10,11 +11,6 @@ database_url = context.config.attributes.get("database_url") or DatabaseSettings
 engine = create_engine(
     make_url(database_url).set(drivername="postgresql+psycopg"), poolclass=NullPool
 )
-
-
-def is_application_object(name: str | None, *_: object) -> bool:
-    """Celery's database broker creates and owns the kombu_ tables."""
-    return not (name or "").startswith("kombu_")
 
 
 with engine.connect() as connection:

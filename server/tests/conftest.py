@@ -4,6 +4,7 @@ pytest_plugins = [
     "tests.fixtures.accounts",
     "tests.fixtures.content",
     "tests.fixtures.live_server",
+    "tests.fixtures.mail",
     "tests.fixtures.model_server",
     "tests.fixtures.sandbox",
     "tests.fixtures.shop",

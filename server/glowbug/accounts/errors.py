@@ -21,6 +21,14 @@ class InvalidCredentialsError(ApiError):
     message = "The email or password is incorrect."
 
 
+class WrongPasswordError(ApiError):
+    """Not a 401, because the session is still valid."""
+
+    status_code = 403
+    code = "wrong_password"
+    message = "The current password is incorrect."
+
+
 class PlanRequiredError(ApiError):
     status_code = 403
     code = "plan_required"

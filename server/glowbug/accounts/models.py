@@ -19,7 +19,9 @@ class User(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
-    password_hash: Mapped[str]
+    is_email_verified: Mapped[bool] = mapped_column(default=False)
+    # NULL for an account that signs in only with Google or Apple.
+    password_hash: Mapped[str | None]
     display_name: Mapped[str]
     timezone: Mapped[str]
     created_at: Mapped[datetime] = mapped_column(default=lambda: datetime.now(UTC))
@@ -33,6 +35,10 @@ class User(Base):
     # Only `glowbug.sync.records.write_records` changes these two.
     sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
     sync_checkpoint_id: Mapped[UUID] = mapped_column(default=uuid4)
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
     @property
     def effective_plan(self) -> Plan:

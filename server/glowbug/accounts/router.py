@@ -5,13 +5,21 @@ from datetime import timedelta
 from fastapi import APIRouter
 
 from glowbug.accounts import service, sessions
-from glowbug.accounts.dependencies import CurrentUser
-from glowbug.accounts.errors import AUTHENTICATION_ERRORS, EmailTakenError, InvalidCredentialsError
+from glowbug.accounts.dependencies import CurrentUser, confirm_password
+from glowbug.accounts.errors import (
+    AUTHENTICATION_ERRORS,
+    EmailTakenError,
+    InvalidCredentialsError,
+    WrongPasswordError,
+)
 from glowbug.accounts.schemas import (
     Account,
+    AccountRecord,
+    ChangePasswordRequest,
     CreateAccountRequest,
     SessionResponse,
     SignInRequest,
+    UpdateNameRequest,
     UpdateTimezoneRequest,
 )
 from glowbug.core.dependencies import AppDatabase, AppSettings, DatabaseSession
@@ -62,7 +70,7 @@ async def sign_in(
         RateLimit("sign-in", settings.sign_in_limit_per_address, RATE_LIMIT_WINDOW)
     )
     await rate_limiter.enforce(email_limit)
-    user_id = await service.verify_credentials(database, body.email, body.password)
+    user_id = await service.verify_credentials(database, session, body.email, body.password)
     await rate_limiter.reset(session, email_limit)
 
     user = await service.set_timezone(session, user_id, body.timezone)
@@ -85,3 +93,32 @@ async def update_timezone(
     body: UpdateTimezoneRequest, user: CurrentUser, session: DatabaseSession
 ) -> Account:
     return service.build_account(await service.set_timezone(session, user.id, body.timezone))
+
+
+@router.put(
+    "/accounts/current/name", responses=describe_errors(*AUTHENTICATION_ERRORS, InvalidRequestError)
+)
+async def update_name(
+    body: UpdateNameRequest, user: CurrentUser, session: DatabaseSession
+) -> AccountRecord:
+    return await service.update_account(session, user.id, display_name=body.display_name)
+
+
+@router.put(
+    "/accounts/current/password",
+    status_code=204,
+    responses=describe_errors(
+        *AUTHENTICATION_ERRORS, WrongPasswordError, InvalidRequestError, RateLimitedError
+    ),
+)
+async def change_password(
+    body: ChangePasswordRequest,
+    user: CurrentUser,
+    database: AppDatabase,
+    session: DatabaseSession,
+    rate_limiter: ClientRateLimiter,
+) -> None:
+    """Replace the password and end the account's other sessions."""
+    stored_user = await service.read_user(database, user.id)
+    await confirm_password(rate_limiter, stored_user, body.current_password)
+    await service.set_password(session, user.id, body.new_password, user.session_id)

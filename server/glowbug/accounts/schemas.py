@@ -13,6 +13,7 @@ from glowbug.core.text import validate_storable_text
 from glowbug.sync.record_type import BaseRecord
 
 TIMEZONE_NAMES = available_timezones()
+MAX_DISPLAY_NAME_LENGTH = 80
 
 
 def resolve_timezone(name: str) -> str:
@@ -34,7 +35,7 @@ NewPassword = Annotated[
 ]
 DisplayName = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=80),
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH),
     AfterValidator(validate_storable_text),
 ]
 Timezone = Annotated[
@@ -61,10 +62,25 @@ class UpdateTimezoneRequest(Schema):
     timezone: Timezone
 
 
+class UpdateNameRequest(Schema):
+    display_name: DisplayName
+
+
+class ChangePasswordRequest(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class DeleteAccountRequest(Schema):
+    password: Password | None = Field(description="Required if the account has a password.")
+
+
 class Account(Schema):
     id: UUID
     display_name: str
     email: str
+    is_email_verified: bool = False
+    has_password: bool = True
     timezone: str
     created_at: datetime
     plan: Plan = Field(description="The plan last granted. It lapses at `planExpiresAt`.")

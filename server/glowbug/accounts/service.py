@@ -10,6 +10,7 @@ from glowbug.accounts.errors import AccountDeletedError, EmailTakenError, Invali
 from glowbug.accounts.models import User
 from glowbug.accounts.passwords import hash_password, verify_password
 from glowbug.accounts.schemas import Account, AccountRecord, CreateAccountRequest
+from glowbug.accounts.sessions import revoke_other_sessions
 from glowbug.core.database import Database
 from glowbug.sync.record_type import RecordType
 from glowbug.sync.records import write_records
@@ -31,21 +32,26 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def write_account_record(session: AsyncSession, user: User) -> None:
-    """Send a change of name, time zone or plan to every device. `user` comes from `lock_user`."""
-    await write_records(session, user.id, [AccountRecord(data=build_account(user))])
+async def read_user(database: Database, user_id: UUID) -> User:
+    """Return a detached copy, so that no connection is held while a password is checked."""
+    async with database.begin_session() as session:
+        user = await session.get(User, user_id)
+    if user is None:
+        raise AccountDeletedError
+    return user
 
 
-async def create_user(session: AsyncSession, request: CreateAccountRequest) -> User:
-    password_hash = await hash_password(request.password)
+async def write_account_record(session: AsyncSession, user: User) -> AccountRecord:
+    """Send a change of the account to every device. `user` comes from `lock_user`."""
+    record = AccountRecord(data=build_account(user))
+    await write_records(session, user.id, [record])
+    return record
+
+
+async def insert_user(session: AsyncSession, **values: object) -> User:
     user = await session.scalar(
         insert(User)
-        .values(
-            email=request.email,
-            password_hash=password_hash,
-            display_name=request.display_name,
-            timezone=request.timezone,
-        )
+        .values(values)
         .on_conflict_do_nothing(index_elements=[User.email])
         .returning(User)
     )
@@ -55,8 +61,20 @@ async def create_user(session: AsyncSession, request: CreateAccountRequest) -> U
     return user
 
 
-async def verify_credentials(database: Database, email: str, password: str) -> UUID:
-    """Return the ID of the matching user. No connection is held while bcrypt runs."""
+async def create_user(session: AsyncSession, request: CreateAccountRequest) -> User:
+    return await insert_user(
+        session,
+        email=request.email,
+        password_hash=await hash_password(request.password),
+        display_name=request.display_name,
+        timezone=request.timezone,
+    )
+
+
+async def verify_credentials(
+    database: Database, session: AsyncSession, email: str, password: str
+) -> UUID:
+    """Lock the matching user and return its ID. No connection is held while bcrypt runs."""
     async with database.connect_autocommit() as connection:
         result = await connection.execute(
             select(User.id, User.password_hash).where(User.email == email)
@@ -64,7 +82,25 @@ async def verify_credentials(database: Database, email: str, password: str) -> U
     user_id, password_hash = result.one_or_none() or (None, None)
     if not await verify_password(password, password_hash) or user_id is None:
         raise InvalidCredentialsError
+    # A password change that committed meanwhile must also end this sign-in.
+    if (await lock_user(session, user_id)).password_hash != password_hash:
+        raise InvalidCredentialsError
     return user_id
+
+
+async def update_account(session: AsyncSession, user_id: UUID, **values: object) -> AccountRecord:
+    user = await lock_user(session, user_id)
+    for name, value in values.items():
+        setattr(user, name, value)
+    return await write_account_record(session, user)
+
+
+async def set_password(
+    session: AsyncSession, user_id: UUID, password: str, kept_session_id: UUID | None = None
+) -> None:
+    """Replace the password and end every session except `kept_session_id`."""
+    await update_account(session, user_id, password_hash=await hash_password(password))
+    await revoke_other_sessions(session, user_id, kept_session_id)
 
 
 async def set_timezone(session: AsyncSession, user_id: UUID, timezone: str) -> User:

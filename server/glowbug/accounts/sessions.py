@@ -120,5 +120,14 @@ async def revoke_session(session: AsyncSession, user: AuthenticatedUser) -> None
     await notify_subscribers(session, user.id)
 
 
+async def revoke_other_sessions(
+    session: AsyncSession, user_id: UUID, kept_session_id: UUID | None
+) -> None:
+    await session.execute(
+        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
+    )
+    await notify_subscribers(session, user_id)
+
+
 async def delete_expired_sessions(session: AsyncSession) -> None:
     await session.execute(delete(UserSession).where(UserSession.expires_at <= datetime.now(UTC)))

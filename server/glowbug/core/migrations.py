@@ -14,3 +14,8 @@ def build_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(build_alembic_config(database_url), "head")
+
+
+def is_application_object(name: str | None, *_: object) -> bool:
+    """Celery's database broker creates and owns the kombu_ tables."""
+    return not (name or "").startswith("kombu_")

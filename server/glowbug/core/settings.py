@@ -1,8 +1,8 @@
 """Configuration, read from environment variables named like the fields, in upper case."""
 
-from typing import Self
+from typing import Literal, Self
 
-from pydantic import Field, HttpUrl, PositiveInt, SecretStr, model_validator
+from pydantic import EmailStr, Field, HttpUrl, PositiveInt, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -32,7 +32,56 @@ class ChatModelSettings(BaseSettings):
         return self
 
 
-class Settings(DatabaseSettings, ChatModelSettings):
+class MailSettings(BaseSettings):
+    """The optional mail server."""
+
+    smtp_host: str | None = None
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_sender: EmailStr | None = None
+
+    @model_validator(mode="after")
+    def validate_mail_server(self) -> Self:
+        if (self.smtp_host is None) != (self.smtp_sender is None):
+            raise ValueError("SMTP_HOST and SMTP_SENDER must be set together")
+        return self
+
+
+class IdentitySettings(BaseSettings):
+    """The optional one-tap sign-in providers."""
+
+    google_ios_client_id: str | None = None
+    google_android_client_id: str | None = None
+    apple_client_id: str | None = None
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def validate_apple_client(self) -> Self:
+        values = [
+            self.apple_client_id,
+            self.apple_team_id,
+            self.apple_key_id,
+            self.apple_private_key,
+        ]
+        if any(values) and not all(values):
+            raise ValueError(
+                "APPLE_CLIENT_ID, APPLE_TEAM_ID, APPLE_KEY_ID and APPLE_PRIVATE_KEY "
+                "must be set together"
+            )
+        return self
+
+
+class WorkerSettings(DatabaseSettings, MailSettings, IdentitySettings):
+    """The settings of the Celery worker, which the API shares."""
+
+    broker_url: str | None = Field(default=None, repr=False)
+
+
+class Settings(WorkerSettings, ChatModelSettings):
     """The settings of the API."""
 
     secret_key: SecretStr = Field(min_length=32)
@@ -48,9 +97,4 @@ class Settings(DatabaseSettings, ChatModelSettings):
     sign_up_limit_per_address: PositiveInt = 100
     sign_in_limit_per_address: PositiveInt = 300
     sign_in_limit_per_address_and_email: PositiveInt = 10
-
-
-class WorkerSettings(DatabaseSettings):
-    """The settings of the Celery worker."""
-
-    broker_url: str | None = Field(default=None, repr=False)
+    code_limit_per_address: PositiveInt = 100

@@ -1,5 +1,4 @@
 import asyncio
-import runpy
 from datetime import UTC, datetime
 
 import pytest
@@ -20,14 +19,6 @@ def receipt(fake_store):
 async def subscribed_client(client, receipt):
     (await submit_receipt(client, receipt)).raise_for_status()
     return client
-
-
-@pytest.fixture
-def _use_production_services(app, settings, monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("SECRET_KEY", settings.secret_key.get_secret_value())
-    monkeypatch.setattr("glowbug.core.logs.configure_logging", lambda: None)
-    app.state.services = runpy.run_module("glowbug.main")["app"].state.services
 
 
 async def test_reply_holds_the_purchased_plan(client, receipt):

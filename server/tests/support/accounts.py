@@ -1,9 +1,6 @@
 """Requests to the account endpoints."""
 
-from sqlalchemy import delete
-
-from glowbug.accounts.models import User
-from glowbug.core.notifications import notify_subscribers
+from glowbug.personal_data import deletion
 from tests.support.http import post_json
 
 PASSWORD = "correct horse battery"
@@ -19,7 +16,10 @@ async def sign_in(client, **overrides):
     return await post_json(client, "/v1/sessions", body | overrides)
 
 
+async def delete_account(client, password=PASSWORD):
+    return await client.post("/v1/accounts/current/deletion", json={"password": password})
+
+
 async def delete_user(database, user):
     async with database.begin_session() as session:
-        await session.execute(delete(User).where(User.id == user.id))
-        await notify_subscribers(session, user.id)
+        await deletion.delete_user(session, user.id)

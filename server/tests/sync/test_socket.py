@@ -1,24 +1,9 @@
-import asyncio
-import json
-
 import pytest
 from sqlalchemy import text
-from websockets.exceptions import ConnectionClosed
 
 from tests.support.accounts import delete_user
+from tests.support.sockets import receive_close_frame, receive_message
 from tests.support.sync import build_activity_change, build_activity_changes, push_changes
-
-RECEIVE_TIMEOUT_SECONDS = 10
-
-
-async def receive_message(socket):
-    return json.loads(await asyncio.wait_for(socket.recv(), RECEIVE_TIMEOUT_SECONDS))
-
-
-async def receive_close_frame(socket):
-    with pytest.raises(ConnectionClosed) as closed:
-        await receive_message(socket)
-    return closed.value.rcvd.code, closed.value.rcvd.reason
 
 
 async def terminate_other_connections(database):

@@ -7,3 +7,4 @@ function getVariable(name: string): string {
 export const getAppUrl = () => getVariable("E2E_APP_URL");
 export const getApiUrl = () => getVariable("E2E_API_URL");
 export const getDatabaseUrl = () => getVariable("E2E_DATABASE_URL");
+export const getMailDirectory = () => getVariable("E2E_MAIL_DIRECTORY");

@@ -15,6 +15,7 @@ import {
   DATABASE_URL,
   startApi,
   startGrpcServer,
+  startMailInbox,
   startPython,
   startWorker,
   waitForServer,
@@ -23,6 +24,7 @@ import { REPOSITORY_ROOT } from "@/scripts/repository";
 import { exportWebBundle } from "@/tests/e2e/support/web-bundle";
 
 const HOST = "127.0.0.1";
+const MAIL_DIRECTORY = path.join(REPOSITORY_ROOT, "test-results/mail");
 const SERVER_LOG_PATH = path.join(REPOSITORY_ROOT, "test-results/server.log");
 const DROP_DATABASE_SCRIPT =
   "import os; from dev.databases import drop_database; drop_database(os.environ['DATABASE_URL'])";
@@ -48,10 +50,15 @@ export default async function setUpEnvironment(): Promise<() => Promise<void>> {
   assertServerPackagesInstalled();
   const appUrl = await serveDirectory(await exportWebBundle());
 
-  mkdirSync(path.dirname(SERVER_LOG_PATH), { recursive: true });
+  mkdirSync(MAIL_DIRECTORY, { recursive: true });
   const logFile = openSync(SERVER_LOG_PATH, "a");
   const grpcPort = await getPort({ host: HOST });
-  const env = { DATABASE_URL: createDatabaseUrl(), GRPC_PORT: String(grpcPort), ...RATE_LIMITS };
+  const env = {
+    DATABASE_URL: createDatabaseUrl(),
+    GRPC_PORT: String(grpcPort),
+    SMTP_PORT: String(await getPort({ host: HOST })),
+    ...RATE_LIMITS,
+  };
   const serverOptions: ProcessOptions = { env, stdio: ["ignore", logFile, logFile] };
   const children: ChildProcess[] = [];
 
@@ -68,10 +75,12 @@ export default async function setUpEnvironment(): Promise<() => Promise<void>> {
     const apiUrl = `http://${HOST}:${port}`;
     const api = startApi({ host: HOST, port }, serverOptions);
     children.push(api, startGrpcServer(HOST, serverOptions), startWorker(serverOptions));
+    children.push(startMailInbox(MAIL_DIRECTORY, serverOptions));
     await waitForServer(`${apiUrl}/health`, api);
 
     // Test workers inherit this process's environment.
     process.env.E2E_APP_URL = appUrl;
+    process.env.E2E_MAIL_DIRECTORY = MAIL_DIRECTORY;
     process.env.E2E_API_URL = apiUrl;
     process.env.E2E_DATABASE_URL = env.DATABASE_URL;
   } catch (cause) {

@@ -1,0 +1,1 @@
+"""Codes sent by email, and the password reset and address verification that use them."""

@@ -1,0 +1,1 @@
+"""Sign-in with an identity token from Google or Apple."""
