@@ -8,7 +8,8 @@ const APPLICATION_ID = "app.glowbug";
 const config: ExpoConfig = {
   name: "Glowbug",
   slug: "glowbug",
-  scheme: "glowbug",
+  // Google redirects to the application ID.
+  scheme: ["glowbug", APPLICATION_ID],
   version,
   platforms: ["ios", "android"],
   orientation: "default",
@@ -17,6 +18,7 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
     supportsTablet: true,
     requireFullScreen: false,
     config: { usesNonExemptEncryption: false },
@@ -36,6 +38,9 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // It uploads source maps during a native build, which fails without a Sentry project.
+    ...(process.env.SENTRY_PROJECT ? ["@sentry/react-native/expo"] : []),
+    "expo-apple-authentication",
     "expo-asset",
     [
       "expo-audio",
@@ -52,6 +57,7 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       { image: "./assets/splash.png", imageWidth: 200, backgroundColor: fixedColors.hero },
     ],
+    "expo-web-browser",
     ["./plugins/with-async-storage-size", { megabytes: 200 }],
   ],
 };

@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   "expo",
   "@expo",
   "@react-navigation",
+  "@sentry/react-native",
   "@shopify/flash-list",
   "@gorhom",
   "nativewind",

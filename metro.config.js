@@ -1,7 +1,9 @@
-const { getDefaultConfig } = require("expo/metro-config");
+const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+module.exports = withNativeWind(config, {
   input: "./global.css",
   inlineRem: 16,
 });

@@ -1,7 +1,9 @@
 import "@/global.css";
 
 import * as SplashScreen from "expo-splash-screen";
+import { ErrorBoundary } from "react-error-boundary";
 
+import { CrashScreen } from "@/app/crash-screen";
 import { RootNavigator } from "@/app/navigation/root-navigator";
 import { UiProvider } from "@/components/ui/ui-provider";
 import { DataProvider } from "@/hooks/data-provider";
@@ -15,7 +17,12 @@ export function AppRoot({ services }: { services: Services }) {
   const areFontsReady = useAppFonts();
   return (
     <DataProvider services={services}>
-      <UiProvider>{areFontsReady && <RootNavigator />}</UiProvider>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={(error) => services.reportError(error)}
+      >
+        <UiProvider>{areFontsReady && <RootNavigator />}</UiProvider>
+      </ErrorBoundary>
     </DataProvider>
   );
 }

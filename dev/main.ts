@@ -9,6 +9,7 @@ import { browserRecorder } from "@/dev/stand-ins/browser-recorder";
 import { browserSharing } from "@/dev/stand-ins/browser-sharing";
 import { browserTokenStore } from "@/dev/stand-ins/browser-token-store";
 import { IframeWebView } from "@/dev/stand-ins/iframe-web-view";
+import { requestFakeIdentity } from "@/dev/stand-ins/fake-identity";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
 import { createDeviceServices } from "@/lib/services/device-services";
 import type { Services } from "@/lib/services/services";
@@ -42,6 +43,7 @@ const apiUrl = getApiUrl();
 const services: Services = {
   ...createDeviceServices(apiUrl),
   billing: createFakeStoreBilling(apiUrl),
+  requestIdentity: requestFakeIdentity,
   ...(isBrowser && createBrowserStandIns()),
 };
 

@@ -1,13 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AccountForm } from "@/components/accounts/account-form";
-import { EMAIL_INPUT_PROPS } from "@/components/accounts/email-input-props";
+import { IdentityButtons } from "@/components/accounts/identity-buttons";
+import {
+  EMAIL_INPUT_PROPS,
+  NAME_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+} from "@/components/accounts/input-props";
+import { LegalLinks } from "@/components/paywall/legal-links";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { useCreateAccount } from "@/hooks/use-session";
-import { createAccountSchema, MIN_PASSWORD_LENGTH } from "@/lib/accounts/form-schemas";
+import { createAccountSchema } from "@/lib/accounts/form-schemas";
 import type { ScreenProps } from "@/lib/navigation/routes";
 
 export function CreateAccountScreen({ navigation, route }: ScreenProps<"CreateAccount">) {
@@ -30,13 +37,12 @@ export function CreateAccountScreen({ navigation, route }: ScreenProps<"CreateAc
         onPress: submitForm,
       }}
     >
+      <IdentityButtons />
       <FormField
+        {...NAME_INPUT_PROPS}
         control={control}
         name="displayName"
         label={t("fields.name")}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("email")}
@@ -51,22 +57,22 @@ export function CreateAccountScreen({ navigation, route }: ScreenProps<"CreateAc
         onSubmitEditing={() => setFocus("password")}
       />
       <FormField
-        secureTextEntry
+        {...NEW_PASSWORD_INPUT_PROPS}
         control={control}
         name="password"
         label={t("fields.password")}
-        hint={t("fields.passwordHint", { limit: MIN_PASSWORD_LENGTH })}
-        autoComplete="new-password"
-        passwordRules={`minlength: ${MIN_PASSWORD_LENGTH};`}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <Button
-        variant="plain"
-        size="compact"
-        label={t("createAccount.switch")}
-        onPress={() => navigation.replace("SignIn", { email: getValues("email") })}
-      />
+      <View>
+        <Button
+          variant="plain"
+          size="compact"
+          label={t("createAccount.switch")}
+          onPress={() => navigation.replace("SignIn", { email: getValues("email") })}
+        />
+        <LegalLinks />
+      </View>
     </AccountForm>
   );
 }

@@ -1,9 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AccountForm } from "@/components/accounts/account-form";
-import { EMAIL_INPUT_PROPS } from "@/components/accounts/email-input-props";
+import { IdentityButtons } from "@/components/accounts/identity-buttons";
+import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS } from "@/components/accounts/input-props";
 import { SessionEndNotice } from "@/components/accounts/session-end-notice";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
@@ -29,6 +31,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
       submission={{ label: t("signIn.submit"), isLoading: signIn.isPending, onPress: submitForm }}
     >
       <SessionEndNotice />
+      <IdentityButtons />
       <FormField
         {...EMAIL_INPUT_PROPS}
         control={control}
@@ -39,20 +42,27 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
         onSubmitEditing={() => setFocus("password")}
       />
       <FormField
-        secureTextEntry
+        {...CURRENT_PASSWORD_INPUT_PROPS}
         control={control}
         name="password"
         label={t("fields.password")}
-        autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <Button
-        variant="plain"
-        size="compact"
-        label={t("signIn.switch")}
-        onPress={() => navigation.replace("CreateAccount", { email: getValues("email") })}
-      />
+      <View>
+        <Button
+          variant="plain"
+          size="compact"
+          label={t("signIn.forgotPassword")}
+          onPress={() => navigation.navigate("ForgotPassword", { email: getValues("email") })}
+        />
+        <Button
+          variant="plain"
+          size="compact"
+          label={t("signIn.switch")}
+          onPress={() => navigation.replace("CreateAccount", { email: getValues("email") })}
+        />
+      </View>
     </AccountForm>
   );
 }

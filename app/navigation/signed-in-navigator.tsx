@@ -6,6 +6,7 @@ import { PLUS_REVIEW_SCREENS } from "@/app/navigation/plus-review-screens";
 import { PRACTICE_SCREENS } from "@/app/navigation/practice-screens";
 import { REVIEW_SCREENS } from "@/app/navigation/review-screens";
 import { SANDBOX_SCREENS } from "@/app/navigation/sandbox-screens";
+import { SETTINGS_SCREENS } from "@/app/navigation/settings-screens";
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
@@ -24,6 +25,7 @@ export function SignedInNavigator() {
         options={{ animation: "fade" }}
       />
       {REVIEW_SCREENS}
+      {SETTINGS_SCREENS}
       {PRACTICE_SCREENS}
       {PLUS_REVIEW_SCREENS}
       {SANDBOX_SCREENS}

@@ -15,10 +15,18 @@ interface AccountFormProps {
   /** The failure of the last submission. */
   error: Error | null;
   submission: ButtonProps;
+  isMascotGlowing?: boolean;
   children: ReactNode;
 }
 
-export function AccountForm({ title, subtitle, error, submission, children }: AccountFormProps) {
+export function AccountForm({
+  title,
+  subtitle,
+  error,
+  submission,
+  isMascotGlowing = true,
+  children,
+}: AccountFormProps) {
   return (
     <FormScreen
       header={<ScreenHeader />}
@@ -36,7 +44,7 @@ export function AccountForm({ title, subtitle, error, submission, children }: Ac
             {subtitle}
           </Text>
         </View>
-        <Mascot size={84} />
+        <Mascot size={84} isGlowing={isMascotGlowing} />
       </View>
       {children}
     </FormScreen>

@@ -9,6 +9,8 @@ import type { ColorName } from "@/lib/theme/palette";
 const VARIANTS = {
   primary: { classes: "bg-primary", contentColor: "white" },
   secondary: { classes: "border border-border bg-background", contentColor: "link" },
+  // Apple and Google allow no brand color on their sign-in buttons.
+  neutral: { classes: "border border-muted bg-background", contentColor: "foreground" },
   plain: { classes: "bg-transparent", contentColor: "link" },
   destructive: { classes: "bg-error/12", contentColor: "error" },
   // These three are for gradient surfaces.

@@ -19,6 +19,7 @@ export interface CannedUser {
     request: ApiSchemas["HelperMessageRequest"];
     isReported: boolean;
   }[];
+  latestCodeId?: string;
   modelConsent: ApiSchemas["LanguageModelStatus"]["consent"];
   version: number;
   /** By `<type>/<key>`. */
@@ -35,6 +36,7 @@ export interface CannedUser {
 export interface CannedState {
   getTime(): number;
   hasChatModel: boolean;
+  identityProviders: ApiSchemas["IdentityProvider"][];
   /** The result of every transcription. */
   transcription: Omit<ApiSchemas["Transcription"], "id">;
   usersByEmail: Map<string, CannedUser>;
@@ -121,6 +123,7 @@ export function createCannedState(getTime: () => number): CannedState {
   const state: CannedState = {
     getTime,
     hasChatModel: false,
+    identityProviders: [],
     transcription: { text: "What is a defect", errorCode: null },
     usersByEmail: new Map(),
     usersByToken: new Map(),

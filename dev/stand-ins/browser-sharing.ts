@@ -1,13 +1,16 @@
 import type { Sharing } from "@/lib/services/services";
 
-/** Downloads a document as HTML, and copies a link. */
-export const browserSharing: Sharing = {
-  async shareDocument({ name, html }) {
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([html], { type: "text/html" }));
-    link.download = `${name}.html`;
-    link.click();
-  },
+async function downloadFile(fileName: string, text: string, type: string): Promise<void> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([text], { type }));
+  link.download = fileName;
+  link.click();
+}
 
+/** Downloads a file, a document as HTML, and copies a link. */
+export const browserSharing: Sharing = {
+  shareDocument: ({ name, html }) => downloadFile(`${name}.html`, html, "text/html"),
+  shareJson: ({ name, json }) => downloadFile(`${name}.json`, json, "application/json"),
   shareLink: (url) => navigator.clipboard.writeText(url),
+  removeSharedFiles: async () => {},
 };

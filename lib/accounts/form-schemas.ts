@@ -4,6 +4,7 @@ import { i18n } from "@/lib/i18n";
 import { countCodePoints } from "@/lib/text/count-code-points";
 
 export const MIN_PASSWORD_LENGTH = 8;
+export const CODE_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_NAME_LENGTH = 80;
 
@@ -34,13 +35,22 @@ const displayName = z.string().check(
   ),
 );
 
-export const signInSchema = z.object({
-  email,
-  password: z
-    .string()
-    .check(z.minLength(1, i18n.t("accounts:validation.password")), maxPasswordLength),
-});
+const password = z
+  .string()
+  .check(z.minLength(1, i18n.t("accounts:validation.password")), maxPasswordLength);
 
+// A pasted code can come with spaces or dashes.
+const code = z.string().check(
+  z.overwrite((value: string) => value.replace(/\D/g, "")),
+  z.length(CODE_LENGTH, i18n.t("accounts:validation.code", { length: CODE_LENGTH })),
+);
+
+export const signInSchema = z.object({ email, password });
 export const createAccountSchema = z.object({ displayName, email, password: newPassword });
-
+export const forgotPasswordSchema = z.object({ email });
+export const resetPasswordSchema = z.object({ code, newPassword });
+export const verifyEmailSchema = z.object({ code });
+export const editNameSchema = z.object({ displayName });
+export const changePasswordSchema = z.object({ currentPassword: password, newPassword });
+export const deleteAccountSchema = z.object({ password });
 export const certificateNameSchema = z.object({ nameOnCert: displayName });

@@ -22,6 +22,13 @@ export type StackRoutes = {
   Welcome: undefined;
   SignIn: { email: string } | undefined;
   CreateAccount: { email: string } | undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string; codeId: string };
+  Settings: { isPasswordChanged: boolean } | undefined;
+  EditName: undefined;
+  ChangePassword: undefined;
+  VerifyEmail: { codeId: string };
+  DeleteAccount: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Course: { courseId: string };
   Certificate: { courseId: string; courseTitle: string };

@@ -5,6 +5,7 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 import { AppState } from "react-native";
 
 import { unavailableBilling } from "@/lib/billing/unavailable-billing";
+import { requestDeviceIdentity } from "@/lib/services/device-identity";
 import { deviceRecorder } from "@/lib/services/device-recorder";
 import { deviceSpeaker } from "@/lib/services/device-speaker";
 import { describeDevice } from "@/lib/services/describe-device";
@@ -44,6 +45,7 @@ export function createDeviceServices(apiUrl: string): Services {
     tokenStore: secureTokenStore,
     imageCache: fileImageCache,
     billing: unavailableBilling,
+    requestIdentity: requestDeviceIdentity,
     recorder: deviceRecorder,
     speaker: deviceSpeaker,
     clock: { getTime: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? "UTC" },

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { RequestIdentity } from "@/lib/accounts/identity";
 import type { Billing } from "@/lib/billing/billing";
 import type { Recorder } from "@/lib/voice/recorder";
 import type { Speaker } from "@/lib/voice/speaker";
@@ -63,7 +64,10 @@ export interface WebViewProps {
 export interface Sharing {
   /** Shares a self-contained page as a PDF. `name` is the file's name without an extension. */
   shareDocument(document: { name: string; html: string }): Promise<void>;
+  shareJson(file: { name: string; json: string }): Promise<void>;
   shareLink(url: string): Promise<void>;
+  /** A shared file stays on the device until then, because its recipient may read it later. */
+  removeSharedFiles(): Promise<void>;
 }
 
 /** Everything that a test or the browser preview replaces. The entry point supplies it. */
@@ -75,6 +79,7 @@ export interface Services {
   tokenStore: TokenStore;
   imageCache: ImageCache;
   billing: Billing;
+  requestIdentity: RequestIdentity;
   recorder: Recorder;
   speaker: Speaker;
   clock: Clock;
@@ -86,6 +91,6 @@ export interface Services {
   /** Calls `listener` with the current state, then on each change. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   subscribeToForeground(listener: () => void): Unsubscribe;
-  /** Receives unexpected errors from background work. */
+  /** Receives unexpected errors: those of background work, and crashes of a screen. */
   reportError(error: unknown): void;
 }

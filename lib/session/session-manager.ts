@@ -31,6 +31,8 @@ export interface SessionManager {
   begin(credentials: Credentials): Promise<void>;
   /** Needs no connection. Unsynced changes stay on the device for the account's next session. */
   signOut(): Promise<void>;
+  /** Ends the session of an account that the server has just deleted. */
+  eraseDeletedAccount(): Promise<void>;
   /** Stops background work and keeps the stored session. */
   suspend(): Promise<void>;
 }
@@ -73,6 +75,7 @@ export function createSessionManager(services: Services): SessionManager {
         ? storage.setItem(LAST_EMAIL_KEY, lastEmail)
         : storage.multiRemove([LAST_EMAIL_KEY]),
       shouldErase && scope.erase(),
+      services.sharing.removeSharedFiles(),
     ]);
   }
 
@@ -108,12 +111,18 @@ export function createSessionManager(services: Services): SessionManager {
     });
   }
 
+  async function eraseDeletedAccount(): Promise<void> {
+    const { scope } = state.getState();
+    if (scope) await endSession(scope, "accountDeleted");
+  }
+
   return {
     state,
     anonymousApi: createApiClient(services),
     restore: () => enqueue(restore),
     begin: (credentials) => enqueue(() => begin(credentials).catch(throwStorageError)),
     signOut: () => enqueue(signOut),
+    eraseDeletedAccount: () => enqueue(eraseDeletedAccount),
     suspend: () => enqueue(async () => state.getState().scope?.close()),
   };
 }

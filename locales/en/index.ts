@@ -19,6 +19,7 @@ import review from "@/locales/en/review.json";
 import sandbox from "@/locales/en/sandbox.json";
 import search from "@/locales/en/search.json";
 import shop from "@/locales/en/shop.json";
+import settings from "@/locales/en/settings.json";
 import tasks from "@/locales/en/tasks.json";
 import voice from "@/locales/en/voice.json";
 import welcome from "@/locales/en/welcome.json";
@@ -46,6 +47,7 @@ export const en = {
   sandbox,
   search,
   shop,
+  settings,
   tasks,
   voice,
   welcome,

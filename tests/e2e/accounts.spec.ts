@@ -52,6 +52,7 @@ test("signing out revokes the device's token", async ({ device: { page } }) => {
   const api = createApiClient(request.headers().authorization?.replace("Bearer ", ""));
 
   await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByRole("button", { name: /^Settings and account/ }).click();
   await page.getByRole("button", { name: /^Sign out/ }).click();
 
   await expect.poll(async () => (await api.GET("/v1/sync/pull")).response.status).toBe(401);

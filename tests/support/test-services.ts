@@ -69,7 +69,13 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
     speaker: createStubSpeaker(),
     clock: { getTime: () => Date.now(), getTimeZone: () => "UTC" },
     WebView: StubWebView,
-    sharing: { shareDocument: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
+    requestIdentity: async () => ({ identityToken: "token", nonce: "nonce" }),
+    sharing: {
+      shareJson: jest.fn(async () => {}),
+      removeSharedFiles: jest.fn(async () => {}),
+      shareDocument: jest.fn(async () => {}),
+      shareLink: jest.fn(async () => {}),
+    },
     describeDevice: () => "iPhone, iOS 19.0",
     generateUuid: randomUUID,
     subscribeToNetwork(listener) {

@@ -24,6 +24,16 @@ export const ACCOUNT_ROUTES = [
     return createSession(state, user);
   }),
 
+  defineRoute("get", "/v1/identity-providers", ({ state }) => state.identityProviders),
+
+  defineRoute("post", "/v1/identity-sessions", ({ state, body: { provider, timezone } }) => {
+    const details = { email: `${provider}@glowbug.example`, displayName: "Noor Haddad", timezone };
+    const user =
+      state.usersByEmail.get(details.email) ?? createUser(state, { ...details, password: "" });
+    updateAccount(user, { isEmailVerified: true, hasPassword: false });
+    return createSession(state, user);
+  }),
+
   defineRoute("delete", "/v1/sessions/current", ({ state, token, authenticate }) => {
     authenticate();
     state.usersByToken.delete(token);

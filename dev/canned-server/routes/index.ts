@@ -1,4 +1,5 @@
 import type { Route } from "@/dev/canned-server/route";
+import { ACCOUNT_SETTINGS_ROUTES } from "@/dev/canned-server/routes/account-settings";
 import { ACCOUNT_ROUTES } from "@/dev/canned-server/routes/accounts";
 import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CERTIFICATE_ROUTES } from "@/dev/canned-server/routes/certificates";
@@ -13,6 +14,7 @@ import { SYNC_ROUTES } from "@/dev/canned-server/routes/sync";
 
 export const ROUTES: Route[] = [
   ...ACCOUNT_ROUTES,
+  ...ACCOUNT_SETTINGS_ROUTES,
   ...BILLING_ROUTES,
   ...CERTIFICATE_ROUTES,
   ...CONTENT_ROUTES,

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 
 revision = "3d9a6f41c2e7"
-down_revision = "7b6c51b951c0"
+down_revision = "3e9a5d17c4b2"
 
 
 def upgrade() -> None:

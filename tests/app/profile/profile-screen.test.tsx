@@ -7,6 +7,7 @@ import { createServicesWithPendingActivity } from "@/tests/support/seed-pending-
 test("signing out with everything synced returns to Welcome at once", async () => {
   renderApp();
   await pressButton("Profile");
+  await pressButton(/^Settings and account/);
 
   await pressButton(/^Sign out/);
 
@@ -18,6 +19,7 @@ test("signing out with unsynced work shows a warning first", async () => {
   services.setOnline(false);
   renderApp(services);
   await pressButton("Profile");
+  await pressButton(/^Settings and account/);
 
   await pressButton(/^Sign out/);
 
@@ -29,6 +31,7 @@ test("confirming the warning signs out", async () => {
   services.setOnline(false);
   renderApp(services);
   await pressButton("Profile");
+  await pressButton(/^Settings and account/);
   await pressButton(/^Sign out/);
 
   await pressButton("Sign out anyway");
@@ -59,6 +62,7 @@ test("a rejected change is reported until it is discarded", async () => {
 test("the appearance can be overridden", async () => {
   renderApp();
   await pressButton("Profile");
+  await pressButton(/^Settings and account/);
 
   await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
 

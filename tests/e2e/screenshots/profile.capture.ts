@@ -21,6 +21,7 @@ test("work that the server rejects", async ({ account, openDevice }) => {
   await page.getByRole("tab", { name: "Profile" }).click();
   await expect(page.getByRole("button", { name: "Discard" })).toBeVisible();
   await captureScreen(page, "profile-rejected-changes");
+  await page.getByRole("button", { name: /^Settings and account/ }).click();
   await page.getByRole("button", { name: /^Sign out/ }).click();
   await expect(page.getByText("Some work isn't synced yet")).toBeVisible();
   await captureScreen(page, "sign-out-warning");

@@ -6,7 +6,7 @@ import { useAppearanceStore, type Appearance } from "@/lib/theme/appearance-stor
 const APPEARANCES: Appearance[] = ["system", "light", "dark"];
 
 export function AppearancePicker() {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation("settings");
   const { appearance, setAppearance } = useAppearanceStore();
   return (
     <SegmentedControl

@@ -4,13 +4,11 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
-import { useAccount } from "@/hooks/use-account";
 import { useSignOut } from "@/hooks/use-session";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 
 export function SignOutRow() {
-  const { t } = useTranslation("profile");
-  const { email } = useAccount();
+  const { t } = useTranslation("settings");
   const { pendingCount, rejectedChanges } = useSyncStatus();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -19,8 +17,7 @@ export function SignOutRow() {
     <>
       <Row
         title={t("signOut.action")}
-        subtitle={email}
-        leading={<IconTile icon="log-out" color="rose" />}
+        leading={<IconTile icon="log-out" color="slate" />}
         trailing={null}
         onPress={() => (hasUnsyncedWork ? setIsConfirming(true) : signOut.mutate())}
       />
