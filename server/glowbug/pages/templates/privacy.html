@@ -10,7 +10,7 @@
 <ul>
   <li>
     <strong>Your account:</strong> name, email address, time zone, the date you joined, and a hash
-    of your password, never the password itself.
+    of your password, never the password itself. If you sign in with Google or Apple: their ID for you, and a token that lets us disconnect from Apple when you leave. A code that we email you is kept as a hash, for about an hour.
   </li>
   <li><strong>Your sign-ins:</strong> a random ID and an expiry date for each.</li>
   <li>
@@ -76,6 +76,12 @@
   The app keeps your account details, downloaded lessons and progress, so that it works offline.
   Your sign-in is kept in the device’s secure storage.
 </p>
+
+<h2>Crash reports</h2>
+<p>When the app fails, it sends Sentry the kind of error, where in our code it happened, and the app’s and the system’s version. A report holds no account details, lesson text, notes or messages.</p>
+
+<h2>Export and deletion</h2>
+<p>In the app, open Profile, then Settings and account, to export your data or delete your account. You can also <a href="/delete-account">delete it on the web</a>. Deletion is immediate, and each signed-in device erases its copy when it next connects.</p>
 
 <h2>For how long</h2>
 <p>Your learning and plan history stay as long as your account does, also after a plan ends.</p>
