@@ -1,15 +1,16 @@
-"""Model-labelled beginner questions, on which the built-in tutor was tuned."""
+"""Model-labelled beginner questions. The tutor was tuned on one file, and never on the other."""
 
 import csv
 from pathlib import Path
 
 from glowbug.helper.evaluation import ask_tutor, load_library
 
-QUESTIONS_PATH = Path(__file__).parents[1] / "helper/questions.tsv"
+TUNING_PATH = Path(__file__).parents[1] / "helper/questions.tsv"
+HELD_OUT_PATH = TUNING_PATH.with_name("held_out_questions.tsv")
 
 
-def read_questions():
-    with QUESTIONS_PATH.open(encoding="utf-8") as file:
+def read_questions(path=TUNING_PATH):
+    with path.open(encoding="utf-8") as file:
         return list(csv.DictReader(file, delimiter="\t", quoting=csv.QUOTE_NONE))
 
 
