@@ -1,4 +1,4 @@
-"""Captures Scalar's API client and API reference on the REST sandbox.
+"""Captures Scalar's API client and API reference on the REST and SOAP sandboxes.
 
 Needs what devtools.py needs, and npm's @scalar/api-reference 1.46 in any directory. From the
 repository root, with no names for every image:
@@ -41,7 +41,8 @@ class Capture:
     marks: list[str]
     query: dict[str, str] = field(default_factory=dict)
     headers: dict[str, str] = field(default_factory=dict)
-    body: dict[str, object] | None = None
+    body: dict[str, object] | str | None = None
+    media_type: str = "application/json"
     has_token: bool = True
     send_count: int = 1
     width: int = DEFAULT_WIDTH
@@ -79,7 +80,7 @@ def build_document(capture: Capture) -> dict[str, object]:
         ],
     }
     if capture.body:
-        operation["requestBody"] = {"content": {"application/json": {"example": capture.body}}}
+        operation["requestBody"] = {"content": {capture.media_type: {"example": capture.body}}}
     return {
         "openapi": "3.1.0",
         "info": {"title": "Moonbasket", "version": "1"},

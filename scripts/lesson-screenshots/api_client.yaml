@@ -62,3 +62,33 @@ rest-contracts/deprecated:
   request: GET /v1/cart
   sections: [Response Headers]
   marks: [deprecation, sunset]
+soap-envelope/client:
+  request: POST /soap
+  media_type: text/xml
+  headers: { SOAPAction: '"urn:GetProduct"' }
+  body: |-
+    <soap:Envelope xmlns:soap=
+     "http://schemas.xmlsoap.org/soap/envelope/">
+     <soap:Body>
+      <GetProduct xmlns="urn:moonbasket:shop">
+       <Id>112</Id>
+      </GetProduct>
+     </soap:Body>
+    </soap:Envelope>
+  sections: [Request Body, Body]
+  marks: [Cast-iron teapot]
+soap-faults/not-found:
+  request: POST /soap
+  media_type: text/xml
+  headers: { SOAPAction: '"urn:GetProduct"' }
+  body: |-
+    <soap:Envelope xmlns:soap=
+     "http://schemas.xmlsoap.org/soap/envelope/">
+     <soap:Body>
+      <GetProduct xmlns="urn:moonbasket:shop">
+       <Id>999</Id>
+      </GetProduct>
+     </soap:Body>
+    </soap:Envelope>
+  sections: [Body]
+  marks: [500 Internal, "soap:Client"]

@@ -26,6 +26,12 @@ DEBUGGING_ORIGIN = f"http://127.0.0.1:{DEBUGGING_PORT}"
 SHOP_ORIGIN = "http://moonbasket.example"
 HOST_RULES = f"MAP moonbasket.example {API_ADDRESS}, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"
 WIDTH = 440
+CHROMIUM_ARGUMENTS = (
+    f"--remote-debugging-port={DEBUGGING_PORT}",
+    f"--remote-allow-origins={DEBUGGING_ORIGIN}",
+    f"--host-resolver-rules={HOST_RULES}",
+    "--no-proxy-server",
+)
 DEVTOOLS_SETTINGS = {
     "network-log-show-overview": "false",
     "elements-panel-split-view-state": '{"horizontal": {"size": 452}}',
@@ -188,13 +194,7 @@ CAPTURES = (
 if __name__ == "__main__":
     with sync_playwright() as playwright:
         chromium = playwright.chromium.launch(
-            executable_path=shutil.which("chromium"),
-            args=[
-                f"--remote-debugging-port={DEBUGGING_PORT}",
-                f"--remote-allow-origins={DEBUGGING_ORIGIN}",
-                f"--host-resolver-rules={HOST_RULES}",
-                "--no-proxy-server",
-            ],
+            executable_path=shutil.which("chromium"), args=CHROMIUM_ARGUMENTS
         )
         for capture in CAPTURES:
             if capture.__name__ in sys.argv or len(sys.argv) == 1:

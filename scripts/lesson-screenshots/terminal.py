@@ -1,8 +1,9 @@
 """Captures xterm running the sessions in terminal.yaml.
 
-Needs Debian's xterm, fonts-dejavu-core, jq, xvfb and xdotool, and permission to create
-HOME_DIRECTORY, which the lessons show and which must not exist. The curl sessions need the
-development server at API_ADDRESS and its sandbox token in TOKEN (see docs/sandboxes.md).
+Needs Debian's xterm, fonts-dejavu-core, jq, libxml2-utils, xvfb and xdotool, npm's wscat on PATH,
+and permission to create HOME_DIRECTORY, which the lessons show and which must not exist. The curl
+and wscat sessions need the development server at SANDBOX_ADDRESS and the sandbox token of a fresh
+shop in TOKEN (see docs/sandboxes.md).
 The grpcurl sessions also need grpcurl, and the gRPC sandbox at GRPC_ADDRESS.
 From the repository root, optionally with lesson IDs as arguments:
 
@@ -23,7 +24,7 @@ from crop_and_mark import save_screenshot
 
 SCRIPT_DIRECTORY = Path(__file__).parent
 HOME_DIRECTORY = Path("/home/tester")
-API_ADDRESS = "localhost:8240/sandbox/v1"
+SANDBOX_ADDRESS = "localhost:8240/sandbox"
 GRPC_ADDRESS = "localhost:8241"
 COLUMNS, ROWS, BORDER = 45, 24, 18
 CELL_WIDTH, CELL_HEIGHT = 18, 36
@@ -33,6 +34,7 @@ XTERM_OPTIONS = (
     *("-geometry", f"{COLUMNS}x{ROWS}+0+0", "-b", str(BORDER), "-bw", "0"),
     *("-fa", "DejaVu Sans Mono:pixelsize=30", "-bg", "#14161F", "-fg", "#E8E8EE"),
     *("-xrm", "*color1: #FF8585", "-xrm", "*color9: #FF8585", "-xrm", "*color12: #8AB4FF"),
+    *("-xrm", "*color4: #8AB4FF"),
 )
 
 
@@ -48,7 +50,8 @@ def capture_session(directory: str, commands: list[str]) -> Image.Image:
         env={name: os.environ[name] for name in ("PATH", "DISPLAY", "XAUTHORITY")}
         | {"HOME": str(HOME_DIRECTORY), "PS1": "$ ", "GIT_PAGER": "cat", "LANG": "C.UTF-8"}
         | {"GRPC": GRPC_ADDRESS}
-        | {"API": API_ADDRESS, "AUTH": f"Authorization: Bearer {os.getenv('TOKEN')}"},
+        | {"API": f"{SANDBOX_ADDRESS}/v1", "AUTH": f"Authorization: Bearer {os.getenv('TOKEN')}"}
+        | {"WS": f"ws://{SANDBOX_ADDRESS}/ws", "SOAP": f"{SANDBOX_ADDRESS}/soap"},
     )
     try:
         run_xdotool("search", "--sync", "--onlyvisible", "--class", "xterm", "mousemove", "9", "9")

@@ -108,3 +108,70 @@
   commands: ["grpcurl -plaintext $GRPC describe \\\nmoonbasket.v1.Product"]
   row_count: 14
   marked_rows: [7, 7]
+- file: websocket-subscriptions/wscat.webp
+  directory: .
+  commands: ['wscat -c $WS -H "$AUTH"', '{"type":"subscribe","channel":"stock"}']
+  row_count: 7
+  marked_rows: [5, 6]
+- file: websocket-auth/refused.webp
+  directory: .
+  commands:
+    - 'wscat -c $WS -H "Authorization: Bearer x"'
+    - wscat -c $WS
+    - '{"type":"ping"}'
+  row_count: 8
+  marked_rows: [6, 7]
+- file: websocket-reconnecting/replay.webp
+  directory: .
+  commands:
+    - >-
+      curl -s $API/orders -H "$AUTH" --json '{"items":[{"product_id":104,"quantity":1}]}'; clear
+    - wscat -c $WS -H "$AUTH"
+    - '{"type":"subscribe","channel":"orders","after":0}'
+  row_count: 10
+  marked_rows: [8, 9]
+- file: soap-wsdl/operations.webp
+  directory: .
+  commands:
+    - curl -s "$SOAP?wsdl" > shop.wsdl
+    - grep -o 'soapAction=.*"' shop.wsdl |
+    - sort -u
+  row_count: 10
+  marked_rows: [7, 7]
+- file: soap-xsd/validate.webp
+  directory: .
+  commands:
+    - >-
+      curl -s "$SOAP?wsdl" | xmllint --xpath '//*[local-name()="schema"]' - > shop.xsd
+    - >-
+      printf '<GetProduct xmlns="urn:moonbasket:shop">\n  <Id>lantern</Id>\n</GetProduct>\n'
+      > get.xml; clear
+    - cat get.xml
+    - xmllint --noout --schema shop.xsd get.xml
+  row_count: 11
+  marked_rows: [6, 9]
+- file: soap-xpath/xmllint.webp
+  directory: .
+  commands:
+    - >-
+      curl -s $SOAP -H "$AUTH" -H 'Content-Type: text/xml' -H 'SOAPAction: ""' -d
+      '<Envelope xmlns="http://schemas.xmlsoap.org/soap/envelope/"><Body><GetOrder
+      xmlns="urn:moonbasket:shop"><Id>5908</Id></GetOrder></Body></Envelope>' > order.xml; clear
+    - xmllint --shell order.xml
+    - xpath count(//Line)
+    - setns m=urn:moonbasket:shop
+    - xpath count(//m:Line)
+    - xpath string(//m:Status)
+  row_count: 9
+  marked_rows: [5, 6]
+- file: soap-versions/sender.webp
+  directory: .
+  commands:
+    - >-
+      curl -si $SOAP -H "$AUTH" -H 'Content-Type: application/soap+xml' -d
+      '<Envelope xmlns="http://www.w3.org/2003/05/soap-envelope"><Body><GetProduct
+      xmlns="urn:moonbasket:shop"><Id>999</Id></GetProduct></Body></Envelope>' > response.txt; clear
+    - head -1 response.txt
+    - grep -A6 '<soap:Fault' response.txt
+  row_count: 12
+  marked_rows: [5, 7]

@@ -30,6 +30,17 @@ def load_task(step_id):
         ("graphql-errors.run-code", '"code":"{}"'),
         ("graphql-authorization.run-phone", '"code":"{}"'),
         ("graphql-limits.run-cost", '"cost":{}}}'),
+        ("websocket-subscriptions.run-stock", '"product_id":113,"stock":{}}}'),
+        ("websocket-auth.run-twice", '"code":"{}"'),
+        ("websocket-ordering.run-sequence", '"sequence":{},"order_id":6001,"status":"paid"'),
+        ("websocket-reconnecting.run-replay", '"sequence":5,"order_id":6001,"status":"{}"'),
+        ("websocket-clients.run-cancel", '"sequence":6,"product_id":107,"stock":{}}}'),
+        ("soap-namespaces.run-undeclared", "<m:Code>{}</m:Code>"),
+        ("soap-faults.run-card", "<faultcode>{}</faultcode>"),
+        ("soap-xsd.run-valid", "<m:Code>{}</m:Code>"),
+        ("soap-security.run-doctype", "<m:Code>{}</m:Code>"),
+        ("soap-versions.run-status", "HTTP {}\n"),
+        ("soap-xpath.run-sum", "<m:TotalCents>{}</m:TotalCents>"),
     ],
 )
 async def test_last_response_holds_accepted_answer(create_sandbox, step_id, expected_template):
@@ -81,3 +92,12 @@ async def test_grpc_result_gives_accepted_answer(create_sandbox, step_id, extrac
     result = await sandbox.send_grpc(call_text.replace("deadline: 100ms", "deadline: 5000ms"))
 
     assert extract_answer(result) == task["accepted"][0]
+
+
+async def test_websocket_close_reason_is_accepted_answer(create_sandbox):
+    task = load_task("websocket-heartbeats.run-close")
+    sandbox = await create_sandbox(None)
+
+    result = await sandbox.send_websocket(PARSER.parse(task["evidence"])[-1].content)
+
+    assert result.status_message == task["accepted"][0]
