@@ -283,20 +283,20 @@ questions:
     prompt: You notice an order number in the URL of a shop where you are a customer. May you try other numbers, for practice?
     options:
       - id: no-no
-        text: No, you have no permission
+        text: No, the shop has not given you permission
         correct: true
         explanation: Those are real people's orders, and trying may be illegal.
       - id: yes-if
         text: Yes, if you only read and change nothing
         explanation: Reading private data is already harm.
       - id: yes-if-report
-        text: Yes, if you report what you find afterward
-        explanation: Permission has to come first.
+        text: No, unless you report what you find afterward
+        explanation: Permission has to come first. A report afterward does not replace it.
       - id: yes-because
         text: Yes, because you are signed in as a customer
         explanation: That covers your own orders only.
   - id: api-auth.question-apostrophe
-    prompt: A search for `chef's knife` gives a 500 that shows a piece of a database command. Why is that more than an ordinary failure?
+    prompt: A search for `chef's knife` gives a 500 that shows your text inside one of the server's own commands. Why is that more than an ordinary failure?
     options:
       - id: text-may
         text: The text may be running as part of a command

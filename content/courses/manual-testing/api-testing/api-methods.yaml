@@ -130,7 +130,7 @@ steps:
             - answers: ["200"]
               explanation: That is a success, but a more exact code says that something was created.
         - id: invalid
-          accepted: ["422"]
+          accepted: ["422", 422 Unprocessable Content, 422 Unprocessable Entity]
           explanation: The JSON is readable, and a value breaks a rule.
           mistakes:
             - answers: ["400"]
@@ -207,30 +207,37 @@ steps:
     kind: task
     task:
       type: single
-      prompt: After Tomas's fix, you send the same DELETE twice. You get 204 and then 404, and your other reminders remain. Is that a defect?
+      prompt: Tomas sends a fix, so you try the same DELETE twice. Is there a defect?
+      evidence: |
+        You start with reminders 7, 8 and 9.
+
+        | Request | Status | Next GET lists |
+        | --- | --- | --- |
+        | DELETE 7 | 204 | 8 and 9 |
+        | DELETE 7 again | 204 | 9 |
       options:
-        - id: no-data
-          text: No, the data is the same as after one
-          correct: true
-          explanation: The reminder is gone either way, and nothing else changed.
         - id: yes-repeat
-          text: Yes, a repeat must get the same status code
-          explanation: Idempotent describes the data, and the answers may differ.
+          text: Yes, the repeat changed the data again
+          correct: true
+          explanation: One request left two reminders, so two of the same request must leave two as well.
+        - id: no-data
+          text: No, reminder 7 is gone after both requests
+          explanation: It is, but reminder 8 has gone too, and nobody asked for that.
         - id: yes-any
-          text: Yes, any status in the 4xx family is a failure
-          explanation: A 404 is a true answer about something that has gone.
+          text: Yes, any repeat of a DELETE must get a 404
+          explanation: A repeat may get 204 or 404. Idempotent describes the data, and not the answer.
         - id: no-delete
           text: No, DELETE makes no promise about repeats
-          explanation: It does promise, and here it keeps the promise.
+          explanation: That is true of POST and PATCH. DELETE must be idempotent.
       hints:
         - What exactly does idempotent promise?
-        - Compare the reminders after the first request and after the second.
-        - Did the second request change anything?
-      explanation: The second request found nothing to do, and did nothing.
+        - The status codes cannot settle this.
+        - Compare the list after the first request with the list after the second.
+      explanation: The second request should have found nothing to do. A phone that sends it again would lose another reminder.
 resolution:
   time: 00:55
   title: Green is not the same as right
-  body: One piece of code saved the hour before checking it. Another answered 204 without saving the deletion. Tomas fixes both, and Dele announces it an hour late. You can now test any resource from creation to removal.
+  body: One piece of code saved the hour before checking it. Another answered 204 without saving the deletion. Tomas fixes both, the deletion on his second try, and Dele announces it an hour late. You can now test any resource from creation to removal.
 cards:
   - id: api-methods.card-crud
     front: What does CRUD stand for?

@@ -76,20 +76,32 @@ steps:
     task:
       type: typed
       is_code: true
-      prompt: Type a command that prints every line of `labels.log` that contains `ERROR`.
-      accepted: ["grep ERROR labels.log", "grep \"ERROR\" labels.log", "grep 'ERROR' labels.log", "grep -i ERROR labels.log", "grep -i \"ERROR\" labels.log", "grep -i 'ERROR' labels.log", "grep ERROR ./labels.log", "cat labels.log | grep ERROR", "cat labels.log|grep ERROR", "cat labels.log | grep \"ERROR\"", "cat labels.log | grep 'ERROR'", "$ grep ERROR labels.log"]
+      prompt: Rosa reads out the order number on one box, 6512. Type a command that prints every line of `labels.log` that contains it.
+      accepted:
+        - grep 6512 labels.log
+        - grep "6512" labels.log
+        - grep '6512' labels.log
+        - grep "6512" "labels.log"
+        - grep '6512' 'labels.log'
+        - grep -i 6512 labels.log
+        - grep 6512 ./labels.log
+        - cat labels.log | grep 6512
+        - cat labels.log|grep 6512
+        - cat labels.log | grep "6512"
+        - cat labels.log | grep '6512'
+        - $ grep 6512 labels.log
       mistakes:
-        - answers: ["grep labels.log ERROR"]
+        - answers: ["grep labels.log 6512"]
           explanation: The pattern comes first, then the file.
-        - answers: ["grep ERROR"]
+        - answers: ["grep 6512"]
           explanation: Name the file too, or grep waits for you to type its input.
-        - answers: ["grep -c ERROR labels.log"]
+        - answers: ["grep -c 6512 labels.log"]
           explanation: That prints a count, instead of the lines.
       hints:
         - You need the command that keeps matching lines.
         - It takes two arguments.
         - Say what to find, and then where.
-      explanation: The command's name, the pattern and the file. In a real terminal, keep the capitals of the pattern.
+      explanation: The command's name, the pattern and the file, with a space between them.
   - id: grep-and-pipes.read-commands
     kind: task
     task:

@@ -188,6 +188,7 @@ steps:
     task:
       type: multi
       prompt: You are in `/home/tester/shop/logs`. Which two commands print `/home/tester/shop/config/delivery.conf`?
+      evidence: Your home directory is `/home/tester`.
       options:
         - id: cat-config
           text: "`cat ../config/delivery.conf`"
@@ -208,7 +209,7 @@ steps:
           explanation: "`cd` enters directories. It cannot open a file."
       hints:
         - For each path, decide where it starts.
-        - Your home directory is `/home/tester`.
+        - "`~` is short for your home directory."
         - "`logs` and `config` are side by side, inside `shop`."
       explanation: A path can start from where you are, from your home or from the top.
   - id: terminal-basics.read-settings

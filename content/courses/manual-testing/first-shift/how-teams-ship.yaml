@@ -73,7 +73,7 @@ steps:
     kind: task
     task:
       type: match
-      prompt: You spend a sprint with the day team. In which meeting does each remark belong?
+      prompt: Here are four remarks from a tester on the day team. In which meeting does each belong?
       pairs:
         - id: before-starting
           left: “If we take this on, allow two days to test it.”

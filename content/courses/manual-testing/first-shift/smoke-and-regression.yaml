@@ -132,7 +132,7 @@ steps:
     task:
       type: multi
       prompt: The fix works. Which two regression tests deserve your remaining time most?
-      evidence: Tomas says, “I changed how the typed code is read. The same code is used to find the coupon, and to check that each customer uses it only once.”
+      evidence: Tomas says, “I changed the line that reads what the customer types. Its result is used to find the coupon, and to check that each customer uses it only once.”
       options:
         - id: capitals
           text: The coupon still works when typed in capitals

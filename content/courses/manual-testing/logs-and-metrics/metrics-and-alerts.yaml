@@ -219,7 +219,8 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: One checkout in ten uses a wallet, and Dele expects 12,000 checkouts in the sale. How many would have the long wait?
+      prompt: Dele expects 12,000 checkouts in the sale. How many would have the long wait?
+      evidence: One checkout in ten uses a wallet. In the trial, all of those were slow, and no others were.
       accepted: ["1200", "1 200", "1200 checkouts", "about 1200", "1200 customers"]
       mistakes:
         - answers: ["600"]
@@ -227,7 +228,7 @@ steps:
         - answers: ["120"]
           explanation: That is one in a hundred.
       hints:
-        - Every wallet checkout was slow.
+        - Which group of checkouts is slow?
         - You need the size of that group during the sale.
         - Divide the expected checkouts by ten.
       explanation: About 1,200 checkouts would have the long wait. That number helps Dele more than “p95 is high”.

@@ -120,7 +120,7 @@ steps:
       text: In UTC, it was {{time}} on {{day}}.
       gaps:
         - id: time
-          accepted: ["02:47", "2:47", "0247", "02.47", "2.47", "2:47 am", "02:47 am", "2:47am", "02:47:00"]
+          accepted: ["02:47", "2:47", "0247", "02.47", "2.47", "2:47 am", "02:47 am", "2:47am", "02:47am", "2:47 a.m.", "02:47 a.m.", "02:47:00", "02:47Z", "02:47 UTC", "2:47 UTC"]
           explanation: 21:47 plus five hours passes midnight and reaches 02:47.
           mistakes:
             - answers: ["16:47", "4:47 pm"]

@@ -205,6 +205,7 @@ steps:
     task:
       type: single
       prompt: Tomas changes payments to recognize a repeated charge. Which test on staging confirms the fix?
+      evidence: Payments normally answers in under a second. Orders waits 3 seconds for it, and then tries again.
       options:
         - id: slow-payments
           text: Slow payments to 4 seconds, pay once, count the charges
@@ -221,7 +222,7 @@ steps:
           explanation: The screen never showed the double charge.
       hints:
         - A retest must be something that failed on the old build.
-        - Orders tries again only after waiting 3 seconds.
+        - What had to happen before orders sent the second charge?
         - Cause the retry, then look at what harmed the customer.
       explanation: Recreate the slow answer, and check that exactly one charge exists.
 resolution:

@@ -87,13 +87,13 @@ steps:
       text: Version 1.2 crashed for {{old}}% of its users, and version 1.3 for {{new}}%.
       gaps:
         - id: old
-          accepted: ["1", 1%, "1.0"]
+          accepted: ["1", 1%, "1.0", one]
           explanation: 180 of 18,000 is one in a hundred.
           mistakes:
             - answers: ["10", "0.01"]
               explanation: Divide 180 by 18,000, and multiply by 100.
         - id: new
-          accepted: ["8", 8%, "8.0"]
+          accepted: ["8", 8%, "8.0", eight]
           explanation: 160 of 2,000 is eight in a hundred.
           mistakes:
             - answers: ["0.8", "0.08"]
@@ -151,7 +151,7 @@ steps:
           text: Install version 1.3 over it
           explanation: Do not uninstall, or the data is lost.
         - id: open-app
-          text: Open the app
+          text: Open the upgraded app
           explanation: The new code now meets the old data.
       hints:
         - Which version did these customers have yesterday?

@@ -19,7 +19,7 @@ steps:
       | [Native](term:native) | The platform's own controls | Usually by an update |
       | [Hybrid](term:hybrid) | Web pages inside an installed app | Either way |
 
-      Ask which kind you have. Many apps mix them, and the joins are good places to test: does a web page inside the app know that you are signed in?
+      Ask which kind you have. Many apps mix them, so test the places where two kinds meet: does a web page inside the app know that you are signed in?
 
       In every report, give the phone's model, its system version and the app's version.
   - id: mobile-first-checks.first-checks
@@ -273,7 +273,7 @@ questions:
         text: 9 and 10
         explanation: Version 9 is not supported, and the new end is untried.
   - id: mobile-first-checks.question-hybrid-join
-    prompt: An app's Help screen is a web page inside the app. Which check is about the join between the two?
+    prompt: An app's Help screen is a web page inside the app. Which check is about how the two work together?
     options:
       - id: whether-help
         text: Whether Help knows that you are signed in to the app

@@ -198,26 +198,29 @@ steps:
     kind: task
     task:
       type: gap
-      prompt: Tomas's fix checks the order once the connection returns. Write “paid” or “unpaid” for what the app should then show.
-      text: If the request was lost, the order is {{request}}. If only the response was lost, the order is {{response}}.
+      prompt: Show Tomas why it matters. How many times does this customer pay in each case?
+      evidence: She sees “Payment failed”, waits for the tunnel to end, and orders the blanket again. This time, nothing is lost.
+      text: "Payments, if her first request was lost: {{request}}. Payments, if only its response was lost: {{response}}."
       gaps:
         - id: request
-          accepted: [unpaid, not paid]
-          explanation: The server never heard of the payment.
+          accepted: ["1", one, once, 1 time, 1 payment]
+          explanation: The server never heard of the first order, so only the second is paid.
           mistakes:
-            - answers: [paid]
-              explanation: The request never reached the server.
+            - answers: ["2", two, twice]
+              explanation: The first request never reached the server, so it took no money.
+            - answers: ["0", zero, none]
+              explanation: Count her second order too. It went through.
         - id: response
-          accepted: [paid]
-          explanation: The server did the work before its answer was lost.
+          accepted: ["2", two, twice, 2 times, 2 payments]
+          explanation: The server took the first payment before its answer was lost, and then took the second.
           mistakes:
-            - answers: [unpaid, not paid]
-              explanation: That is the old mistake. The server had already taken the money.
+            - answers: ["1", one, once]
+              explanation: That is what the app believes. The server had already taken the first payment.
       hints:
-        - The server holds the truth.
-        - In which case did it hear from the app?
+        - Count what the server did, and not what the app said.
+        - In which case did the server hear about her first order?
         - Losing an answer does not undo the work.
-      explanation: Retest both cases, because a fix for one can break the other.
+      explanation: The app shows the same message in both cases, so the customer cannot know whether it is safe to order again.
 resolution:
   time: 01:35
   title: Light at the end

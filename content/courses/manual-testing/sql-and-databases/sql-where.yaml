@@ -299,7 +299,7 @@ questions:
         text: Its stock has gone below zero
         explanation: That would be stored as a negative number.
   - id: sql-where.question-threshold
-    prompt: Delivery is free from $75.00. Which filter finds every order with a subtotal of that much or more?
+    prompt: Delivery is free from $75.00. Which filter finds the orders with a subtotal of that much or more, and no others?
     options:
       - id: inclusive
         text: "`subtotal_cents >= 7500`"

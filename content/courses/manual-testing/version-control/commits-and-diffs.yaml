@@ -5,7 +5,7 @@ minutes: 10
 brief:
   time: "23:50"
   sender: warehouse
-  message: I packed a test order from staging. $80 of goods, $10 coupon, free delivery. Last week that box paid $5 to travel. Tomas says nobody touched the delivery rules. Something did.
+  message: I was reading a test order on staging. $80 of goods, $10 coupon, free delivery. Last week a box like that paid $5 to travel. Tomas says nobody touched the delivery rules. Something did.
 steps:
   - id: commits-and-diffs.history
     kind: image

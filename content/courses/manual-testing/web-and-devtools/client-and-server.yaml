@@ -6,7 +6,7 @@ scenario: hidden-errors
 brief:
   time: "22:20"
   sender: product-manager
-  message: The sale email goes to forty thousand people at midnight! Small thing, though. I clicked its big button, and I got a gray page with a sad face. Is the whole shop down? Should I wake Tomas?
+  message: The next sale email goes to forty thousand people at midnight! Small thing, though. I clicked its big button, and I got a gray page with a sad face. Is the whole shop down? Should I wake Tomas?
 steps:
   - id: client-and-server.two-programs
     kind: text

@@ -6,7 +6,7 @@ scenario: hidden-errors
 brief:
   time: 01:15
   sender: developer
-  message: Report here says “gift wrap box does nothing”. That's the whole report. I tick it, the total goes up, lovely. If it's really broken, the browser will have complained somewhere. Bring me the complaint.
+  message: Report here says “gift wrap box does nothing”. That's the whole report. I select it, and the total goes up. If it's really broken, the browser will have complained somewhere. Bring me the complaint.
 steps:
   - id: devtools-console.scripts
     kind: text
@@ -22,7 +22,7 @@ steps:
       | ==Work out the price== | Exception |
       | Show the new total | Never runs |
 
-      The customer often sees no message, only a button that does nothing or a spinner that never stops.
+      The customer often sees no message, only a button that does nothing, or a “please wait” spinner that never stops.
   - id: devtools-console.levels
     kind: image
     title: Where the browser complains
@@ -90,7 +90,7 @@ steps:
             - answers: [form.js, search.js]
               explanation: That code only called the code that stopped.
         - id: line
-          accepted: ["14"]
+          accepted: ["14", fourteen, line 14]
           explanation: The number after the file's name is the line.
           mistakes:
             - answers: ["8", "52"]

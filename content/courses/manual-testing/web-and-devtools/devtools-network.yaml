@@ -113,7 +113,7 @@ steps:
         | Banner | 300 ms | 900 ms |
         | Offers | 300 ms | 500 ms |
         | Stock | 800 ms | 700 ms |
-      accepted: ["1500", 1500 ms, 1500ms, "1,500 ms", 1500 milliseconds]
+      accepted: ["1500", "1 500", 1500 ms, 1500ms, "1,500 ms", 1500 milliseconds]
       mistakes:
         - answers: ["2400", 2400 ms]
           explanation: That adds all four, but some of them run at the same time.
