@@ -37,7 +37,7 @@ sections:
       | Critical | Many cannot buy, large sums go wrong, or private data is exposed |
       | High | Ordinary orders lose money, or a main feature fails with no way around |
       | Medium | There is a way around, or the loss is small and rare |
-      | Low | It looks wrong, and nothing is lost |
+      | Low | It looks wrong or annoys, and nothing is lost |
 
       **Severity** is the harm. **Priority** is how soon the team fixes it.
   - title: After the fix

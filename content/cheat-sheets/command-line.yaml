@@ -16,7 +16,7 @@ sections:
       | `less app.log` | Pages through; `q` quits |
       | `tail -f app.log` | Follows new lines |
 
-      Tab completes a name, and Ctrl C stops a command. `rm` deletes for good, with no trash.
+      Tab completes a name, and Ctrl+C stops a command. `rm` deletes for good, with no trash.
   - title: Search with grep
     body: |
       | Flag | Does |
@@ -37,7 +37,7 @@ sections:
       - label: The last five errors
         language: bash
         code: grep ERROR app.log | tail -n 5
-      - label: Count each second word
+      - label: Count the lines of each log level
         language: bash
         code: |
           cut -d ' ' -f 2 app.log |

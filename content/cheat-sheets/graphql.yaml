@@ -38,7 +38,7 @@ sections:
     body: |
       | Type | Means |
       | --- | --- |
-      | `Int` | A number or null |
+      | `Int` | A whole number, or null |
       | `Int!` | Never null |
       | `[Int!]` | The list may be null, its items not |
       | `[Int!]!` | Neither may be null; it can be empty |

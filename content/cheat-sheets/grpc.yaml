@@ -46,7 +46,7 @@ sections:
       | 16 UNAUTHENTICATED | Not signed in |
   - title: Traps
     body: |
-      - Without `optional`, a missing number, text or boolean reads as `0`, `""` or `false`.
+      - A missing number, text or boolean reads as `0`, `""` or `false`. Without `optional`, you cannot tell that from a value that was sent.
       - After DEADLINE_EXCEEDED, the server may still have done the work.
       - A stream can send good messages and then fail. Check its final status.
       - Adding a field is safe. Changing or reusing a field's number is not.

@@ -19,7 +19,7 @@ sections:
 
       | Do this | Expect |
       | --- | --- |
-      | Take a call | The same screen afterwards |
+      | Take a call | The same screen afterward |
       | Rotate the phone | Typed text stays |
       | Airplane mode | A clear message and a retry |
       | Wi-Fi to mobile data | No second order |

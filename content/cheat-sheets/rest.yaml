@@ -23,7 +23,7 @@ sections:
 
       Repeat this for every method. Also send fields that the caller must not set, such as a price.
   - title: Retries
-    body: A timeout does not mean that nothing happened. Send one key twice, and expect one order.
+    body: A timeout does not mean that nothing happened. Send the request twice with the same `Idempotency-Key`, and expect one order.
     snippets:
       - label: An order that is safe to retry
         language: http

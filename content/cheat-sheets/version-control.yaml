@@ -21,7 +21,7 @@ sections:
     snippets:
       - label: The files that this branch changes
         language: bash
-        code: git diff --stat main...HEAD
+        code: git diff --stat origin/main...HEAD
       - label: The latest commit, with its diff
         language: bash
         code: git show HEAD

@@ -13,18 +13,18 @@ sections:
       | Did a script fail? | Console |
       | What was sent and received? | Network |
       | What is stored here? | Application |
-      | How is it on a small screen? | Device toolbar |
+      | How is it on a small screen? | Device mode |
   - title: Chrome shortcuts
     body: |
       | To | Windows | Mac |
       | --- | --- | --- |
       | Open DevTools | F12 | Cmd Opt I |
       | Pick an element | Ctrl Shift C | Cmd Shift C |
-      | Device toolbar | Ctrl Shift M | Cmd Shift M |
+      | Device mode, with DevTools open | Ctrl Shift M | Cmd Shift M |
       | Hard reload | Ctrl Shift R | Cmd Shift R |
   - title: In the Network panel
     body: |
-      Open it **before** you act. Turn on **Preserve log** to keep requests across pages.
+      Open it **before** you act. Turn on **Keep log**, called Preserve log in older versions, to keep requests across pages.
 
       | You see | Look next at |
       | --- | --- |
@@ -53,7 +53,7 @@ sections:
         code: |
           document.documentElement.scrollWidth >
             document.documentElement.clientWidth
-  - title: Five-minute access check
+  - title: Five-minute accessibility check
     body: |
       - Reach and use everything with Tab, Enter and Space.
       - The focus is always visible.

@@ -20,8 +20,8 @@ items:
     answer: "7"
     alternatives: [7 characters]
     explanation: 8 is the first valid length, and lengths move in steps of one.
-  - prompt: How long is the shortest gift note that is refused?
-    evidence: A gift note has at most 120 characters.
+  - prompt: How long is the shortest instruction that is refused?
+    evidence: A delivery instruction has at most 120 characters.
     answer: "121"
     alternatives: [121 characters]
     explanation: “At most” includes 120 itself.
@@ -73,7 +73,7 @@ items:
     evidence: A page shows 12 products. Give the smallest number.
     answer: "13"
     explanation: 12 products fill one page exactly. An empty second page at 12 is a common bug.
-  - prompt: What is the most products that fit on three pages?
+  - prompt: How many products, at most, fit on three pages?
     evidence: A page shows 12 products.
     answer: "36"
     explanation: Three full pages hold 3 × 12. Test 36 and 37.
@@ -87,12 +87,12 @@ items:
     answer: "13:59"
     alternatives: ["13.59", "1359"]
     explanation: “Before” leaves 14:00 out, and the step is one minute.
-  - prompt: What is the smallest value that enters this branch?
+  - prompt: What is the smallest value that makes this condition true?
     evidence: "`if (quantity > 6)`, where `quantity` is a whole number"
     answer: "7"
     explanation: "`>` leaves 6 out. With `>=` the answer would be 6."
-  - prompt: What is the largest value that enters this branch?
-    evidence: "`if (cents <= 4999)`"
+  - prompt: What is the largest value that makes this condition true?
+    evidence: "`if (cents <= 4999)`, where `cents` is a whole number"
     answer: "4999"
     explanation: "`<=` includes the limit itself."
   - prompt: At which subtotal, in cents, does the code break the rule?

@@ -11,7 +11,7 @@ choices:
   - { id: console, text: Console, meaning: The Console shows script errors and messages. It also runs JavaScript. }
   - { id: network, text: Network, meaning: "Network shows each request, its response and its timing." }
   - { id: application, text: Application, meaning: Application shows and edits what the site has stored in the browser. }
-  - { id: device, text: Device toolbar, meaning: The device toolbar imitates another screen's size and touch input. }
+  - { id: device, text: Device mode, meaning: Device mode imitates another screen's size and touch input. }
 items:
   - evidence: You need the exact color and font size of the price.
     answer: elements
@@ -81,7 +81,7 @@ items:
     explanation: Choose Responsive, and type the width.
   - evidence: The menu is said to break when a phone is turned sideways.
     answer: device
-    explanation: Pick a phone and rotate it. Confirm on a real phone afterwards.
+    explanation: Pick a phone and rotate it. Confirm on a real phone afterward.
   - evidence: A tooltip opens on hover. You want to try it with imitated touch instead of a mouse.
     answer: device
     explanation: In a mobile view, clicks become taps and nothing hovers.

@@ -15,7 +15,7 @@ items:
   - evidence: The Pay button does nothing, in every browser.
     answer: critical
     explanation: Nobody can buy.
-  - evidence: Changing the order number in the address shows another customer's name and street.
+  - evidence: Changing the order number in a page's URL shows another customer's name and street.
     answer: critical
     explanation: Private data is exposed, however few people have noticed.
   - evidence: Every card is charged 100 times the order's total.

@@ -13,7 +13,7 @@ evidence: |
   | 6001 | 2499 | NULL |
   | 6002 | 5000 | NIGHT10 |
   | 6003 | 7500 | NULL |
-  | 6004 | 5000 | MOON5 |
+  | 6004 | 5000 | SPRING5 |
   | 6005 | 9998 | NIGHT10 |
 hint: Test each row against the query, one at a time. A comparison with NULL is never true.
 items:
@@ -95,7 +95,7 @@ items:
       ```sql
       SELECT * FROM orders
       WHERE coupon_code
-        NOT IN ('MOON5', NULL);
+        NOT IN ('SPRING5', NULL);
       ```
     answer: "0"
     explanation: With a NULL in the list, `NOT IN` is never true for any row.
@@ -105,7 +105,7 @@ items:
       WHERE coupon_code LIKE '%N%';
       ```
     answer: "3"
-    explanation: "`%` stands for any text, or none. Both NIGHT10 and MOON5 hold an N."
+    explanation: "`%` stands for any text, or none. Both NIGHT10 and SPRING5 hold an N."
   - evidence: |
       ```sql
       SELECT * FROM orders
@@ -126,7 +126,7 @@ items:
       FROM orders;
       ```
     answer: "3"
-    explanation: NIGHT10, MOON5 and one row for NULL.
+    explanation: NIGHT10, SPRING5 and one row for NULL.
   - evidence: |
       ```sql
       SELECT total_cents FROM orders
@@ -157,7 +157,7 @@ items:
       FROM orders;
       ```
     answer: "2"
-    explanation: NIGHT10 and MOON5. NULL is not counted.
+    explanation: NIGHT10 and SPRING5. NULL is not counted.
   - prompt: Which number does this return?
     evidence: |
       ```sql

@@ -17,7 +17,7 @@ items:
   - evidence: The shop delivers to 40 countries in three price zones. You have time for three orders.
     answer: classes
     distractors: [boundaries, pairwise, states]
-    explanation: Countries in one zone are treated alike, and they have no order, so there is no edge.
+    explanation: Countries in one zone are treated alike, and they do not form a range, so there is no edge.
   - evidence: A review accepts JPEG and PNG files, and refuses every other type.
     answer: classes
     distractors: [boundaries, states, pairwise]
@@ -38,7 +38,7 @@ items:
     answer: boundaries
     distractors: [classes, table, pairwise]
     explanation: The two differ only at the limit. A value from the middle of a group misses it.
-  - evidence: The longest gift note has just changed from 100 to 120 characters.
+  - evidence: The longest delivery instruction has just changed from 100 to 120 characters.
     answer: boundaries
     distractors: [table, states, pairwise]
     explanation: Test 120 and 121, and check that 101 now works.
