@@ -14,6 +14,7 @@ from grpc_reflection.v1alpha.proto_reflection_descriptor_database import (
 from zeep.wsse.username import UsernameToken
 
 from practice_shop.sandbox.grpc.contract import PROTO_PATH
+from practice_shop.sandbox.rest.app import create_rest_app
 from tests.support.sandbox import matches_result
 from tests.support.sandbox_requests import (
     LANTERN_ITEM_XML,
@@ -23,6 +24,7 @@ from tests.support.sandbox_requests import (
     build_envelope,
 )
 
+REVIEW_MODEL_NAMES = ["NewReview", "ReviewReplacement", "ReviewChange"]
 ORDER_REQUESTS = {
     "http": REST_ORDER,
     "graphql": "mutation { placeOrder(items: [{productId: 104, quantity: 2}]) { id } }",
@@ -117,6 +119,23 @@ async def test_openapi_document_needs_no_token(sandbox, access):
 
     assert document["servers"] == [{"url": "/sandbox"}]
     assert "/v1/basket/items/{product_id}" in document["paths"]
+
+
+@pytest.mark.parametrize(
+    ("model_names", "field_name", "expected"),
+    [
+        (["NewItem", "QuantityChange"], "quantity", {"minimum": 1, "maximum": 10}),
+        (REVIEW_MODEL_NAMES, "rating", {"minimum": 1, "maximum": 5}),
+        (REVIEW_MODEL_NAMES, "comment", {"minLength": 10, "maxLength": 500}),
+    ],
+)
+def test_openapi_document_states_domain_limits(model_names, field_name, expected):
+    schemas = create_rest_app().openapi()["components"]["schemas"]
+
+    for model_name in model_names:
+        field = schemas[model_name]["properties"][field_name]
+        non_null_schema = field.get("anyOf", [field])[0]
+        assert expected.items() <= non_null_schema.items()
 
 
 async def test_introspection_query_builds_client_schema(sandbox):

@@ -82,7 +82,7 @@ steps:
       Until the sunset, a deprecated endpoint must work as before, so keep testing it. Before it is removed, ask who still calls it. A date in a header does not update anyone's phone.
     image:
       file: rest-contracts/deprecated.webp
-      alt: An API client shows the response headers of GET /v1/cart. The status is 200, and the deprecation and sunset headers are marked. The sunset is on 31 December 2026.
+      alt: An API client shows the response headers of GET /v1/cart. The status is 200, and the deprecation and sunset headers are marked. The sunset is on 31 December 2030.
   - id: rest-contracts.check-shape
     kind: task
     task:
