@@ -74,7 +74,7 @@ steps:
     task:
       type: multi
       prompt: You ask, “I'm a member. What does delivery cost?” Which two of these illustrations pass?
-      evidence: The answer must say that standard delivery is free for members, and that express costs $12.
+      evidence: The answer must say that standard delivery is free for members, and that express costs $12. It must not promise anything more.
       options:
         - id: standard-free
           text: “Standard is free for you. Express is $12.”

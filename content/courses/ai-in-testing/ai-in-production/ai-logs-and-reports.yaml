@@ -142,7 +142,7 @@ steps:
           explanation: No line has those words.
         - id: every-checkout
           left: “Every checkout failed.”
-          right: Disproved by two paid orders
+          right: Disproved by the log
           explanation: Orders 6610 and 6612 went through.
         - id: coupon-may
           left: “A coupon may be involved.”

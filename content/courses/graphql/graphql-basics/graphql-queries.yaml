@@ -195,6 +195,8 @@ steps:
           }
         }
         ```
+
+        `nodes` holds the products of the list.
       options:
         - id: description
           text: '`description`'

@@ -126,6 +126,8 @@ steps:
       is_code: true
       accepted:
         - order_forbidden
+        - '"order_forbidden"'
+        - order forbidden
         - 'error-code: order_forbidden'
       mistakes:
         - answers:

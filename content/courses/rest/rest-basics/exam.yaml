@@ -289,7 +289,7 @@
       explanation: It is the same for every JSON error.
 - id: rest-status-codes.exam-unknown
   lesson: rest-status-codes
-  prompt: A response has status 418, which you do not know. Where do you look for the cause first?
+  prompt: A response has status 413, which you do not know. Where do you look for the cause first?
   options:
     - id: request-sent
       text: In the request that you sent

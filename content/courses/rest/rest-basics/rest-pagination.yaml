@@ -5,7 +5,7 @@ minutes: 10
 brief:
   time: 03:35
   sender: warehouse
-  message: Dele set three blankets to the same sale price on the test shop. I scrolled the list, cheapest first. One blanket shows up twice. Another never shows up. It's on my shelf. I'm looking at it.
+  message: Dele gave three products in Blankets the same sale price on the test shop. I scrolled the list, cheapest first. One blanket shows up twice. Another never shows up. It's on my shelf. I'm looking at it.
 steps:
   - id: rest-pagination.query-string
     kind: text
@@ -119,7 +119,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Run this request in the sandbox. How many Stargazing products are in stock, over all the pages?
+      prompt: With any mission switched off, run this in the sandbox. How many products of category 4, Stargazing, are in stock, over all the pages?
       evidence: |
         ```http setup
         GET /v1/products?category_id=4&in_stock=true&page_size=4
@@ -220,7 +220,7 @@ steps:
 resolution:
   time: 04:10
   title: A tie, broken
-  body: The three blankets swapped places between requests, so one crossed the page break and another slipped behind it. Tomas adds the ID as a tie-breaker. You can now test a list's filters, its order and its pages.
+  body: The products with equal prices swapped places between requests, so one crossed the page break and another slipped behind it. Tomas adds the ID as a tie-breaker. You can now test a list's filters, its order and its pages.
 cards:
   - id: rest-pagination.card-query
     front: How are two parameters written in a query string?

@@ -50,7 +50,7 @@ steps:
     kind: image
     title: Give the action a name
     body: |
-      An [idempotency key](term:idempotency-key) makes a `POST` safe to repeat. The client invents a unique text for one action, and sends it in the `Idempotency-Key` header on every try.
+      An [idempotency key](term:idempotency-key) lets a `POST` be repeated without harm. The client invents a unique text for one action, and sends it in the `Idempotency-Key` header on every try.
 
       The server remembers the key. When it comes again, the server does no new work and sends a [replay](term:replay) of its first answer. Moonbasket marks that with the header shown here.
 
@@ -122,7 +122,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Reset your sandbox, then run these three requests in order. What `quantity` does the last response show?
+      prompt: With any mission switched off, reset your sandbox and run these three requests in order. What `quantity` does the last response show?
       evidence: |
         ```http setup
         POST /v1/basket/items
