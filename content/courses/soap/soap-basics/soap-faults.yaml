@@ -218,7 +218,7 @@ steps:
     kind: task
     task:
       type: single
-      prompt: You group the hour's 400 responses. What do you tell Tomas?
+      prompt: You group the hour's four hundred responses. What do you tell Tomas?
       evidence: |
         | Count | Fault code | Detail |
         | --- | --- | --- |

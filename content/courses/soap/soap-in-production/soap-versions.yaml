@@ -119,7 +119,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Run this SOAP 1.2 request for another customer's order. What is the HTTP status code?
+      prompt: With any mission switched off, run this SOAP 1.2 request for another customer's order. What is the HTTP status code?
       evidence: |
         ```xml setup
         <soap:Envelope xmlns:soap=

@@ -106,6 +106,7 @@ steps:
         ```
       accepted:
         - "8625"
+        - 8625 cents
       mistakes:
         - answers:
             - "17250"

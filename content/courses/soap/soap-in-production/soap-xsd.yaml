@@ -16,7 +16,7 @@ steps:
 
       The free tool `xmllint` checks a file against a schema. This request is well-formed, but its `Id` is not a number. Give the tool the element from inside the Body, since the shop's schema does not describe the envelope.
 
-      Validate responses too. A service can break its own contract.
+      Validate responses too. A service can break its own contract, such as by sending an `xs:dateTime` that is not written like `2026-09-30T23:15:00`.
     image:
       file: soap-xsd/validate.webp
       alt: A terminal runs xmllint with the shop's schema on a request whose Id is the word lantern. The marked error says that lantern is not a valid xs:int.
@@ -31,6 +31,8 @@ steps:
       | `Quantity` | `minInclusive`, `maxInclusive` | 1 to 10 |
       | `Delivery` | `enumeration` | `standard` or `express` |
       | `Reference` | `pattern` | `[A-Z]{2}-[0-9]{4}` |
+
+      An inclusive limit allows its own value, and an exclusive one does not.
 
       In the pattern, `[A-Z]{2}` means two capital letters, and `[0-9]{4}` four digits. It must match the whole value. Test just inside and just outside each rule:
 

@@ -70,6 +70,7 @@ steps:
         ```
       accepted:
         - already_authenticated
+        - '"already_authenticated"'
         - already authenticated
       mistakes:
         - answers:

@@ -137,6 +137,7 @@ steps:
       accepted:
         - "8"
         - eight
+        - id 8
       mistakes:
         - answers:
             - "9"

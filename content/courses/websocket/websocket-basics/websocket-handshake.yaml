@@ -104,6 +104,7 @@ steps:
       prompt: 200 open trackers each poll every 5 seconds. How many requests does the server get in one minute?
       accepted:
         - "2400"
+        - 2400 requests
         - 2 400
       mistakes:
         - answers:

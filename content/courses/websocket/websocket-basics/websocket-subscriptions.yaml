@@ -84,7 +84,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Reset your sandbox and run this. What `stock` does the event report?
+      prompt: With any mission switched off, reset your sandbox and run this. What `stock` does the event report?
       evidence: |
         ```websocket setup
         {"type": "subscribe",

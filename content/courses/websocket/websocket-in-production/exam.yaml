@@ -71,7 +71,7 @@
   prompt: Events never arrive late on your quiet test server. How do you test the page's handling of that?
   options:
     - id: have-mock
-      text: Have a mock server send 2 before 1
+      text: Have a test tool send event 2 before 1
       correct: true
       explanation: You control the order of sending.
     - id: slow-whole

@@ -57,13 +57,15 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Run this message, which makes the sandbox end your connection. What reason text comes with the close code?
+      prompt: With any mission switched off, run this message, which makes the sandbox end your connection. What reason text comes with the close code?
       evidence: |
         ```websocket setup
         {"type": "restart"}
         ```
       accepted:
         - restarting
+        - '"restarting"'
+        - 1012 restarting
       mistakes:
         - answers:
             - "1012"
@@ -141,7 +143,7 @@ steps:
           text: Confirm that heartbeats are arriving
           explanation: Begin with a healthy connection.
         - id: make-test
-          text: Make a test proxy drop all traffic, and start a timer
+          text: Make a tool drop all traffic silently, and start a timer
           explanation: No close frame gets through.
         - id: stop-timer
           text: Stop the timer when the page shows Offline

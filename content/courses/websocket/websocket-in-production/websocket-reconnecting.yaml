@@ -65,7 +65,7 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: Reset your sandbox and run this. What is the `status` of the first event that is replayed?
+      prompt: With any mission switched off, reset your sandbox and run this. What is the `status` of the first event that is replayed?
       evidence: |
         ```websocket setup
         {"type": "place_order", "items": [
@@ -86,6 +86,7 @@ steps:
         ```
       accepted:
         - packed
+        - '"packed"'
       mistakes:
         - answers:
             - paid
