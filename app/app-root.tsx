@@ -8,6 +8,7 @@ import { RootNavigator } from "@/app/navigation/root-navigator";
 import { UiProvider } from "@/components/ui/ui-provider";
 import { DataProvider } from "@/hooks/data-provider";
 import { useAppFonts } from "@/hooks/use-app-fonts";
+import { usePendingLink } from "@/hooks/use-pending-link";
 import type { Services } from "@/lib/services/services";
 
 // RootNavigator hides the splash screen once the first screen is ready.
@@ -15,13 +16,14 @@ void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot({ services }: { services: Services }) {
   const areFontsReady = useAppFonts();
+  const pendingLink = usePendingLink(services);
   return (
     <DataProvider services={services}>
       <ErrorBoundary
         FallbackComponent={CrashScreen}
         onError={(error) => services.reportError(error)}
       >
-        <UiProvider>{areFontsReady && <RootNavigator />}</UiProvider>
+        <UiProvider>{areFontsReady && <RootNavigator pendingLink={pendingLink} />}</UiProvider>
       </ErrorBoundary>
     </DataProvider>
   );

@@ -5,14 +5,19 @@ import { Platform, TextInput } from "react-native";
 
 import { AppRoot } from "@/app/app-root";
 import { createFakeStoreBilling } from "@/dev/billing/fake-store-billing";
+import { subscribeToBrowserLinks } from "@/dev/stand-ins/browser-links";
 import { browserRecorder } from "@/dev/stand-ins/browser-recorder";
 import { browserSharing } from "@/dev/stand-ins/browser-sharing";
+import { BrowserTimePicker } from "@/dev/stand-ins/browser-time-picker";
 import { browserTokenStore } from "@/dev/stand-ins/browser-token-store";
 import { IframeWebView } from "@/dev/stand-ins/iframe-web-view";
 import { requestFakeIdentity } from "@/dev/stand-ins/fake-identity";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
+import { createStubReminderScheduler } from "@/dev/stand-ins/stub-reminder-scheduler";
+import { createStubWidgetPublisher } from "@/dev/stand-ins/stub-widget-publisher";
 import { createDeviceServices } from "@/lib/services/device-services";
 import type { Services } from "@/lib/services/services";
+import { registerAndroidWidgets } from "@/widgets/android-widgets";
 
 const isBrowser = Platform.OS === "web";
 
@@ -30,6 +35,10 @@ function createBrowserStandIns(): Partial<Services> {
     tokenStore: browserTokenStore,
     WebView: IframeWebView,
     sharing: browserSharing,
+    widgetPublisher: createStubWidgetPublisher(),
+    reminderScheduler: createStubReminderScheduler(),
+    TimePicker: BrowserTimePicker,
+    subscribeToLinks: subscribeToBrowserLinks,
     describeDevice: () => "Browser preview",
     imageCache: createMemoryImageCache((bytes) => URL.createObjectURL(new Blob([bytes]))),
   };
@@ -47,4 +56,5 @@ const services: Services = {
   ...(isBrowser && createBrowserStandIns()),
 };
 
+registerAndroidWidgets();
 registerRootComponent(() => createElement(AppRoot, { services }));

@@ -1,4 +1,4 @@
-/** Renders the app icons and the splash image in assets/ from assets/mascot.svg. */
+/** Renders the icons, the splash image and the widgets' mascot in assets/ from assets/mascot.svg. */
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
@@ -9,7 +9,7 @@ import { getChromiumOptions } from "./chromium";
 import { REPOSITORY_ROOT } from "./repository";
 
 const ASSETS_DIRECTORY = path.join(REPOSITORY_ROOT, "assets");
-const IMAGE_SIZE = 1024;
+const DEFAULT_IMAGE_SIZE = 1024;
 const HERO_GRADIENT = `linear-gradient(150deg, ${gradients.card.join(", ")})`;
 
 // Android tints a themed icon by its alpha channel, so the mascot is reduced to a luminance mask.
@@ -29,6 +29,7 @@ type ImageDefinition = {
   mascotScale: number;
   background?: string;
   isMonochrome?: boolean;
+  size?: number;
 };
 
 // Android guarantees only a central circle, 61% of the canvas wide, of an adaptive icon.
@@ -38,6 +39,8 @@ const IMAGES: ImageDefinition[] = [
   { fileName: "adaptive-icon-foreground.png", mascotScale: 0.6 },
   { fileName: "adaptive-icon-monochrome.png", mascotScale: 0.6, isMonochrome: true },
   { fileName: "splash.png", mascotScale: 0.9 },
+  { fileName: "notification-icon.png", mascotScale: 1, isMonochrome: true, size: 96 },
+  { fileName: "widget-mascot.png", mascotScale: 1, size: 180 },
 ];
 
 function buildHtml(mascotSvg: string, image: ImageDefinition): string {
@@ -55,8 +58,10 @@ function buildHtml(mascotSvg: string, image: ImageDefinition): string {
 async function renderImages(): Promise<void> {
   const mascotSvg = readFileSync(path.join(ASSETS_DIRECTORY, "mascot.svg"), "utf8");
   const browser = await chromium.launch(getChromiumOptions());
-  const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
+  const page = await browser.newPage();
   for (const image of IMAGES) {
+    const { size = DEFAULT_IMAGE_SIZE } = image;
+    await page.setViewportSize({ width: size, height: size });
     await page.setContent(buildHtml(mascotSvg, image));
     await page.screenshot({
       path: path.join(ASSETS_DIRECTORY, image.fileName),

@@ -12,7 +12,8 @@ export function LessonScreen({ route, navigation }: ScreenProps<"Lesson">) {
   return (
     <GlossaryProvider>
       <LessonPlayer
-        key={lessonId}
+        // A link can name another step of the lesson that is open.
+        key={`${lessonId}/${stepId}`}
         lesson={result.lesson}
         initialStepId={stepId}
         practiceTaskIds={practiceTaskIds}

@@ -6,6 +6,7 @@ import { GlossaryProvider } from "@/components/lesson/glossary-provider";
 import { LessonResolution } from "@/components/lesson/lesson-resolution";
 import { LessonStatus } from "@/components/lesson/lesson-status";
 import { SummaryStats } from "@/components/lesson/summary-stats";
+import { ReminderOffer } from "@/components/reminders/reminder-offer";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { GradientScreen } from "@/components/ui/gradient-screen";
@@ -64,6 +65,7 @@ export function LessonSummaryScreen({ route, navigation }: ScreenProps<"LessonSu
         <ScreenScroll>
           <LessonResolution resolution={resolution}>
             {progress?.finishedOn && <SummaryStats lessonId={lessonId} progress={progress} />}
+            <ReminderOffer />
           </LessonResolution>
         </ScreenScroll>
         <ActionBar>

@@ -10,6 +10,7 @@ import { SETTINGS_SCREENS } from "@/app/navigation/settings-screens";
 import { SLIDE_UP_OPTIONS, Stack } from "@/app/navigation/stack";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { PaywallScreen } from "@/app/paywall/paywall-screen";
+import { ReminderScreen } from "@/app/reminders/reminder-screen";
 
 export function SignedInNavigator() {
   return (
@@ -24,6 +25,7 @@ export function SignedInNavigator() {
         component={LessonSummaryScreen}
         options={{ animation: "fade" }}
       />
+      <Stack.Screen name="Reminder" component={ReminderScreen} />
       {REVIEW_SCREENS}
       {SETTINGS_SCREENS}
       {PRACTICE_SCREENS}

@@ -3,6 +3,7 @@ import { PlanCard } from "@/components/paywall/plan-card";
 import { PortfolioRow } from "@/components/practice/portfolio-row";
 import { ActivityCalendar } from "@/components/profile/activity-calendar";
 import { ProfileHeader } from "@/components/profile/profile-header";
+import { ReminderRow } from "@/components/reminders/reminder-row";
 import { SettingsRow } from "@/components/settings/settings-row";
 import { RejectedChangesNotice } from "@/components/sync/rejected-changes-notice";
 import { RowGroup } from "@/components/ui/row-group";
@@ -19,6 +20,7 @@ export function ProfileScreen() {
         <CertificateList />
         <RowGroup>
           <PortfolioRow />
+          <ReminderRow />
           <SettingsRow />
         </RowGroup>
         <PlanCard />

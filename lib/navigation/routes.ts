@@ -34,6 +34,7 @@ export type StackRoutes = {
   Certificate: { courseId: string; courseTitle: string };
   Lesson: { lessonId: string; stepId?: string; practiceTaskIds?: string[] };
   LessonSummary: { lessonId: string };
+  Reminder: undefined;
   Decks: undefined;
   CardSession: { cards: CardReference[] };
   Questions: undefined;

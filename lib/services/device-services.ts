@@ -7,14 +7,18 @@ import { AppState } from "react-native";
 import { unavailableBilling } from "@/lib/billing/unavailable-billing";
 import { requestDeviceIdentity } from "@/lib/services/device-identity";
 import { deviceRecorder } from "@/lib/services/device-recorder";
+import { deviceReminderScheduler } from "@/lib/services/device-reminder-scheduler";
 import { deviceSpeaker } from "@/lib/services/device-speaker";
 import { describeDevice } from "@/lib/services/describe-device";
 import { deviceSharing } from "@/lib/services/device-sharing";
 import { fileImageCache } from "@/lib/services/file-image-cache";
+import { NativeTimePicker } from "@/lib/services/native-time-picker";
 import { NativeWebView } from "@/lib/services/native-web-view";
 import { openWebSocket } from "@/lib/services/open-web-socket";
 import { secureTokenStore } from "@/lib/services/secure-token-store";
 import type { Services, Unsubscribe } from "@/lib/services/services";
+import { subscribeToLinks } from "@/lib/services/subscribe-to-links";
+import { deviceWidgetPublisher } from "@/widgets/widget-publisher";
 
 function reportError(error: unknown): void {
   console.warn(error);
@@ -51,10 +55,14 @@ export function createDeviceServices(apiUrl: string): Services {
     clock: { getTime: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? "UTC" },
     WebView: NativeWebView,
     sharing: deviceSharing,
+    widgetPublisher: deviceWidgetPublisher,
+    reminderScheduler: deviceReminderScheduler,
+    TimePicker: NativeTimePicker,
     describeDevice,
     generateUuid: randomUUID,
     subscribeToNetwork,
     subscribeToForeground,
+    subscribeToLinks,
     reportError,
   };
 }

@@ -2,8 +2,10 @@ import type { ComponentType } from "react";
 
 import type { RequestIdentity } from "@/lib/accounts/identity";
 import type { Billing } from "@/lib/billing/billing";
+import type { ReminderScheduler } from "@/lib/reminders/reminders";
 import type { Recorder } from "@/lib/voice/recorder";
 import type { Speaker } from "@/lib/voice/speaker";
+import type { WidgetPublisher } from "@/lib/widgets/snapshot";
 
 export type Unsubscribe = () => void;
 
@@ -60,6 +62,15 @@ export interface WebViewProps {
   onError: () => void;
 }
 
+export interface TimePickerProps {
+  /** `HH:mm`. */
+  time: string;
+  label: string;
+  onChange: (time: string) => void;
+  /** A picker that is a dialog has closed. The parent then stops rendering it. */
+  onClose: () => void;
+}
+
 /** The system's share sheet. Each method also resolves when the learner dismisses it. */
 export interface Sharing {
   /** Shares a self-contained page as a PDF. `name` is the file's name without an extension. */
@@ -85,12 +96,17 @@ export interface Services {
   clock: Clock;
   WebView: ComponentType<WebViewProps>;
   sharing: Sharing;
+  widgetPublisher: WidgetPublisher;
+  reminderScheduler: ReminderScheduler;
+  TimePicker: ComponentType<TimePickerProps>;
   /** The model and system version, for a bug report. */
   describeDevice(): string;
   generateUuid(): string;
   /** Calls `listener` with the current state, then on each change. */
   subscribeToNetwork(listener: (isOnline: boolean) => void): Unsubscribe;
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** Calls `listener` with the URL of the link or reminder that launched the app, then each later one. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
   /** Receives unexpected errors: those of background work, and crashes of a screen. */
   reportError(error: unknown): void;
 }

@@ -15,6 +15,7 @@ import notes from "@/locales/en/notes.json";
 import paywall from "@/locales/en/paywall.json";
 import practice from "@/locales/en/practice.json";
 import profile from "@/locales/en/profile.json";
+import reminders from "@/locales/en/reminders.json";
 import review from "@/locales/en/review.json";
 import sandbox from "@/locales/en/sandbox.json";
 import search from "@/locales/en/search.json";
@@ -23,6 +24,7 @@ import settings from "@/locales/en/settings.json";
 import tasks from "@/locales/en/tasks.json";
 import voice from "@/locales/en/voice.json";
 import welcome from "@/locales/en/welcome.json";
+import widgets from "@/locales/en/widgets.json";
 
 /** One namespace per feature. */
 export const en = {
@@ -43,6 +45,7 @@ export const en = {
   paywall,
   practice,
   profile,
+  reminders,
   review,
   sandbox,
   search,
@@ -51,4 +54,5 @@ export const en = {
   tasks,
   voice,
   welcome,
+  widgets,
 };

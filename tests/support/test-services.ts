@@ -5,8 +5,17 @@ import { type CannedServer, createCannedServer } from "@/dev/canned-server/canne
 import { createSession } from "@/dev/canned-server/state";
 import { createMemoryImageCache } from "@/dev/stand-ins/memory-image-cache";
 import { createStubRecorder, type StubRecorder } from "@/dev/stand-ins/stub-recorder";
+import {
+  createStubReminderScheduler,
+  type StubReminderScheduler,
+} from "@/dev/stand-ins/stub-reminder-scheduler";
 import { createStubSpeaker, type StubSpeaker } from "@/dev/stand-ins/stub-speaker";
+import {
+  createStubWidgetPublisher,
+  type StubWidgetPublisher,
+} from "@/dev/stand-ins/stub-widget-publisher";
 import type { Plan } from "@/lib/plans/plan";
+import { NativeTimePicker } from "@/lib/services/native-time-picker";
 import type { Services } from "@/lib/services/services";
 import {
   createMemoryStorage,
@@ -18,12 +27,14 @@ import { StubWebView } from "@/tests/support/stub-web-view";
 const ABNORMAL_CLOSE_CODE = 1006;
 
 export interface TestServicesOptions extends Partial<
-  Omit<Services, "recorder" | "speaker" | "storage">
+  Omit<Services, "recorder" | "reminderScheduler" | "speaker" | "storage" | "widgetPublisher">
 > {
   /** Pass one server to several calls to get several devices. */
   server?: CannedServer;
   /** Starts with a stored session for this plan's development login. */
   signedInAs?: Plan;
+  /** The link that launches the app. */
+  launchUrl?: string;
 }
 
 /** One device, connected to an in-process canned server. */
@@ -32,18 +43,22 @@ export interface TestServices extends Services {
   storage: MemoryStorage;
   recorder: StubRecorder;
   speaker: StubSpeaker;
+  widgetPublisher: StubWidgetPublisher;
+  reminderScheduler: StubReminderScheduler;
   /** `<METHOD> <path>` of each request that the device attempted. */
   requests: string[];
   reportedErrors: unknown[];
   setOnline(isOnline: boolean): void;
   enterForeground(): void;
+  receiveLink(url: string): void;
 }
 
 export function createTestServices(options: TestServicesOptions = {}): TestServices {
-  const { server = createCannedServer(), signedInAs, ...overrides } = options;
+  const { server = createCannedServer(), signedInAs, launchUrl, ...overrides } = options;
   const session = signedInAs && createSession(server.state, server.getLoginUser(signedInAs));
   const networkListeners = new Set<(isOnline: boolean) => void>();
   const foregroundListeners = new Set<() => void>();
+  const linkListeners = new Set<(url: string) => void>();
   const requests: string[] = [];
   const reportedErrors: unknown[] = [];
   let isOnline = true;
@@ -76,6 +91,9 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
       shareDocument: jest.fn(async () => {}),
       shareLink: jest.fn(async () => {}),
     },
+    widgetPublisher: createStubWidgetPublisher(),
+    reminderScheduler: createStubReminderScheduler(),
+    TimePicker: NativeTimePicker,
     describeDevice: () => "iPhone, iOS 19.0",
     generateUuid: randomUUID,
     subscribeToNetwork(listener) {
@@ -86,6 +104,11 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
       return () => foregroundListeners.delete(listener);
+    },
+    subscribeToLinks(listener) {
+      linkListeners.add(listener);
+      if (launchUrl) listener(launchUrl);
+      return () => linkListeners.delete(listener);
     },
     reportError: (error) => reportedErrors.push(error),
     ...overrides,
@@ -98,5 +121,6 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
       networkListeners.forEach((listener) => listener(value));
     },
     enterForeground: () => foregroundListeners.forEach((listener) => listener()),
+    receiveLink: (url) => linkListeners.forEach((listener) => listener(url)),
   };
 }

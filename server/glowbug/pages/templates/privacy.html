@@ -74,7 +74,8 @@
 <h2>On your device</h2>
 <p>
   The app keeps your account details, downloaded lessons and progress, so that it works offline.
-  Your sign-in is kept in the device’s secure storage.
+  Your sign-in is kept in the device’s secure storage. Your reminder time, and what the home screen
+  widgets show, stay on the device. Signing out clears the widgets and stops the reminder.
 </p>
 
 <h2>Crash reports</h2>

@@ -1,0 +1,66 @@
+import dayjs from "dayjs";
+
+import { i18n } from "@/lib/i18n";
+import { CARDS_URL } from "@/lib/links/deep-links";
+import type { DayForecast } from "@/lib/streak/forecast-days";
+import type { WidgetLesson } from "@/lib/widgets/snapshot";
+
+/** Reminders stop after this many days without a launch. iOS keeps at most 64 per app. */
+const REMINDER_DAY_COUNT = 14;
+
+export const TIME_FORMAT = "HH:mm";
+
+export interface ReminderSettings {
+  isEnabled: boolean;
+  /** The local time as `HH:mm`. */
+  time: string;
+}
+
+export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = { isEnabled: false, time: "19:00" };
+
+export interface Reminder {
+  /** `YYYY-MM-DDTHH:mm` in the device's time zone. */
+  localDateTime: string;
+  title: string;
+  body: string;
+  url: string;
+}
+
+export interface ReminderScheduler {
+  hasPermission(): Promise<boolean>;
+  /** Shows the system's prompt, unless the system no longer allows it. */
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  /** Cancels all scheduled reminders, then schedules those of `reminders` that are in the future. */
+  replaceAll(reminders: Reminder[]): Promise<void>;
+}
+
+const t = i18n.getFixedT(null, "reminders", "notification");
+
+/** One reminder per date without activity. A repeating notification could not skip a date. */
+export function buildReminders(
+  time: string,
+  lesson: WidgetLesson,
+  days: DayForecast[],
+): Reminder[] {
+  return days
+    .slice(0, REMINDER_DAY_COUNT)
+    .filter((day) => !day.hasActivity)
+    .map(({ date, streakDays, dueCardCount }) => ({
+      localDateTime: `${date}T${time}`,
+      title: streakDays > 0 ? t("streakTitle", { count: streakDays }) : t("title"),
+      ...(dueCardCount > 0
+        ? { body: t("cards", { count: dueCardCount }), url: CARDS_URL }
+        : { body: t("lesson", { ...lesson }), url: lesson.url }),
+    }));
+}
+
+/** Converts `HH:mm` to a `Date`. The date is fixed, so that no clock change can shift the time. */
+export function parseTime(time: string): Date {
+  return dayjs(`2001-01-15T${time}`).toDate();
+}
+
+/** Formats `HH:mm` for the device's locale. */
+export function formatTime(time: string): string {
+  return parseTime(time).toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
+}
