@@ -15,18 +15,19 @@ import type { ScreenProps } from "@/lib/navigation/routes";
 
 export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
   const { t } = useTranslation("accounts");
-  const { lastEmail } = useSession();
+  const { lastEmail, endReason } = useSession();
   const signIn = useSignIn();
   const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: route.params?.email ?? lastEmail ?? "", password: "" },
   });
   const submitForm = () => void handleSubmit((values) => signIn.mutate(values))();
+  const heading = endReason === "accountDeleted" ? "afterDeletion" : "signIn";
 
   return (
     <AccountForm
-      title={t("signIn.title")}
-      subtitle={t("signIn.subtitle")}
+      title={t(`${heading}.title`)}
+      subtitle={t(`${heading}.subtitle`)}
       error={signIn.error}
       submission={{ label: t("signIn.submit"), isLoading: signIn.isPending, onPress: submitForm }}
     >
