@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 
 import { ApiError } from "@/lib/api/api-error";
 import type { Services } from "@/lib/services/services";

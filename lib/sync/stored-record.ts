@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 
 const rejectionSchema = z.object({ code: z.string(), message: z.string() });
 
@@ -7,15 +7,15 @@ const pendingChangeSchema = z.object({
   /** The order of this device's edits. The server needs it to tell which attempt came first. */
   sequence: z.number(),
   data: z.looseObject({}),
-  rejection: rejectionSchema.nullable(),
+  rejection: z.nullable(rejectionSchema),
 });
 
 /** One storage value: the server's copy of a record, and this device's unacknowledged edit. */
 export const storedRecordSchema = z.object({
   type: z.string(),
   key: z.string(),
-  server: z.object({ version: z.number(), data: z.looseObject({}) }).nullable(),
-  pending: pendingChangeSchema.nullable(),
+  server: z.nullable(z.object({ version: z.number(), data: z.looseObject({}) })),
+  pending: z.nullable(pendingChangeSchema),
 });
 
 export type Rejection = z.infer<typeof rejectionSchema>;

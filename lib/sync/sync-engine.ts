@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type ApiClient, getResponseData } from "@/lib/api/api-client";
@@ -19,7 +19,7 @@ const checkpointSchema = z.object({
   cursor: z.string(),
   /** The record types that the app knew when it pulled. It dropped records of other types. */
   recordTypes: z.array(z.string()),
-  lastSyncedAt: z.string().nullable(),
+  lastSyncedAt: z.nullable(z.string()),
 });
 
 export interface SyncState {
