@@ -1,40 +1,25 @@
-from pathlib import Path
-
 import pytest
 
-from glowbug.content.source.tree import load_tree
 from glowbug.practice.review.feedback import build_feedback
-from glowbug.practice.review.reviewer import review_report
 from glowbug.practice.schemas import ReportText
+from tests.support.bug_reports import (
+    SCENARIOS,
+    SCENARIOS_BY_DEFECT,
+    TUNING_PATH,
+    get_confirmed_id,
+    parse_report,
+    read_reports,
+    review_with_all_triggered,
+)
 
-CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
-TUNING_FILE = Path(__file__).with_name("tuning_reports.txt")
-SCENARIOS = {file.value.id: file.value for file in load_tree(CONTENT_DIRECTORY).scenarios}
-SCENARIOS_BY_DEFECT = {defect.id: item for item in SCENARIOS.values() for defect in item.defects}
 DEFECTS = {defect.id: defect for item in SCENARIOS.values() for defect in item.defects}
 
 
-def parse_report(line):
-    fields = zip(ReportText.model_fields, line.split(" | "), strict=True)
-    return ReportText(**dict(fields))
-
-
-def read_tuning_reports(headings):
-    heading = None
-    for line in TUNING_FILE.read_text().splitlines():
-        if line.startswith("["):
-            heading = line.strip("[]")
-        elif heading in headings:
-            yield pytest.param(heading, parse_report(line), id=line.partition(" | ")[0])
-
-
-def review_with_all_triggered(report, scenario):
-    return review_report(report, scenario.defects, {defect.id for defect in scenario.defects})
-
-
-def get_confirmed_id(report, scenario):
-    verdict = review_with_all_triggered(report, scenario)
-    return verdict.defect.id if verdict.outcome == "confirmed" else None
+def list_tuning_cases(headings):
+    return [
+        pytest.param(heading, report, id=report.title)
+        for heading, report in read_reports(TUNING_PATH, headings)
+    ]
 
 
 def build_model_report(defect_id):
@@ -49,12 +34,12 @@ def test_model_report_confirms_its_defect(defect_id):
     assert get_confirmed_id(report, SCENARIOS_BY_DEFECT[defect_id]) == defect_id
 
 
-@pytest.mark.parametrize(("defect_id", "report"), list(read_tuning_reports(DEFECTS)))
+@pytest.mark.parametrize(("defect_id", "report"), list_tuning_cases(DEFECTS))
 def test_reworded_report_confirms_its_defect(defect_id, report):
     assert get_confirmed_id(report, SCENARIOS_BY_DEFECT[defect_id]) == defect_id
 
 
-@pytest.mark.parametrize(("scenario_id", "report"), list(read_tuning_reports(SCENARIOS)))
+@pytest.mark.parametrize(("scenario_id", "report"), list_tuning_cases(SCENARIOS))
 def test_report_of_no_bug_confirms_nothing(scenario_id, report):
     assert get_confirmed_id(report, SCENARIOS[scenario_id]) is None
 
