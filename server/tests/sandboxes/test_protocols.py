@@ -175,8 +175,12 @@ SOAP_CASES = {
     "unclosed tag": ("<a>", "HTTP/1.1 500\n\n<m:Code>invalid_xml</m:Code>"),
     "wrong password": (
         build_envelope("GetProduct", "<Id>104</Id>", header=build_security_header("nope")),
-        "HTTP/1.1 500\n\n<m:Code>invalid_token</m:Code>",
+        "HTTP/1.1 500\n\n<faultstring>That token isn't valid.</faultstring>",
     ),
+}
+REFUSED_SOAP_HEADERS = {
+    "unknown mandatory header": '<Test xmlns="urn:a" s:mustUnderstand="1"/>',
+    "wrong password": build_security_header("nope"),
 }
 
 
@@ -206,6 +210,16 @@ async def test_protocol_request(sandbox, language, result_language, request_text
     result = await sandbox.run_text(language, request_text)
 
     assert matches_result(result, result_language, expected), result
+
+
+@pytest.mark.parametrize("name", REFUSED_SOAP_HEADERS)
+async def test_soap_11_header_fault_has_no_detail(sandbox, name):
+    envelope = build_envelope("GetProduct", "<Id>104</Id>", header=REFUSED_SOAP_HEADERS[name])
+
+    result = await sandbox.run_text("xml", envelope)
+
+    assert "<faultcode>" in result.text
+    assert "<detail>" not in result.text
 
 
 async def test_current_etag_gets_304(sandbox):
