@@ -3,6 +3,7 @@ import { CourseScreen } from "@/app/course/course-screen";
 import { LessonScreen } from "@/app/lesson/lesson-screen";
 import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
 import { PLUS_REVIEW_SCREENS } from "@/app/navigation/plus-review-screens";
+import { CAREER_SCREENS } from "@/app/navigation/career-screens";
 import { PRACTICE_SCREENS } from "@/app/navigation/practice-screens";
 import { REVIEW_SCREENS } from "@/app/navigation/review-screens";
 import { SANDBOX_SCREENS } from "@/app/navigation/sandbox-screens";
@@ -29,6 +30,7 @@ export function SignedInNavigator() {
       {REVIEW_SCREENS}
       {SETTINGS_SCREENS}
       {PRACTICE_SCREENS}
+      {CAREER_SCREENS}
       {PLUS_REVIEW_SCREENS}
       {SANDBOX_SCREENS}
     </Stack.Navigator>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CareerRows } from "@/components/career/career-rows";
 import { CatalogGate } from "@/components/course/catalog-gate";
 import { ShopScenarios } from "@/components/practice/shop-scenarios";
 import { SandboxRows, SandboxScenarios } from "@/components/sandbox/practice-rows";
@@ -33,6 +34,7 @@ export function PracticeScreen() {
             </>
           )}
         </CatalogGate>
+        <CareerRows />
       </ScreenScroll>
     </Screen>
   );

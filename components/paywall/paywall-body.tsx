@@ -31,7 +31,7 @@ export function PaywallBody({ lockedItem, checkout }: PaywallBodyProps) {
   const products = useProducts();
   const catalog = useCatalog();
   const heading = <PaywallHeading lockedItem={lockedItem} />;
-  const defaultTier = plan === "free" ? "plus" : "pro";
+  const defaultTier = plan === "free" && lockedItem?.requiredPlan !== "pro" ? "plus" : "pro";
   const defaultProduct = findClosestProduct(products.data ?? [], {
     tier: defaultTier,
     period: "year",

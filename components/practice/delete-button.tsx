@@ -5,7 +5,7 @@ import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
 
 interface DeleteButtonProps {
-  subject: "draft" | "report" | "testCase";
+  subject: "draft" | "report" | "review" | "round" | "testCase";
   onDelete: () => void;
 }
 

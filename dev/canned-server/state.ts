@@ -30,6 +30,8 @@ export interface CannedUser {
   bugReports: Map<string, ApiSchemas["BugReport"]>;
   testCases: Map<string, ApiSchemas["TestCase"]>;
   revealedHintCount: number;
+  interviewRounds: Map<string, ApiSchemas["InterviewRound"]>;
+  resumeReview: ApiSchemas["ResumeReview"] | null;
   versionListeners: Set<() => void>;
 }
 
@@ -106,6 +108,8 @@ export function createUser(
     bugReports: new Map(),
     testCases: new Map(),
     revealedHintCount: 0,
+    interviewRounds: new Map(),
+    resumeReview: null,
     versionListeners: new Set(),
   };
   putRecord(user, "account", "current", user.account);

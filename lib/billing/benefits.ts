@@ -23,6 +23,11 @@ export function listBenefits(
       t("benefits.sandboxes"),
       t("benefits.offline"),
     ],
-    pro: [t("benefits.everythingInPlus"), t(helperKey, { limit: HELPER_LIMITS.pro })],
+    pro: [
+      t("benefits.everythingInPlus"),
+      t(hasChatModel ? "benefits.modelInterview" : "benefits.rubricInterview"),
+      t(hasChatModel ? "benefits.modelResume" : "benefits.rubricResume"),
+      t(helperKey, { limit: HELPER_LIMITS.pro }),
+    ],
   };
 }

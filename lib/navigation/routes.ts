@@ -65,6 +65,10 @@ export type StackRoutes = {
   TestCase: { testCaseId: string };
   TestCaseForm: { scenarioId: string; requirementId?: string; testCase?: TestCase };
   Portfolio: undefined;
+  Interview: undefined;
+  InterviewRound: { roundId: string };
+  ResumeReview: undefined;
+  ResumeForm: undefined;
   Sandbox: {
     protocol?: Protocol;
     scenarioId?: string;

@@ -1,5 +1,6 @@
 import accounts from "@/locales/en/accounts.json";
 import cards from "@/locales/en/cards.json";
+import career from "@/locales/en/career.json";
 import certificates from "@/locales/en/certificates.json";
 import cheatSheets from "@/locales/en/cheat-sheets.json";
 import common from "@/locales/en/common.json";
@@ -30,6 +31,7 @@ import widgets from "@/locales/en/widgets.json";
 export const en = {
   accounts,
   cards,
+  career,
   certificates,
   cheatSheets,
   common,

@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 
 from glowbug.accounts.router import router as accounts_router
 from glowbug.billing.router import router as billing_router
+from glowbug.career.router import router as career_router
 from glowbug.certificates.pages import router as certificate_pages_router
 from glowbug.certificates.router import router as certificates_router
 from glowbug.content.router import router as content_router
@@ -82,6 +83,7 @@ def create_api() -> FastAPI:
     app.include_router(practice_router, prefix="/v1")
     app.include_router(helper_router, prefix="/v1")
     app.include_router(language_model_router, prefix="/v1")
+    app.include_router(career_router, prefix="/v1")
     app.include_router(speech_router, prefix="/v1")
     app.include_router(exams_router, prefix="/v1")
     app.include_router(sql_console_router, prefix="/v1")

@@ -6,6 +6,7 @@ from typing import Annotated
 import typer
 
 from glowbug.billing.cli import plans_cli
+from glowbug.career.cli import career_cli
 from glowbug.certificates.cli import certificates_cli
 from glowbug.content.cli import cli as content_cli
 from glowbug.core.migrations import migrate_database
@@ -20,6 +21,7 @@ cli = typer.Typer(
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 
 cli.add_typer(certificates_cli, name="certificates")
+cli.add_typer(career_cli, name="career")
 cli.add_typer(content_cli, name="content")
 cli.add_typer(database_cli, name="db")
 cli.add_typer(helper_cli, name="helper")

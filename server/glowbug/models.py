@@ -2,6 +2,7 @@
 
 import glowbug.accounts.models
 import glowbug.billing.models
+import glowbug.career.models
 import glowbug.certificates.models
 import glowbug.content.models
 import glowbug.core.rate_limits

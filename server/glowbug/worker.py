@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from celery import Celery, signals
 
+from glowbug.career.coaching import jobs as coaching_jobs
 from glowbug.core.job_queue import get_broker_url
 from glowbug.core.logs import configure_logging
 from glowbug.core.settings import WorkerSettings
@@ -19,6 +20,10 @@ from glowbug.maintenance import (
 
 def run_cleanup() -> None:
     asyncio.run(delete_expired_rows(settings))
+
+
+def run_coaching() -> None:
+    asyncio.run(coaching_jobs.run_due_jobs(settings))
 
 
 def run_exam_expiry() -> None:
@@ -53,5 +58,6 @@ app.conf.update(
 app.add_periodic_task(timedelta(hours=1), app.task(run_cleanup).s())
 app.add_periodic_task(timedelta(minutes=1), app.task(run_exam_expiry).s())
 app.add_periodic_task(timedelta(minutes=1), app.task(run_plan_update).s())
+app.add_periodic_task(coaching_jobs.RETRY_DELAY, app.task(run_coaching).s())
 app.add_periodic_task(RETRY_DELAY, app.task(run_email_delivery).s())
 app.add_periodic_task(timedelta(minutes=5), app.task(run_token_revocation).s())

@@ -3,6 +3,7 @@ import { ACCOUNT_SETTINGS_ROUTES } from "@/dev/canned-server/routes/account-sett
 import { ACCOUNT_ROUTES } from "@/dev/canned-server/routes/accounts";
 import { BILLING_ROUTES } from "@/dev/canned-server/routes/billing";
 import { CERTIFICATE_ROUTES } from "@/dev/canned-server/routes/certificates";
+import { CAREER_ROUTES } from "@/dev/canned-server/routes/career";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
 import { EXAM_ROUTES } from "@/dev/canned-server/routes/exams";
 import { HELPER_ROUTES } from "@/dev/canned-server/routes/helper";
@@ -17,6 +18,7 @@ export const ROUTES: Route[] = [
   ...ACCOUNT_SETTINGS_ROUTES,
   ...BILLING_ROUTES,
   ...CERTIFICATE_ROUTES,
+  ...CAREER_ROUTES,
   ...CONTENT_ROUTES,
   ...EXAM_ROUTES,
   ...HELPER_ROUTES,

@@ -75,13 +75,13 @@ class IdentitySettings(BaseSettings):
         return self
 
 
-class WorkerSettings(DatabaseSettings, MailSettings, IdentitySettings):
+class WorkerSettings(DatabaseSettings, ChatModelSettings, MailSettings, IdentitySettings):
     """The settings of the Celery worker, which the API shares."""
 
     broker_url: str | None = Field(default=None, repr=False)
 
 
-class Settings(WorkerSettings, ChatModelSettings):
+class Settings(WorkerSettings):
     """The settings of the API."""
 
     secret_key: SecretStr = Field(min_length=32)

@@ -29,6 +29,7 @@ async def test_check_prints_counts_as_json(run_command, content):
         "question_count": 25,
         "exam_question_count": 1,
         "card_count": 25,
+        "interview_question_count": 0,
         "image_count": 1,
         "glossary_term_count": 1,
     }

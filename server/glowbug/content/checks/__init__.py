@@ -2,6 +2,7 @@
 
 from pathlib import Path
 
+from glowbug.content.checks.career import check_career
 from glowbug.content.checks.cheat_sheets import check_cheat_sheets
 from glowbug.content.checks.drills import check_drills
 from glowbug.content.checks.exercises import check_exercises
@@ -16,6 +17,7 @@ from glowbug.content.source.tree import SourceTree, load_tree
 
 CHECKS = (
     check_structure,
+    check_career,
     check_lessons,
     check_exercises,
     check_hints,

@@ -20,6 +20,8 @@ from glowbug.content.source.tree import CourseDirectory, ModuleDirectory, Source
 
 YAML_PATTERNS = (
     "cast.yaml",
+    "career/interview/*.yaml",
+    "career/resume.yaml",
     "glossary/*.yaml",
     "courses/*/course.yaml",
     "courses/*/*/*.yaml",

@@ -5,6 +5,8 @@ from collections.abc import Iterator
 from glowbug.accounts.plans import Plan
 from glowbug.content.release.versions import build_image_path
 from glowbug.content.schemas.documents import (
+    INTERVIEW_BANK_ID,
+    RESUME_RUBRIC_ID,
     BaseDocument,
     Brief,
     CheatSheetSet,
@@ -12,7 +14,9 @@ from glowbug.content.schemas.documents import (
     ExamBank,
     Glossary,
     ImageStep,
+    InterviewBank,
     Lesson,
+    ResumeRubric,
     Sandbox,
     Scenario,
     ScenarioSolution,
@@ -71,6 +75,14 @@ def build_cheat_sheet_set(tree: SourceTree) -> BuiltDocuments:
     yield CheatSheetSet(id=CHEAT_SHEET_SET_ID, sheets=sheets), Plan.PLUS
 
 
+def build_career_documents(tree: SourceTree) -> BuiltDocuments:
+    topics = sorted((file.value for file in tree.interview_topics), key=lambda topic: topic.order)
+    if topics:
+        yield InterviewBank(id=INTERVIEW_BANK_ID, topics=topics), Plan.PRO
+    if tree.resume_rubric:
+        yield ResumeRubric(id=RESUME_RUBRIC_ID, rubric=tree.resume_rubric.value), Plan.PRO
+
+
 def build_sandboxes(tree: SourceTree) -> BuiltDocuments:
     for source in (file.value for file in tree.sandboxes):
         sandbox = Sandbox(id=source.id, examples=source.examples, challenges=source.challenges)
@@ -104,6 +116,7 @@ DOCUMENT_BUILDERS = (
     build_lessons,
     build_glossary,
     build_exam_banks,
+    build_career_documents,
     build_drill_set,
     build_cheat_sheet_set,
     build_sandboxes,

@@ -5,6 +5,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from glowbug.content.schemas.career import InterviewTopic, ResumeRubricSource
 from glowbug.content.schemas.cheat_sheets import CheatSheet
 from glowbug.content.schemas.drills import Drill
 from glowbug.content.schemas.fields import (
@@ -32,6 +33,9 @@ from glowbug.content.schemas.scenarios import (
     Requirement,
 )
 from glowbug.content.schemas.tasks import Task
+
+INTERVIEW_BANK_ID = "interview"
+RESUME_RUBRIC_ID = "resume"
 
 
 class BaseDocument(ContentSchema):
@@ -137,6 +141,20 @@ class ScenarioSolution(BaseDocument):
     kind: Literal["scenarioSolution"] = "scenarioSolution"
     defects: list[DefectDescription]
     boundaries_by_requirement: dict[ContentId, list[BoundaryValue]]
+
+
+class InterviewBank(BaseDocument):
+    """Every interview question. Server-only."""
+
+    kind: Literal["interviewBank"] = "interviewBank"
+    topics: list[InterviewTopic]
+
+
+class ResumeRubric(BaseDocument):
+    """Server-only."""
+
+    kind: Literal["resumeRubric"] = "resumeRubric"
+    rubric: ResumeRubricSource
 
 
 class DocumentKind(StrEnum):

@@ -8,6 +8,7 @@ from glowbug.core.schemas import Schema
 
 ID_PATTERN = r"^[a-z0-9]+([.-][a-z0-9]+)*$"
 CLOCK_TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
+CUES_PATTERN = r"^[a-z0-9]+((, | |/)[a-z0-9]+)*$"
 IMAGE_FILE_PATTERN = r"^[a-z0-9-]+/[a-z0-9-]+\.webp$"
 
 ContentId = Annotated[str, StringConstraints(pattern=ID_PATTERN, max_length=100)]

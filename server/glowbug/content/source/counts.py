@@ -14,6 +14,7 @@ def count_items(tree: SourceTree) -> dict[str, int]:
         "question_count": sum(len(filter_active(lesson.questions)) for lesson in lessons),
         "exam_question_count": sum(len(filter_active(exam)) for exam in exams),
         "card_count": sum(len(filter_active(lesson.cards)) for lesson in lessons),
+        "interview_question_count": sum(len(f.value.questions) for f in tree.interview_topics),
         "image_count": len(tree.images),
         "glossary_term_count": len(tree.terms),
     }

@@ -8,7 +8,12 @@ import yaml
 from pydantic import TypeAdapter, ValidationError
 from pydantic_core import ErrorDetails
 
-from glowbug.content.schemas.fields import CLOCK_TIME_PATTERN, ID_PATTERN, IMAGE_FILE_PATTERN
+from glowbug.content.schemas.fields import (
+    CLOCK_TIME_PATTERN,
+    CUES_PATTERN,
+    ID_PATTERN,
+    IMAGE_FILE_PATTERN,
+)
 from glowbug.content.source.errors import ContentViolation, InvalidContentError
 from glowbug.content.source.yaml_parser import (
     check_duplicate_keys,
@@ -36,6 +41,7 @@ VALIDATION_MESSAGES = {
 PATTERN_MESSAGES = {
     ID_PATTERN: "expected lower-case letters and digits joined by '-' or '.'",
     CLOCK_TIME_PATTERN: "expected a time such as 02:14",
+    CUES_PATTERN: "expected lower-case words joined by ', ', ' ' or '/'",
     IMAGE_FILE_PATTERN: "expected <lesson-id>/<name>.webp in lower case",
 }
 

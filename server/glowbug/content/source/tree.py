@@ -6,6 +6,7 @@ from typing import TypeVar
 
 from pydantic import TypeAdapter
 
+from glowbug.content.schemas.career import InterviewTopic, ResumeRubricSource
 from glowbug.content.schemas.cheat_sheets import CheatSheet
 from glowbug.content.schemas.drills import Drill
 from glowbug.content.schemas.lessons import GlossaryTerm
@@ -35,6 +36,8 @@ EXAM_ADAPTER = TypeAdapter(list[ExamQuestionSource])
 DRILL_ADAPTER = TypeAdapter(Drill)
 CHEAT_SHEET_ADAPTER = TypeAdapter(CheatSheet)
 SANDBOX_ADAPTER = TypeAdapter(SandboxSource)
+INTERVIEW_TOPIC_ADAPTER = TypeAdapter(InterviewTopic)
+RESUME_RUBRIC_ADAPTER = TypeAdapter(ResumeRubricSource)
 SCENARIO_ADAPTER = TypeAdapter(ScenarioSource)
 
 
@@ -80,6 +83,8 @@ class SourceTree:
     cheat_sheets: list[SourceFile[CheatSheet]] = field(default_factory=list)
     sandboxes: list[SourceFile[SandboxSource]] = field(default_factory=list)
     scenarios: list[SourceFile[ScenarioSource]] = field(default_factory=list)
+    interview_topics: list[SourceFile[InterviewTopic]] = field(default_factory=list)
+    resume_rubric: SourceFile[ResumeRubricSource] | None = None
     # Keyed by the path relative to images/.
     images: dict[str, ImageFile] = field(default_factory=dict)
     # Checks skip references into these files, which would only repeat their violations.
@@ -121,9 +126,19 @@ def load_tree(directory: Path) -> SourceTree:
     for path in sorted(directory.glob("scenarios/[!.]*.yaml")):
         if scenario := _try_load_file(tree, path, SCENARIO_ADAPTER):
             tree.scenarios.append(scenario)
+    _load_career(tree)
     for lesson in tree.active_lessons:
         _load_images(tree, lesson)
     return tree
+
+
+def _load_career(tree: SourceTree) -> None:
+    for path in sorted(tree.directory.glob("career/interview/[!.]*.yaml")):
+        if topic := _try_load_file(tree, path, INTERVIEW_TOPIC_ADAPTER):
+            tree.interview_topics.append(topic)
+    rubric_path = tree.directory / "career/resume.yaml"
+    if rubric_path.exists():
+        tree.resume_rubric = _try_load_file(tree, rubric_path, RESUME_RUBRIC_ADAPTER)
 
 
 def _load_course(tree: SourceTree, directory: Path) -> CourseDirectory | None:

@@ -50,8 +50,17 @@
     you report a reply, our editors see it and your question, but not your name.
   </li>
   <li>
-    <strong>Your choice about AI replies.</strong> Only if you allow them do your questions and
-    answers go to an AI model, which we run ourselves. You can turn them off in the helper.
+    <strong>Your practice interviews:</strong> the text of your answers and their feedback, for your
+    last 100 rounds. You can delete a finished round.
+  </li>
+  <li>
+    <strong>Your latest resume review:</strong> the comments and the lines they quote, until you
+    delete it. The resume and the job ad are not stored, except for the few minutes that AI comments
+    take if you allow them. If you report AI comments, our editors see them, but not your name.
+  </li>
+  <li>
+    <strong>Your choice about AI replies.</strong> Only if you allow them do your questions, answers
+    and resume go to an AI model, which we run ourselves. You can turn them off wherever they appear.
   </li>
   <li>
     <strong>Your voice:</strong> a recording is deleted as soon as we have turned it into text, and

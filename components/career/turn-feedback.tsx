@@ -1,0 +1,90 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { CoachingCard } from "@/components/career/coaching-card";
+import { FindingRow } from "@/components/career/finding-row";
+import { Quote } from "@/components/career/quote";
+import { SpeechButton } from "@/components/career/speech-button";
+import { Badge } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
+import { RowGroup } from "@/components/ui/row-group";
+import { Text } from "@/components/ui/text";
+import { type Speech, useSpeech } from "@/hooks/use-speech";
+import { getScoreLevel } from "@/lib/career/score-level";
+import type { GradedAnswer, InterviewTurn } from "@/lib/career/types";
+
+export function CoverageBadge({ answer: { feedback } }: { answer: GradedAnswer }) {
+  const label = useCoverageLabel()(feedback);
+  const isStrong = getScoreLevel(feedback.scorePct) === "strong";
+  return <Badge tone={isStrong ? "success" : "warning"} label={label} />;
+}
+
+export function useCoverageLabel(): (feedback: GradedAnswer["feedback"]) => string {
+  const { t } = useTranslation("career");
+  return ({ points }) =>
+    t("feedback.coverage", {
+      coveredCount: points.filter(({ status }) => status === "covered").length,
+      pointCount: points.length,
+    });
+}
+
+function SpokenCard({ title, text, speech }: { title: string; text: string; speech: Speech }) {
+  const { t } = useTranslation("career");
+  return (
+    <Card className="gap-2 pt-3">
+      <View className="flex-row items-center gap-3">
+        <Text variant="subheading" className="flex-1">
+          {title}
+        </Text>
+        <SpeechButton speech={speech} text={text} label={t("feedback.listen", { title })} />
+      </View>
+      <Text variant="detail">{text}</Text>
+    </Card>
+  );
+}
+
+export function TurnFeedback({ turn }: { turn: InterviewTurn }) {
+  const { t } = useTranslation("career");
+  const speech = useSpeech();
+  if (!turn.answer) return null;
+  const { text, feedback } = turn.answer;
+  const hasMissedPoints = feedback.form === "sentences" && feedback.scorePct < 100;
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="overline">{turn.topicTitle}</Text>
+        <Text variant="heading">{turn.prompt}</Text>
+      </View>
+      {text ? <Quote text={text} /> : null}
+      {feedback.form !== "sentences" && <Notice message={t(`feedback.form.${feedback.form}`)} />}
+      <View className="-mb-1 flex-row items-center justify-between gap-3">
+        <Text variant="subheading" className="shrink">
+          {t("feedback.points")}
+        </Text>
+        <CoverageBadge answer={turn.answer} />
+      </View>
+      <RowGroup>
+        {feedback.points.map(({ text: pointText, status, lessonId }) => (
+          <FindingRow
+            key={pointText}
+            tone={status === "covered" ? "success" : "warning"}
+            title={pointText}
+            statusLabel={t(`feedback.status.${status}`)}
+            lessonId={status === "covered" ? null : lessonId}
+          >
+            {status === "named" && <Text variant="caption">{t("feedback.status.named")}</Text>}
+          </FindingRow>
+        ))}
+      </RowGroup>
+      {hasMissedPoints && (
+        <Text variant="caption" className="-mt-1.5 px-1">
+          {t("feedback.caveat")}
+        </Text>
+      )}
+      {turn.coaching && <CoachingCard coaching={turn.coaching} />}
+      <SpokenCard title={t("feedback.strongAnswer")} text={feedback.strongAnswer} speech={speech} />
+      <SpokenCard title={t("feedback.followUp")} text={feedback.followUp} speech={speech} />
+    </>
+  );
+}
