@@ -26,7 +26,7 @@ export function HomeScreen() {
             <>
               {!isOnline && <Notice icon="cloud-offline" message={t("offline")} />}
               <ContinueCard catalog={catalog} />
-              <MetricTiles catalog={catalog} />
+              <MetricTiles />
               <SectionHeader title={t("courses")} />
               <RowGroup>
                 {catalog.courses.map((course) => (

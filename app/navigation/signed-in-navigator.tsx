@@ -1,5 +1,6 @@
 import { CertificateScreen } from "@/app/certificates/certificate-screen";
 import { CourseScreen } from "@/app/course/course-screen";
+import { GameScreen } from "@/app/games/game-screen";
 import { LessonScreen } from "@/app/lesson/lesson-screen";
 import { LessonSummaryScreen } from "@/app/lesson/lesson-summary-screen";
 import { PLUS_REVIEW_SCREENS } from "@/app/navigation/plus-review-screens";
@@ -27,6 +28,12 @@ export function SignedInNavigator() {
         options={{ animation: "fade" }}
       />
       <Stack.Screen name="Reminder" component={ReminderScreen} />
+      <Stack.Screen
+        name="Game"
+        component={GameScreen}
+        // From iOS 26 the back swipe starts anywhere, and would take over a word search drag.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       {REVIEW_SCREENS}
       {SETTINGS_SCREENS}
       {PRACTICE_SCREENS}

@@ -5,6 +5,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { GamesScreen } from "@/app/games/games-screen";
 import { HomeScreen } from "@/app/home/home-screen";
 import { PracticeScreen } from "@/app/practice/practice-screen";
 import { ProfileScreen } from "@/app/profile/profile-screen";
@@ -34,7 +35,7 @@ function createTabOptions(
 }
 
 export function TabNavigator() {
-  const { t } = useTranslation(["home", "review", "practice", "profile"]);
+  const { t } = useTranslation(["home", "review", "practice", "games", "profile"]);
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -63,6 +64,11 @@ export function TabNavigator() {
         name="Practice"
         component={PracticeScreen}
         options={createTabOptions(t("practice:tab"), "bug", "bug-outline")}
+      />
+      <Tab.Screen
+        name="Games"
+        component={GamesScreen}
+        options={createTabOptions(t("games:tab"), "extension-puzzle", "extension-puzzle-outline")}
       />
       <Tab.Screen
         name="Profile"

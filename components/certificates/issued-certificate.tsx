@@ -28,8 +28,8 @@ export function IssuedCertificate({ certificate }: { certificate: Certificate })
           isValid && (
             <IconButton
               icon="link"
-              label={t("shareLink")}
-              onPress={() => void sharing.shareLink(pageUrl).catch(reportError)}
+              label={t("shareText")}
+              onPress={() => void sharing.shareText(pageUrl).catch(reportError)}
             />
           )
         }

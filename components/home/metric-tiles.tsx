@@ -2,20 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DailyGameTile } from "@/components/games/daily-game-tile";
 import { MetricTile } from "@/components/home/metric-tile";
 import { useDueCardCount } from "@/hooks/use-cards";
-import { useAllLessonProgress } from "@/hooks/use-progress";
 import { useStreak } from "@/hooks/use-streak";
-import type { Catalog } from "@/lib/content/types";
-import { listLessons, summarizeProgress } from "@/lib/courses/course-progress";
 
-export function MetricTiles({ catalog }: { catalog: Catalog }) {
-  const { t } = useTranslation(["home", "course", "cards"]);
+export function MetricTiles() {
+  const { t } = useTranslation(["home", "cards"]);
   const navigation = useNavigation();
   const dueCardCount = useDueCardCount();
   const streak = useStreak();
-  const lessons = catalog.courses.flatMap(listLessons);
-  const { scorePct } = summarizeProgress(lessons, useAllLessonProgress());
   return (
     <View className="flex-row gap-2.5">
       <MetricTile
@@ -31,12 +27,7 @@ export function MetricTiles({ catalog }: { catalog: Catalog }) {
         label={t("cards:dueToday")}
         onPress={() => navigation.navigate("Tabs", { screen: "Review" })}
       />
-      <MetricTile
-        icon="trophy"
-        color="emerald"
-        value={scorePct === null ? t("noScore") : t("course:percent", { value: scorePct })}
-        label={t("score")}
-      />
+      <DailyGameTile />
     </View>
   );
 }

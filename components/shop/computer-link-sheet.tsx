@@ -22,7 +22,7 @@ export function ComputerLinkSheet({ url, onClose }: { url: string; onClose: () =
         icon="share-outline"
         className="mt-2"
         label={t("computer.share")}
-        onPress={() => void sharing.shareLink(url).catch(reportError)}
+        onPress={() => void sharing.shareText(url).catch(reportError)}
       />
     </Sheet>
   );

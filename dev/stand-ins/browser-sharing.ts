@@ -7,10 +7,10 @@ async function downloadFile(fileName: string, text: string, type: string): Promi
   link.click();
 }
 
-/** Downloads a file, a document as HTML, and copies a link. */
+/** Downloads a file, a document as HTML, and copies a text. */
 export const browserSharing: Sharing = {
   shareDocument: ({ name, html }) => downloadFile(`${name}.html`, html, "text/html"),
   shareJson: ({ name, json }) => downloadFile(`${name}.json`, json, "application/json"),
-  shareLink: (url) => navigator.clipboard.writeText(url),
+  shareText: (text) => navigator.clipboard.writeText(text),
   removeSharedFiles: async () => {},
 };

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { CardReference } from "@/lib/cards/due-cards";
 import type { CheatSheet, Drill } from "@/lib/content/types";
 import type { AnsweredQuestion } from "@/lib/exams/breakdown";
+import type { GameType } from "@/lib/games/schedule";
 import type { LockedItem } from "@/lib/plans/plan";
 import type { BugReportValues } from "@/lib/practice/form-schemas";
 import type { TestCase } from "@/lib/practice/types";
@@ -15,6 +16,7 @@ export type TabRoutes = {
   Home: undefined;
   Review: undefined;
   Practice: undefined;
+  Games: undefined;
   Profile: undefined;
 };
 
@@ -48,6 +50,7 @@ export type StackRoutes = {
   Drill: { drill: Drill };
   CheatSheets: undefined;
   CheatSheet: { sheet: CheatSheet };
+  Game: { gameType: GameType };
   Notes: undefined;
   Search: undefined;
   Scenario: { scenarioId: string };

@@ -38,7 +38,7 @@ export const deviceSharing: Sharing = {
     if (directory.exists) directory.delete();
   },
 
-  async shareLink(url) {
-    await Share.share({ message: url });
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 };

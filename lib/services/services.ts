@@ -76,7 +76,7 @@ export interface Sharing {
   /** Shares a self-contained page as a PDF. `name` is the file's name without an extension. */
   shareDocument(document: { name: string; html: string }): Promise<void>;
   shareJson(file: { name: string; json: string }): Promise<void>;
-  shareLink(url: string): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** A shared file stays on the device until then, because its recipient may read it later. */
   removeSharedFiles(): Promise<void>;
 }

@@ -6,6 +6,7 @@ import { createReceiptDelivery, type ReceiptDelivery } from "@/lib/billing/recei
 import { type CardActions, createCardActions } from "@/lib/cards/card-actions";
 import { type ContentCache, openContentCache } from "@/lib/content/content-cache";
 import { createExamActions, type ExamActions } from "@/lib/exams/exam-actions";
+import { type GameStore, openGameStore } from "@/lib/games/game-store";
 import { createNoteActions, type NoteActions } from "@/lib/notes/note-actions";
 import { getEffectivePlan, type Plan } from "@/lib/plans/plan";
 import { createProgressActions, type ProgressActions } from "@/lib/progress/progress-actions";
@@ -39,6 +40,7 @@ export interface AccountScope {
   cards: CardActions;
   review: ReviewActions;
   exams: ExamActions;
+  games: GameStore;
   notes: NoteActions;
   receipts: ReceiptDelivery;
   /** Starts syncing and downloading in the background. */
@@ -70,6 +72,7 @@ export async function openAccountScope(
   const updateState = () => state.setState(getAccountState());
   const getPlan = () => state.getState().plan;
   const content = await openContentCache({ services, api, storage, getPlan });
+  const games = await openGameStore({ services, api, storage, records, content });
   const liveUpdates = createLiveUpdates(services, credentials.token, () => void sync.run());
   const timeZoneJob = createTimeZoneJob(services, api, storage);
   const receipts = createReceiptDelivery(services, api, records);
@@ -80,6 +83,7 @@ export async function openAccountScope(
     void receipts.run();
     void sync.run();
     void content.refresh();
+    void games.refresh();
     void timeZoneJob.run();
   }
 
@@ -91,6 +95,9 @@ export async function openAccountScope(
       subscribeToMinutes(services, updateState),
       state.subscribe((current, previous) => {
         if (current.plan !== previous.plan) void content.refresh();
+      }),
+      content.state.subscribe((current, previous) => {
+        if (current.catalog !== previous.catalog) void games.refresh();
       }),
       services.billing.onEntitlementChanged(() => void receipts.run()),
       services.subscribeToForeground(refreshAll),
@@ -104,7 +111,7 @@ export async function openAccountScope(
 
   async function close(): Promise<void> {
     subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
-    [liveUpdates, sync, content, timeZoneJob, receipts].forEach((worker) => worker.stop());
+    [liveUpdates, sync, content, games, timeZoneJob, receipts].forEach((worker) => worker.stop());
     await records.waitForWrites();
     await storage.close();
   }
@@ -123,6 +130,7 @@ export async function openAccountScope(
     cards: createCardActions(records, services.clock, serverClock),
     review: createReviewActions(records, services),
     exams: createExamActions({ api, records, sync, clock: services.clock, serverClock }),
+    games,
     notes: createNoteActions(records, serverClock, services),
     receipts,
     start,

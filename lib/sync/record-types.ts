@@ -41,6 +41,7 @@ const RECORD_TYPES: { [Type in RecordType]: RecordTypeDefinition<Type> } = {
   drillBest: { isEditable: true, merge: selectBestScore },
   exam: { isEditable: false },
   examAnswers: { isEditable: true, merge: mergeExamAnswers },
+  gameResult: { isEditable: true, merge: (serverData) => serverData },
   certificate: { isEditable: false },
   lessonProgress: {
     isEditable: true,

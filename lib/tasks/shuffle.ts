@@ -1,7 +1,7 @@
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { mersenne } from "pure-rand/generator/mersenne";
 
-function hashSeed(seed: string): number {
+export function hashSeed(seed: string): number {
   return [...seed].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) | 0, 0);
 }
 

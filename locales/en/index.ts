@@ -8,6 +8,7 @@ import course from "@/locales/en/course.json";
 import drills from "@/locales/en/drills.json";
 import errors from "@/locales/en/errors.json";
 import exams from "@/locales/en/exams.json";
+import games from "@/locales/en/games.json";
 import helper from "@/locales/en/helper.json";
 import home from "@/locales/en/home.json";
 import languageModel from "@/locales/en/language-model.json";
@@ -39,6 +40,7 @@ export const en = {
   drills,
   errors,
   exams,
+  games,
   helper,
   home,
   languageModel,

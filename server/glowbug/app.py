@@ -23,6 +23,7 @@ from glowbug.core.notifications import NotificationListener
 from glowbug.core.settings import Settings
 from glowbug.email_codes.router import router as email_codes_router
 from glowbug.exams.router import router as exams_router
+from glowbug.games.router import router as games_router
 from glowbug.helper.library_cache import LibraryCache
 from glowbug.helper.router import router as helper_router
 from glowbug.identities.router import router as identities_router
@@ -86,6 +87,7 @@ def create_api() -> FastAPI:
     app.include_router(career_router, prefix="/v1")
     app.include_router(speech_router, prefix="/v1")
     app.include_router(exams_router, prefix="/v1")
+    app.include_router(games_router, prefix="/v1")
     app.include_router(sql_console_router, prefix="/v1")
     app.include_router(billing_router, prefix="/v1")
     return app

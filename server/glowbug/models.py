@@ -8,6 +8,7 @@ import glowbug.content.models
 import glowbug.core.rate_limits
 import glowbug.email_codes.models
 import glowbug.exams.models
+import glowbug.games.models
 import glowbug.helper.models
 import glowbug.identities.models
 import glowbug.language_model.models

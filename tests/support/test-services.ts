@@ -89,7 +89,7 @@ export function createTestServices(options: TestServicesOptions = {}): TestServi
       shareJson: jest.fn(async () => {}),
       removeSharedFiles: jest.fn(async () => {}),
       shareDocument: jest.fn(async () => {}),
-      shareLink: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
     },
     widgetPublisher: createStubWidgetPublisher(),
     reminderScheduler: createStubReminderScheduler(),

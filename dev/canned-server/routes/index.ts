@@ -6,6 +6,7 @@ import { CERTIFICATE_ROUTES } from "@/dev/canned-server/routes/certificates";
 import { CAREER_ROUTES } from "@/dev/canned-server/routes/career";
 import { CONTENT_ROUTES } from "@/dev/canned-server/routes/content";
 import { EXAM_ROUTES } from "@/dev/canned-server/routes/exams";
+import { GAME_ROUTES } from "@/dev/canned-server/routes/games";
 import { HELPER_ROUTES } from "@/dev/canned-server/routes/helper";
 import { LANGUAGE_MODEL_ROUTES } from "@/dev/canned-server/routes/language-model";
 import { SPEECH_ROUTES } from "@/dev/canned-server/routes/speech";
@@ -21,6 +22,7 @@ export const ROUTES: Route[] = [
   ...CAREER_ROUTES,
   ...CONTENT_ROUTES,
   ...EXAM_ROUTES,
+  ...GAME_ROUTES,
   ...HELPER_ROUTES,
   ...LANGUAGE_MODEL_ROUTES,
   ...SPEECH_ROUTES,

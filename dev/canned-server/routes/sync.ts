@@ -10,6 +10,7 @@ import { defineRoute } from "@/dev/canned-server/route";
 import {
   type CannedState,
   type CannedUser,
+  getRecordData,
   getTimestamp,
   putRecord,
 } from "@/dev/canned-server/state";
@@ -49,6 +50,9 @@ function applyChange(state: CannedState, user: CannedUser, change: SyncChange): 
       return applyExamAnswers(state, user, change.key, change.data);
     case "drillBest":
       return applyDrillBest(user, change);
+    case "gameResult":
+      if (getRecordData(user, "gameResult", change.key)) return;
+      return putRecord(user, "gameResult", change.key, change.data);
     case "note":
       return applyNote(user, change);
     case "problemReport":

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from glowbug.content.errors import ReleaseRefusedError
 from glowbug.content.models import ContentRelease, DocumentVersion, ReleaseDocument, StoredImage
 from glowbug.content.release.build import Release
+from glowbug.games.service import schedule_pool
 
 RELEASE_LOCK_NAME = "content_release"
 
@@ -99,3 +100,4 @@ async def _set_current_release(session: AsyncSession, release: ContentRelease) -
     await session.execute(
         update(ContentRelease).where(ContentRelease.id == release.id).values(is_current=True)
     )
+    await schedule_pool(session)

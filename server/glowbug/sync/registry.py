@@ -10,6 +10,7 @@ from glowbug.activity.records import ACTIVITY_DAY_RECORD_TYPE
 from glowbug.certificates.service import CERTIFICATE_RECORD_TYPE
 from glowbug.drills.records import DRILL_BEST_RECORD_TYPE
 from glowbug.exams.records import EXAM_ANSWERS_RECORD_TYPE, EXAM_RECORD_TYPE
+from glowbug.games.records import GAME_RESULT_RECORD_TYPE
 from glowbug.notes.records import NOTE_RECORD_TYPE
 from glowbug.problem_reports.records import PROBLEM_REPORT_RECORD_TYPE
 from glowbug.progress.attempts import ATTEMPT_RECORD_TYPE, TASK_SUMMARY_RECORD_TYPE
@@ -31,6 +32,7 @@ RECORD_TYPES = (
     EXAM_RECORD_TYPE,
     EXAM_ANSWERS_RECORD_TYPE,
     DRILL_BEST_RECORD_TYPE,
+    GAME_RESULT_RECORD_TYPE,
     NOTE_RECORD_TYPE,
     PROBLEM_REPORT_RECORD_TYPE,
 )

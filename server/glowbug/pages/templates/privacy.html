@@ -34,6 +34,10 @@
     and your best round of each drill.
   </li>
   <li>
+    <strong>Your daily games:</strong> which ones you finished, and which words you solved without
+    help. A half-played game stays on your device.
+  </li>
+  <li>
     <strong>Problems you report</strong> in a task or question. Our editors see your comment, but
     not your name.
   </li>

@@ -1,0 +1,114 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, View } from "react-native";
+
+import { ClueBar } from "@/components/games/crossword/clue-bar";
+import { ClueSheet } from "@/components/games/crossword/clue-sheet";
+import { CrosswordGrid } from "@/components/games/crossword/crossword-grid";
+import { LetterKeyboard } from "@/components/games/crossword/letter-keyboard";
+import type { GameProps } from "@/components/games/game-props";
+import { OutcomeBar } from "@/components/games/outcome-bar";
+import { ToolBar } from "@/components/games/tool-bar";
+import { ActionBar } from "@/components/ui/action-bar";
+import {
+  checkLetters,
+  type Crossword,
+  deleteLetter,
+  getActiveEntry,
+  isEntrySolved,
+  revealLetter,
+  selectAdjacentEntry,
+  selectCell,
+  selectEntry,
+  typeLetter,
+} from "@/lib/games/crossword/moves";
+import { isGameFinished } from "@/lib/games/game";
+import { playHaptic } from "@/lib/haptics";
+
+export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Crossword>) {
+  const { t } = useTranslation("games");
+  const [isClueSheetOpen, setIsClueSheetOpen] = useState(false);
+  const [checkedLetters, setCheckedLetters] = useState<string[]>();
+  const isCheckPassed = checkedLetters === game.letters && game.wrongCells.length === 0;
+
+  function enterLetter(letter: string): void {
+    const nextGame = typeLetter(game, letter);
+    const solvedEntry = game.entries.find(
+      (entry) => isEntrySolved(nextGame, entry) && !isEntrySolved(game, entry),
+    );
+    if (solvedEntry) {
+      const message = t("crossword.solvedWord", { word: solvedEntry.term.term });
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+    onChange(nextGame);
+  }
+
+  function checkGrid(): void {
+    const checkedGame = checkLetters(game);
+    const count = checkedGame.wrongCells.length;
+    playHaptic(count > 0 ? "error" : "select");
+    AccessibilityInfo.announceForAccessibility(t("crossword.wrongCount", { count }));
+    setCheckedLetters(game.letters);
+    onChange(checkedGame);
+  }
+
+  function revealNextLetter(): void {
+    const nextGame = revealLetter(game);
+    const letter = game.solution[nextGame.revealedCells.at(-1)!];
+    AccessibilityInfo.announceForAccessibility(t("revealedLetter", { letter }));
+    onChange(nextGame);
+  }
+
+  return (
+    <>
+      <CrosswordGrid game={game} onSelectCell={(cell) => onChange(selectCell(game, cell))} />
+      {isGameFinished(game) ? (
+        <OutcomeBar
+          isLast
+          title={t("crossword.finished")}
+          message={t("finishedMessage")}
+          onContinue={onShowResult}
+        />
+      ) : (
+        <ActionBar className="pt-0">
+          <View>
+            <ToolBar
+              tools={[
+                {
+                  label: t("crossword.clues"),
+                  icon: "list",
+                  onPress: () => setIsClueSheetOpen(true),
+                },
+                {
+                  label: t(isCheckPassed ? "crossword.checkPassed" : "crossword.check"),
+                  icon: isCheckPassed ? "checkmark-done" : "checkmark",
+                  disabled: game.letters.every((letter) => !letter),
+                  onPress: checkGrid,
+                },
+                {
+                  label: t("reveal"),
+                  accessibilityLabel: t("revealLabel"),
+                  icon: "bulb-outline",
+                  onPress: revealNextLetter,
+                },
+              ]}
+            />
+            <ClueBar
+              entry={getActiveEntry(game)}
+              onStep={(step) => onChange(selectAdjacentEntry(game, step))}
+              onSwitchDirection={() => onChange(selectCell(game, game.cursorCell))}
+            />
+          </View>
+          <LetterKeyboard onType={enterLetter} onDelete={() => onChange(deleteLetter(game))} />
+        </ActionBar>
+      )}
+      {isClueSheetOpen && (
+        <ClueSheet
+          game={game}
+          onSelectEntry={(index) => onChange(selectEntry(game, index))}
+          onClose={() => setIsClueSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+/** The grid is square. A cell is a row-major index. */
+export const GRID_SIZE = 9;
+
+export const ALL_CELLS = Array.from({ length: GRID_SIZE ** 2 }, (_, cell) => cell);
+
+export type Step = readonly [rowStep: number, columnStep: number];
+
+/** Words read right, down, or diagonally to the right. */
+export const WORD_STEPS: Step[] = [
+  [0, 1],
+  [1, 0],
+  [1, 1],
+  [-1, 1],
+];
+
+export function getPosition(cell: number): { row: number; column: number } {
+  return { row: Math.floor(cell / GRID_SIZE), column: cell % GRID_SIZE };
+}
+
+function isInGrid(row: number, column: number): boolean {
+  return Math.min(row, column) >= 0 && Math.max(row, column) < GRID_SIZE;
+}
+
+/** Up to `length` cells from `start`. The line ends early at an edge. */
+export function traceLine(start: number, [rowStep, columnStep]: Step, length: number): number[] {
+  const cells: number[] = [];
+  let { row, column } = getPosition(start);
+  for (; cells.length < length && isInGrid(row, column); row += rowStep, column += columnStep) {
+    cells.push(row * GRID_SIZE + column);
+  }
+  return cells;
+}
+
+/** Every row, column and diagonal, from edge to edge. */
+export const FULL_LINES = WORD_STEPS.flatMap((step) =>
+  ALL_CELLS.filter((cell) => {
+    const { row, column } = getPosition(cell);
+    return !isInGrid(row - step[0], column - step[1]);
+  }).map((cell) => traceLine(cell, step, GRID_SIZE)),
+);
+
+/** The last cell of a drag from `start`, snapped to the nearest of the eight directions. */
+export function snapDragEnd(start: number, rowOffset: number, columnOffset: number): number {
+  const angle = Math.round(Math.atan2(rowOffset, columnOffset) / (Math.PI / 4)) * (Math.PI / 4);
+  const step: Step = [Math.round(Math.sin(angle)), Math.round(Math.cos(angle))];
+  const stepCount = Math.round(Math.hypot(rowOffset, columnOffset) / Math.hypot(...step));
+  return traceLine(start, step, stepCount + 1).at(-1) ?? start;
+}
