@@ -28,4 +28,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject("ios"), createProject("android")] };
+module.exports = {
+  // React Native loads its modules lazily, so a file's first test also waits for their transform.
+  testTimeout: 60_000,
+  projects: [createProject("ios"), createProject("android")],
+};

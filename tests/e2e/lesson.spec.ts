@@ -6,7 +6,6 @@ import { getSolution } from "@/lib/tasks/check-answer";
 import { getApiUrl } from "@/tests/e2e/support/environment";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import {
-  buildWrongAnswer,
   fetchLesson,
   getButton,
   openCourse,
@@ -17,6 +16,7 @@ import {
   submitAnswer,
   waitForDownload,
 } from "@/tests/e2e/support/lessons";
+import { buildWrongAnswer } from "@/tests/support/wrong-answer";
 
 const LESSON_ID = "what-testers-do";
 

@@ -1,5 +1,10 @@
 import "@/lib/i18n";
 
+import { configure } from "@testing-library/react-native";
+
+// The default of 1 s would make a screen test depend on the machine's speed.
+configure({ asyncUtilTimeout: 15_000 });
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

@@ -3,12 +3,13 @@ import type { Page, Route } from "@playwright/test";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { openGapTask, sendHelperMessage, spendHelperMessages } from "@/tests/e2e/support/helper";
-import { buildWrongAnswer, getButton, submitAnswer } from "@/tests/e2e/support/lessons";
+import { getButton, submitAnswer } from "@/tests/e2e/support/lessons";
 import {
   connectMicrophone,
   denyMicrophone,
   SPEECH_DURATION_MS,
 } from "@/tests/e2e/support/microphone";
+import { buildWrongAnswer } from "@/tests/support/wrong-answer";
 
 const MESSAGES_URL = "**/v1/helper/conversations/*/messages";
 

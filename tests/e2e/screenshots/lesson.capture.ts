@@ -5,7 +5,6 @@ import { getSolution } from "@/lib/tasks/check-answer";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import {
-  buildWrongAnswer,
   enterAnswer,
   fetchLesson,
   getButton,
@@ -16,6 +15,7 @@ import {
   submitAnswer,
 } from "@/tests/e2e/support/lessons";
 import { runOperatorCommand } from "@/tests/e2e/support/operator-cli";
+import { buildWrongAnswer } from "@/tests/support/wrong-answer";
 
 const LESSON_ID = "what-testers-do";
 const LESSON_URL = `**/v1/content/documents/lesson/${LESSON_ID}`;
