@@ -1,9 +1,10 @@
-/** Starts the server's dev entry, for `npm run dev` and the end-to-end tests. */
+/** Starts the server's dev entry, for `npm run dev`, the end-to-end tests and the benchmarks. */
 import type { ChildProcess } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { isRunning, type ProcessOptions, startProcess } from "./child-processes";
+import { isRunning, type ProcessOptions, startProcess, waitForSuccess } from "./child-processes";
 import { GLOWBUG_CLI_PATH, PYTHON_PATH, SERVER_DIRECTORY } from "./repository";
 
 export const DATABASE_URL =
@@ -26,6 +27,20 @@ export function startPython(args: string[], options: ProcessOptions = {}): Child
     ...options,
     env: { DATABASE_URL, ...MAIL_SETTINGS, ...options.env },
   });
+}
+
+/** Returns the address of an unused database name on the server of `DATABASE_URL`. */
+export function createTemporaryDatabaseUrl(purpose: string): string {
+  const url = new URL(DATABASE_URL);
+  url.pathname = `/glowbug_${purpose}_${randomUUID().slice(0, 8)}`;
+  return url.href;
+}
+
+/** Drops the database that `options.env` names. */
+export function dropDatabase(options: ProcessOptions): Promise<void> {
+  const script =
+    "import os; from dev.databases import drop_database; drop_database(os.environ['DATABASE_URL'])";
+  return waitForSuccess(startPython(["-c", script], options));
 }
 
 export function assertServerPackagesInstalled(): void {

@@ -1,5 +1,4 @@
 import type { ChildProcess } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdirSync, openSync } from "node:fs";
 import { createServer } from "node:http";
@@ -12,7 +11,8 @@ import sirv from "sirv";
 import { type ProcessOptions, stopProcess, waitForSuccess } from "@/scripts/child-processes";
 import {
   assertServerPackagesInstalled,
-  DATABASE_URL,
+  createTemporaryDatabaseUrl,
+  dropDatabase,
   startApi,
   startGrpcServer,
   startMailInbox,
@@ -26,17 +26,9 @@ import { exportWebBundle } from "@/tests/e2e/support/web-bundle";
 const HOST = "127.0.0.1";
 const MAIL_DIRECTORY = path.join(REPOSITORY_ROOT, "test-results/mail");
 const SERVER_LOG_PATH = path.join(REPOSITORY_ROOT, "test-results/server.log");
-const DROP_DATABASE_SCRIPT =
-  "import os; from dev.databases import drop_database; drop_database(os.environ['DATABASE_URL'])";
 
 // Every test signs up and signs in from the same address.
 const RATE_LIMITS = { SIGN_UP_LIMIT_PER_ADDRESS: "100000", SIGN_IN_LIMIT_PER_ADDRESS: "100000" };
-
-function createDatabaseUrl(): string {
-  const url = new URL(DATABASE_URL);
-  url.pathname = `/glowbug_e2e_${randomUUID().slice(0, 8)}`;
-  return url.href;
-}
 
 async function serveDirectory(directory: string): Promise<string> {
   const server = createServer(sirv(directory, { single: true })).listen(0, HOST);
@@ -54,7 +46,7 @@ export default async function setUpEnvironment(): Promise<() => Promise<void>> {
   const logFile = openSync(SERVER_LOG_PATH, "a");
   const grpcPort = await getPort({ host: HOST });
   const env = {
-    DATABASE_URL: createDatabaseUrl(),
+    DATABASE_URL: createTemporaryDatabaseUrl("e2e"),
     GRPC_PORT: String(grpcPort),
     SMTP_PORT: String(await getPort({ host: HOST })),
     ...RATE_LIMITS,
@@ -64,7 +56,7 @@ export default async function setUpEnvironment(): Promise<() => Promise<void>> {
 
   async function tearDown(): Promise<void> {
     await Promise.all(children.map(stopProcess));
-    await waitForSuccess(startPython(["-c", DROP_DATABASE_SCRIPT], serverOptions));
+    await dropDatabase(serverOptions);
   }
 
   try {
