@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = "d8f9eea578b8"
-down_revision = "3d9a6f41c2e7"
+down_revision = "c5e83a17d4b9"
 
 
 def upgrade() -> None:
