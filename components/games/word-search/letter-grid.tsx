@@ -11,7 +11,7 @@ import Svg, { Circle, Line } from "react-native-svg";
 import { getWordColor } from "@/components/games/word-search/word-colors";
 import { Text } from "@/components/ui/text";
 import { useTheme } from "@/hooks/use-theme";
-import { getPosition, GRID_SIZE, snapDragEnd } from "@/lib/games/word-search/grid";
+import { areCellsAligned, getPosition, GRID_SIZE, snapDragEnd } from "@/lib/games/word-search/grid";
 import { isWordFound, listRevealedCells, type WordSearch } from "@/lib/games/word-search/moves";
 import { playHaptic } from "@/lib/haptics";
 import { joinDetails } from "@/lib/text/join-details";
@@ -36,6 +36,7 @@ export function LetterGrid({ game, cellSize, onSelectLine }: LetterGridProps) {
   const { colors } = useTheme();
   const [selection, setSelection] = useState<Selection>();
   const [dragStart, setDragStart] = useState(0);
+  const [hasDragged, setHasDragged] = useState(false);
   const gridSize = cellSize * GRID_SIZE;
   const revealedCells = game.words
     .filter((word) => !isWordFound(game, word))
@@ -62,7 +63,10 @@ export function LetterGrid({ game, cellSize, onSelectLine }: LetterGridProps) {
   }
 
   function pressCell(cell: number): void {
-    if (selection) return submitLine(selection.start, cell);
+    // The release of a drag can also arrive as a press on its first cell.
+    if (hasDragged) return setHasDragged(false);
+    if (selection && areCellsAligned(selection.start, cell))
+      return submitLine(selection.start, cell);
     playHaptic("select");
     setSelection({ start: cell, end: cell });
   }
@@ -70,7 +74,11 @@ export function LetterGrid({ game, cellSize, onSelectLine }: LetterGridProps) {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(DRAG_MIN_DISTANCE)
-    .onBegin((event) => setDragStart(getCellAt(event)))
+    .onBegin((event) => {
+      setDragStart(getCellAt(event));
+      setHasDragged(false);
+    })
+    .onStart(() => setHasDragged(true))
     .onUpdate((event) => {
       const end = getDragEnd(event);
       if (selection?.start === dragStart && selection.end === end) return;

@@ -39,6 +39,10 @@ export const FULL_LINES = WORD_STEPS.flatMap((step) =>
   }).map((cell) => traceLine(cell, step, GRID_SIZE)),
 );
 
+export function areCellsAligned(first: number, second: number): boolean {
+  return FULL_LINES.some((line) => line.includes(first) && line.includes(second));
+}
+
 /** The last cell of a drag from `start`, snapped to the nearest of the eight directions. */
 export function snapDragEnd(start: number, rowOffset: number, columnOffset: number): number {
   const angle = Math.round(Math.atan2(rowOffset, columnOffset) / (Math.PI / 4)) * (Math.PI / 4);
