@@ -55,12 +55,14 @@ steps:
     kind: text
     title: Whose problem is it?
     body: |
-      | Fault code | Meaning | Send it again? |
-      | --- | --- | --- |
-      | `Client` | The request cannot be accepted as it is | Not unchanged |
-      | `Server` | The service, or something behind it, failed | It may work later |
-      | `VersionMismatch` | The envelope's namespace is wrong | Not unchanged |
-      | `MustUnderstand` | A required header is unknown | Not unchanged |
+      | Fault code | Meaning |
+      | --- | --- |
+      | `Client` | The request cannot be accepted as it is |
+      | `Server` | The service, or something behind it, failed |
+      | `VersionMismatch` | The envelope's namespace is wrong |
+      | `MustUnderstand` | A required header is unknown |
+
+      After `Server`, the same request may work later. After the other three, do not send it again unchanged.
 
       The code steers other people's programs. A wrong `Server` makes them repeat a hopeless request. A wrong `Client` makes them give up on a good one.
 

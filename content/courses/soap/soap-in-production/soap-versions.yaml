@@ -23,10 +23,12 @@ steps:
 
       The HTTP header `Content-Type` must agree. Its value is a [media type](term:media-type).
 
-      | Version | Media type | Action |
-      | --- | --- | --- |
-      | 1.1 | `text/xml` | The `SOAPAction` header |
-      | 1.2 | `application/soap+xml` | An optional `action` in `Content-Type` |
+      | Version | Media type |
+      | --- | --- |
+      | 1.1 | `text/xml` |
+      | 1.2 | `application/soap+xml` |
+
+      In 1.1 the action goes in the `SOAPAction` header. In 1.2 it is an optional `action` in `Content-Type`.
 
       The line `<?xml version="1.0"?>` is XML's own version, and says nothing about SOAP.
   - id: soap-versions.same

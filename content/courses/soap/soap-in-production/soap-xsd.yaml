@@ -26,11 +26,11 @@ steps:
     body: |
       A [facet](term:facet) narrows a type. Moonbasket has these:
 
-      | Element | Facet | Allows |
-      | --- | --- | --- |
-      | `Quantity` | `minInclusive`, `maxInclusive` | 1 to 10 |
-      | `Delivery` | `enumeration` | `standard` or `express` |
-      | `Reference` | `pattern` | `[A-Z]{2}-[0-9]{4}` |
+      | Element | Facet |
+      | --- | --- |
+      | `Quantity` | `minInclusive` 1, `maxInclusive` 10 |
+      | `Delivery` | `enumeration` of `standard` and `express` |
+      | `Reference` | A `pattern` that must match `[A-Z]{2}-[0-9]{4}` |
 
       An inclusive limit allows its own value, and an exclusive one does not.
 
