@@ -7,6 +7,7 @@ import { ImageViewer } from "@/components/lesson/image-viewer";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
 import { useImageUri } from "@/hooks/use-image-uri";
 import type { StepImage } from "@/lib/lesson/steps";
 
@@ -41,8 +42,9 @@ export function LessonImage({ image }: { image: StepImage }) {
           style={{ width: "100%", aspectRatio: image.width / image.height }}
           onError={() => setHasFailed(true)}
         />
-        <View className="absolute bottom-2 right-2 h-8 w-8 items-center justify-center rounded-full bg-black/60">
-          <Icon name="expand" size={16} color="white" />
+        <View className="flex-row items-center justify-end gap-1.5 border-t border-border px-3 py-2">
+          <Icon name="expand" size={14} color="muted" />
+          <Text variant="caption">{t("image.enlargeCaption")}</Text>
         </View>
       </Pressable>
       {isViewerOpen && (
