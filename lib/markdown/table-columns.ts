@@ -1,6 +1,7 @@
 import type { ASTNode } from "react-native-markdown-display";
 
 const MAX_LINES_PER_CELL = 3;
+const WIDE_LETTER_PATTERN = /[mw]/gi;
 
 /** Lengths in characters. */
 export interface ColumnSize {
@@ -14,6 +15,11 @@ function getNodeText(node: ASTNode): string {
   return node.children.length > 0 ? node.children.map(getNodeText).join("") : node.content;
 }
 
+/** Counts "m" and "w" as 1.5 characters, so that a word such as "Scheme" fits on one line. */
+function measureText(text: string): number {
+  return text.length + (text.match(WIDE_LETTER_PATTERN)?.length ?? 0) / 2;
+}
+
 /** React Native has no table layout, so columns are sized from the length of their text. */
 export function measureColumns(table: ASTNode): ColumnSize[] {
   const rows = table.children
@@ -21,8 +27,8 @@ export function measureColumns(table: ASTNode): ColumnSize[] {
     .map((row) => row.children.map(getNodeText));
   return (rows[0] ?? []).map((_, columnIndex) => {
     const cells = rows.map((row) => row[columnIndex] ?? "");
-    const wordLengths = cells.flatMap((cell) => cell.split(" ")).map((word) => word.length);
-    const maxLength = Math.max(...cells.map((cell) => cell.length));
+    const wordLengths = cells.flatMap((cell) => cell.split(" ")).map(measureText);
+    const maxLength = Math.max(...cells.map(measureText));
     return {
       minLength: Math.max(...wordLengths, Math.ceil(maxLength / MAX_LINES_PER_CELL)),
       maxLength,

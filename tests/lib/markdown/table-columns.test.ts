@@ -12,3 +12,9 @@ test("measures the longest word and the longest cell of each column, without mar
     { minLength: 8, maxLength: 11 },
   ]);
 });
+
+test("counts a wide letter as 1.5 characters", () => {
+  const [table] = parser("| Part |\n| - |\n| Scheme |", (nodes) => nodes as never, blockParser);
+
+  expect(measureColumns(table)).toEqual([{ minLength: 6.5, maxLength: 6.5 }]);
+});
