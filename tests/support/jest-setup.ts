@@ -15,3 +15,4 @@ jest.mock(
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
+jest.mock("@react-native-community/datetimepicker", () => () => null);

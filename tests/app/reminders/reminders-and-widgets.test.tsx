@@ -7,8 +7,6 @@ import { flushBackgroundWork } from "@/tests/support/render-lesson";
 import { buildStartedProgress, createServicesWithProgress } from "@/tests/support/seed-progress";
 import { createTestServices, type TestServices } from "@/tests/support/test-services";
 
-jest.mock("@react-native-community/datetimepicker", () => () => null);
-
 beforeEach(() => jest.useFakeTimers({ now: new Date("2026-03-02T12:00:00Z") }));
 
 function launchAtLastTask() {
