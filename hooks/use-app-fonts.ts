@@ -2,9 +2,10 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
-import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
+
+import JetBrainsMono_400Regular from "@/assets/fonts/jetbrains-mono-no-ligatures.ttf";
 
 /** Returns true once the bundled fonts have loaded, or failed and left the system font in place. */
 export function useAppFonts(): boolean {

@@ -9,6 +9,7 @@ import { RecordButton } from "@/components/voice/record-button";
 import { RecordingStatus } from "@/components/voice/recording-status";
 import { useTheme } from "@/hooks/use-theme";
 import { useVoiceInput } from "@/hooks/use-voice-input";
+import { countCodePoints } from "@/lib/text/count-code-points";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const MAX_MESSAGE_LENGTH = 2000;
@@ -28,7 +29,7 @@ export function Composer({ draft, isSending, onChangeDraft, onSend }: ComposerPr
     onChangeDraft((current) => `${current} ${transcript}`.trim()),
   );
   const text = draft.trim();
-  const length = [...text].length;
+  const length = countCodePoints(text);
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   const isDictating = voice.phase === "recording" || voice.phase === "transcribing";
   const canSend = length > 0 && !isTooLong && !isSending;

@@ -1,11 +1,10 @@
-import { Text as NativeText, ScrollView, View, type TextStyle } from "react-native";
+import { Text as NativeText, ScrollView, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { highlightCode, type CodeCategory } from "@/lib/markdown/highlight";
 import { PALETTES } from "@/lib/theme/palette";
 
-/** JetBrains Mono would otherwise draw `>=` and `!=` as symbols that no keyboard has. */
-export const NO_LIGATURES: TextStyle = { fontVariant: ["no-contextual"] };
+
 
 // A code block is dark in both schemes.
 const CATEGORY_COLORS: Record<CodeCategory, string> = {
@@ -34,7 +33,7 @@ export function CodeBlock({ code, language }: CodeProps) {
   return (
     <View className="overflow-hidden rounded-control border border-border bg-code">
       <ScrollView horizontal persistentScrollbar indicatorStyle="white">
-        <Text selectable variant="code" className="p-3.5 text-white" style={NO_LIGATURES}>
+        <Text selectable variant="code" className="p-3.5 text-white">
           <HighlightedCode code={code} language={language} />
         </Text>
       </ScrollView>

@@ -2,7 +2,6 @@ import { Fragment, type ReactNode } from "react";
 import { Text as NativeText } from "react-native";
 import MarkdownDisplay, { type ASTNode, type RenderRules } from "react-native-markdown-display";
 
-import { NO_LIGATURES } from "@/components/markdown/code-block";
 import { TermLink } from "@/components/markdown/term-link";
 import { Text, type TextProps } from "@/components/ui/text";
 import { inlineParser } from "@/lib/markdown/parsers";
@@ -31,11 +30,7 @@ export function createMarkRules(codeClassName: string): RenderRules {
       </NativeText>
     ),
     code_inline: (node) => (
-      <NativeText
-        key={node.key}
-        className={mergeClasses("rounded-[5px] font-mono", codeClassName)}
-        style={NO_LIGATURES}
-      >
+      <NativeText key={node.key} className={mergeClasses("rounded-[5px] font-mono", codeClassName)}>
         {node.content}
       </NativeText>
     ),

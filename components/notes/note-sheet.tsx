@@ -12,6 +12,7 @@ import { useNoteActions } from "@/hooks/use-notes";
 import { describeError } from "@/lib/api/describe-error";
 import type { NoteDraft } from "@/lib/notes/note-actions";
 import { MAX_NOTE_LENGTH } from "@/lib/notes/notes";
+import { countCodePoints } from "@/lib/text/count-code-points";
 import { joinDetails } from "@/lib/text/join-details";
 
 interface NoteFieldProps {
@@ -35,7 +36,7 @@ function NoteField({ draft, label, unsavedText, onChangeUnsavedText }: NoteField
       onChangeUnsavedText(error ? value : undefined);
     },
   });
-  const length = [...text].length;
+  const length = countCodePoints(text);
   const limits = { length, limit: MAX_NOTE_LENGTH };
   const status = hasSaved && length > 0 ? t("sheet.saved") : t("sheet.autosave");
 

@@ -14,6 +14,7 @@ import { useAccountScope } from "@/hooks/data-provider";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { describeError } from "@/lib/api/describe-error";
 import type { ProblemReport } from "@/lib/review/review-actions";
+import { countCodePoints } from "@/lib/text/count-code-points";
 
 const REASONS: ProblemReport["reason"][] = ["wrongAnswer", "unclear", "typo", "other"];
 const MAX_COMMENT_LENGTH = 2000;
@@ -31,7 +32,7 @@ interface ReportFormProps {
 function ReportForm({ comment, isSaving, error, onChangeComment, onSubmit }: ReportFormProps) {
   const { t } = useTranslation("review");
   const [reason, setReason] = useState<ProblemReport["reason"]>();
-  const isTooLong = [...comment].length > MAX_COMMENT_LENGTH;
+  const isTooLong = countCodePoints(comment) > MAX_COMMENT_LENGTH;
   return (
     <View className="gap-3.5">
       <View role="radiogroup" className="gap-2">

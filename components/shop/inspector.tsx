@@ -2,7 +2,6 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { NO_LIGATURES } from "@/components/markdown/code-block";
 import { LabelledCode, RequestLine, RequestRow } from "@/components/shop/request-row";
 import { Icon } from "@/components/ui/icon";
 import { RowGroup } from "@/components/ui/row-group";
@@ -30,7 +29,7 @@ function ConsoleLine({ level, text }: { level: string; text: string }) {
   return (
     <View accessible aria-label={`${level}: ${text}`} className="flex-row gap-2 px-3 py-2.5">
       <Icon name={icon} color={color} size={18} />
-      <Text selectable variant="code" className="flex-1 text-[12px]" style={NO_LIGATURES}>
+      <Text selectable variant="code" className="flex-1 text-[12px]">
         {text}
       </Text>
     </View>

@@ -2,11 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { CodeBlock, NO_LIGATURES } from "@/components/markdown/code-block";
+import { CodeBlock } from "@/components/markdown/code-block";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { formatBody, formatEntries, type RequestEntry } from "@/lib/practice/inspector-log";
+import { formatEntries, type RequestEntry } from "@/lib/practice/inspector-log";
+import { formatJson } from "@/lib/text/format-json";
 import { joinDetails } from "@/lib/text/join-details";
 
 const FIRST_ERROR_STATUS = 400;
@@ -30,7 +31,7 @@ export function RequestLine({ method, url, status, durationMs }: RequestLineProp
         />
       )}
       <View className="flex-1">
-        <Text variant="code" className="text-[12px] leading-[16px]" style={NO_LIGATURES}>
+        <Text variant="code" className="text-[12px] leading-[16px]">
           {url}
         </Text>
         <Text variant="caption">
@@ -72,7 +73,7 @@ export function RequestRow({ request }: { request: RequestEntry }) {
               <LabelledCode
                 key={name}
                 label={t(`inspector.${name}`)}
-                code={formatBody(body)}
+                code={formatJson(body)}
                 language="json"
               />
             ) : null;

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
-import { NO_LIGATURES } from "@/components/markdown/code-block";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import type { ApiSchemas } from "@/lib/api/api-client";
@@ -31,7 +30,6 @@ export function ResultGrid({ result: { columns, rows } }: { result: StatementRes
     const length = Math.min(Math.max(name.length, ...lengths), MAX_COLUMN_LENGTH);
     const isNumeric = visibleRows.some((row) => typeof row[index] === "number");
     return {
-      ...NO_LIGATURES,
       width: length * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
       flexGrow: 1,
       paddingHorizontal: CELL_PADDING,

@@ -2,7 +2,6 @@ import { useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View, type TextInputProps } from "react-native";
 
-import { NO_LIGATURES } from "@/components/markdown/code-block";
 import { getPartState, PART_STYLES } from "@/components/tasks/part-styles";
 import { Icon } from "@/components/ui/icon";
 import { useTheme } from "@/hooks/use-theme";
@@ -63,7 +62,6 @@ export function AnswerField({
           inlineWidth ? "min-h-[41px] text-[15px]" : "min-h-[52px] text-[16px]",
           className,
         )}
-        style={NO_LIGATURES}
         {...props}
       />
       {mark && (

@@ -2,7 +2,6 @@ import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View, type TextInput } from "react-native";
 
-import { NO_LIGATURES } from "@/components/markdown/code-block";
 import { InlineMarkdown } from "@/components/markdown/inline-markdown";
 import { AnswerField } from "@/components/tasks/answer-field";
 import { PART_STYLES } from "@/components/tasks/part-styles";
@@ -68,7 +67,6 @@ export function GapInput({
                 <Text
                   key={index}
                   className={mergeClasses("leading-[28px]", task.isCode && "font-mono text-[14px]")}
-                  style={NO_LIGATURES}
                 >
                   {segment.text}
                 </Text>

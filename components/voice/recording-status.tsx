@@ -1,15 +1,11 @@
-import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import type { VoiceInput } from "@/hooks/use-voice-input";
+import { formatDuration } from "@/lib/time/format-duration";
 import { MAX_RECORDING_SECONDS } from "@/lib/voice/recorder";
-
-function formatSeconds(seconds: number): string {
-  return dayjs().startOf("hour").add(seconds, "second").format("m:ss");
-}
 
 /** Stands in for a text field while `voice` records or transcribes. */
 export function RecordingStatus({ voice }: { voice: VoiceInput }) {
@@ -25,7 +21,7 @@ export function RecordingStatus({ voice }: { voice: VoiceInput }) {
       </Text>
       {isRecording && (
         <Text variant="caption" style={{ fontVariant: ["tabular-nums"] }}>
-          {formatSeconds(voice.elapsedSeconds)} / {formatSeconds(MAX_RECORDING_SECONDS)}
+          {formatDuration(voice.elapsedSeconds)} / {formatDuration(MAX_RECORDING_SECONDS)}
         </Text>
       )}
     </View>

@@ -64,11 +64,6 @@ export function appendMessage(log: InspectorLog, text: string): InspectorLog {
   return { ...log, nextId: log.nextId + 1, [message.type]: entries.slice(0, MAX_ENTRY_COUNT) };
 }
 
-export function formatBody(body: string): string {
-  const value = parseJson(body);
-  return value === undefined ? body : JSON.stringify(value, null, 2);
-}
-
 export function formatEntries(entries: Record<string, string>): string {
   return Object.entries(entries)
     .map(([name, value]) => `${name}: ${value}`)
