@@ -28,7 +28,20 @@ function createQueryClient(): QueryClient {
 }
 
 function QueryProvider({ children }: { children: ReactNode }) {
+  const { services } = useAppData();
   const [queryClient] = useState(createQueryClient);
+  // React Query watches only a browser's focus, and the tabs stay mounted for days.
+  useEffect(
+    () =>
+      services.subscribeToForeground(
+        () =>
+          void queryClient.refetchQueries(
+            { type: "active", stale: true },
+            { cancelRefetch: false },
+          ),
+      ),
+    [services, queryClient],
+  );
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 
 /** While `isEnabled`, Android's back button calls `onPress` instead of navigating. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isEnabled || Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handlePress();
       return true;

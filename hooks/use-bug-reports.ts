@@ -30,12 +30,17 @@ function useCacheReport(): (report: BugReport) => void {
   };
 }
 
-export function useSubmitBugReport(reportId: string) {
+/** `onSaved` runs even if the caller has unmounted. */
+export function useSubmitBugReport(reportId: string, onSaved: () => void) {
   const api = useApi();
+  const cacheReport = useCacheReport();
   return useMutation({
     mutationFn: (body: BugReportRequest) =>
       getResponseData(api.PUT(REPORT_PATH, { params: { path: { report_id: reportId } }, body })),
-    onSuccess: useCacheReport(),
+    onSuccess(report) {
+      onSaved();
+      cacheReport(report);
+    },
   });
 }
 

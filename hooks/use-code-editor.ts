@@ -17,8 +17,14 @@ export function useCodeEditor(text: string, onChange: (text: string) => void) {
   const [isEditing, setIsEditing] = useState(false);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidHide", () => setIsEditing(false));
-    return () => subscription.remove();
+    const subscriptions = [
+      Keyboard.addListener("keyboardDidHide", () => setIsEditing(false)),
+      // Android's back button hides the keyboard without a blur, so the next tap fires no `onFocus`.
+      Keyboard.addListener("keyboardDidShow", () =>
+        setIsEditing(inputRef.current?.isFocused() ?? false),
+      ),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
   function selectSpan(span: TextSpan): void {

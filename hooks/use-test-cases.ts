@@ -26,13 +26,17 @@ export function useCoverage(scenarioId: string) {
   });
 }
 
-export function useSaveTestCase() {
+/** `onSaved` runs even if the caller has unmounted. */
+export function useSaveTestCase(onSaved?: () => void) {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ id, ...body }: TestCase) =>
       api.PUT(TEST_CASE_PATH, { params: { path: { test_case_id: id } }, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: TEST_CASES_KEY }),
+    onSuccess() {
+      onSaved?.();
+      return queryClient.invalidateQueries({ queryKey: TEST_CASES_KEY });
+    },
   });
 }
 

@@ -42,10 +42,9 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
     defaultValues: { ...emptyValues, ...initialValues, ...draft.values },
   });
   const { saveError, removeDraft } = useDraftAutosave(draft, subscribe);
-  const submitReport = useSubmitBugReport(draft.recordId);
+  const submitReport = useSubmitBugReport(draft.recordId, removeDraft);
 
   function showReview(report: BugReport): void {
-    removeDraft();
     if (isConfirmed(report)) playHaptic("success");
     if (reportId) navigation.goBack();
     else navigation.replace("BugReport", { reportId: report.id });

@@ -28,18 +28,13 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
     defaultValues: { ...emptyValues, ...testCase, ...draft.values },
   });
   const { saveError, removeDraft } = useDraftAutosave(draft, subscribe);
-  const saveTestCase = useSaveTestCase();
-
-  function closeForm(): void {
-    removeDraft();
-    navigation.goBack();
-  }
+  const saveTestCase = useSaveTestCase(removeDraft);
 
   // An edited test case has not been run in its new form.
   const submitForm = handleSubmit((values) =>
     saveTestCase.mutate(
       { ...values, id: draft.recordId, scenarioId: scenario.id, status: "not_run" },
-      { onSuccess: closeForm },
+      { onSuccess: () => navigation.goBack() },
     ),
   );
 

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 
 import { Button } from "@/components/ui/button";
 
@@ -18,10 +17,7 @@ export function AskHelperButton({ isAbbreviated = false, onPress }: AskHelperBut
       className={isAbbreviated ? "px-3" : "flex-1 px-2"}
       label={t(isAbbreviated ? "askShort" : "ask")}
       accessibilityLabel={t("ask")}
-      onPress={() => {
-        Keyboard.dismiss();
-        onPress();
-      }}
+      onPress={onPress}
     />
   );
 }

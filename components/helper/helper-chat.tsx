@@ -1,6 +1,7 @@
-import { type Dispatch, type SetStateAction, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { useStore, type StoreApi } from "zustand";
 
 import { ErrorView } from "@/components/errors/error-view";
 import { Composer } from "@/components/helper/composer";
@@ -36,20 +37,21 @@ export interface HelperTopic {
 
 export interface HelperChatProps {
   topic: HelperTopic;
-  draft: string;
-  onChangeDraft: Dispatch<SetStateAction<string>>;
+  /** Props cross the sheet's portal one render late, which resets a controlled input's caret. */
+  draftStore: StoreApi<string>;
   onUpgrade: () => void;
   onClose: () => void;
 }
 
-export function HelperChat({ topic, draft, onChangeDraft, onUpgrade, onClose }: HelperChatProps) {
+export function HelperChat({ topic, draftStore, onUpgrade, onClose }: HelperChatProps) {
   const { t } = useTranslation(["helper", "common"]);
   const { generateUuid } = useServices();
   const isOnline = useIsOnline();
+  const draft = useStore(draftStore);
   const conversation = useHelperConversation(topic.taskId);
   const model = useLanguageModel();
   const message = useSendHelperMessage(topic.taskId, ({ text }) =>
-    onChangeDraft((current) => current || text),
+    draftStore.setState((current) => current || text),
   );
   const [source, setSource] = useState<HelperSource | null>(null);
 
@@ -135,7 +137,7 @@ export function HelperChat({ topic, draft, onChangeDraft, onUpgrade, onClose }: 
             <Composer
               draft={draft}
               isSending={message.isPending}
-              onChangeDraft={onChangeDraft}
+              onChangeDraft={draftStore.setState}
               onSend={sendMessage}
             />
           </View>

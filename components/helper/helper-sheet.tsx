@@ -10,7 +10,7 @@ import { SheetModal } from "@/components/ui/sheet";
 /** Below this window height, the sheet takes all of it. Above, the task's prompt stays in view. */
 const MIN_HEIGHT_FOR_PROMPT = 700;
 
-type HelperSheetProps = Pick<HelperChatProps, "topic" | "draft" | "onChangeDraft" | "onClose">;
+type HelperSheetProps = Pick<HelperChatProps, "topic" | "draftStore" | "onClose">;
 
 export function HelperSheet({ onClose, ...chatProps }: HelperSheetProps) {
   const { t } = useTranslation("helper");

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { createStore } from "zustand";
 
 import type { HelperTopic } from "@/components/helper/helper-chat";
 import { HelperSheet } from "@/components/helper/helper-sheet";
@@ -11,7 +12,7 @@ interface TaskHelperProps {
 
 /** Stays mounted with its task, so that an unsent message outlives the sheet. */
 export function TaskHelper({ topic, isOpen, onClose }: TaskHelperProps) {
-  const [draft, setDraft] = useState("");
+  const [draftStore] = useState(() => createStore(() => ""));
   if (!isOpen) return null;
-  return <HelperSheet topic={topic} draft={draft} onChangeDraft={setDraft} onClose={onClose} />;
+  return <HelperSheet topic={topic} draftStore={draftStore} onClose={onClose} />;
 }

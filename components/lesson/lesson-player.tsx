@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, useWindowDimensions, View } from "react-native";
@@ -29,7 +30,7 @@ export function LessonPlayer(props: LessonSessionOptions) {
     setIsTheoryRequested(!isTheoryRequested);
   }
 
-  useBackButton(isTheoryOverTask, toggleTheory);
+  useBackButton(useIsFocused() && isTheoryOverTask, toggleTheory);
 
   // Both columns stay mounted at every width, so that a fold or a rotation keeps their state.
   return (

@@ -47,7 +47,11 @@ function LessonChoiceRow({
       }
       trailing={isLocked ? <Icon name="lock-closed" size={18} color="muted" /> : undefined}
       onPress={() =>
-        isLocked ? navigation.navigate("Paywall", { lessonId: lesson.id }) : onSelect(lesson)
+        isLocked
+          ? navigation.navigate("Paywall", {
+              feature: { title: lesson.title, requiredPlan: lesson.requiredPlan },
+            })
+          : onSelect(lesson)
       }
     />
   );

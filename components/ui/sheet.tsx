@@ -6,12 +6,15 @@ import {
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useTheme } from "@/hooks/use-theme";
+
+const VERTICAL_PAN_THRESHOLDS: [number, number] = [-8, 8];
 
 interface SheetProps {
   title: string;
@@ -38,14 +41,11 @@ export function SheetModal({ modalRef, height, onClose, children }: SheetModalPr
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
+    // The sheet avoids only a keyboard that one of its own inputs opened.
+    Keyboard.dismiss();
     modalRef.current?.present();
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
   }, [modalRef]);
+  useBackButton(true, () => modalRef.current?.dismiss());
 
   return (
     <BottomSheetModal
@@ -55,6 +55,8 @@ export function SheetModal({ modalRef, height, onClose, children }: SheetModalPr
       snapPoints={height && [height]}
       enableDynamicSizing={!height}
       enableContentPanningGesture={!height}
+      // Without it, the pan gesture cancels horizontal scroll views in the sheet on Android.
+      activeOffsetY={VERTICAL_PAN_THRESHOLDS}
       topInset={top + 16}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}

@@ -3,6 +3,7 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { enterText, launchApp, pressLabels } from "@/tests/support/drive-app";
 import { flushBackgroundWork } from "@/tests/support/render-lesson";
 import { pressTexts } from "@/tests/support/task-actions";
+import { interceptNextReply } from "@/tests/support/test-device";
 import { createTestServices } from "@/tests/support/test-services";
 
 const TEST_CASE = {
@@ -138,6 +139,29 @@ test("a sent report leaves no draft", async () => {
   await pressLabels("Report a bug");
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+});
+
+test("a report that is sent while its form closes leaves no draft", async () => {
+  const services = await openReportForm();
+  interceptNextReply(services, () => new Promise((resolve) => setTimeout(resolve, 5000)));
+  await sendReport("Coupon refused at $50");
+
+  await pressLabels("Close");
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await pressLabels("Report a bug");
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
+});
+
+test("a test case from another device appears on return to the foreground", async () => {
+  const services = await openScenario();
+  await chooseOption("Test cases");
+  services.server.getLoginUser("free").testCases.set(TEST_CASE.id, TEST_CASE);
+
+  act(() => services.enterForeground());
+  await flushBackgroundWork();
+
+  expect(screen.getByText(TEST_CASE.title)).toBeOnTheScreen();
 });
 
 test("a failed test case starts a report with its steps", async () => {

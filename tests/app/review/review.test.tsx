@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { putRecord } from "@/dev/canned-server/state";
 import { enterText, launchApp, pressLabels } from "@/tests/support/drive-app";
+import { createFreeServices } from "@/tests/support/paywall";
 import { flushBackgroundWork } from "@/tests/support/render-lesson";
 import { buildFinishedProgress, createServicesWithProgress } from "@/tests/support/seed-progress";
 import { buildCardState } from "@/tests/support/seed-review";
@@ -52,6 +53,18 @@ describe("flashcards", () => {
 
     expect(screen.getByText(/out of space/)).toBeOnTheScreen();
     expect(screen.getByText("At the edges")).toBeOnTheScreen();
+  });
+
+  test("a purchase for a locked deck returns to the decks", async () => {
+    await launchApp(createFreeServices());
+    await pressLabels(/^Due today/, /^Flashcard decks/);
+    await fireEventAsync.press(screen.getAllByRole("button", { expanded: false }).at(-1)!);
+    await fireEventAsync.press(screen.getAllByLabelText(/Locked$/i)[0]!);
+    await flushBackgroundWork();
+
+    await pressLabels(/free trial$/);
+
+    expect(screen.getByRole("heading", { name: "Flashcard decks" })).toBeOnTheScreen();
   });
 
   test("a card that is not due offers no grades", async () => {
