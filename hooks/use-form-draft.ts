@@ -4,6 +4,7 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { useAccountScope } from "@/hooks/data-provider";
 import { useServices } from "@/hooks/use-services";
+import { DRAFT_KEY_PREFIX } from "@/lib/storage/drafts";
 
 export interface FormDraft<Values> {
   key: string;
@@ -16,7 +17,7 @@ export interface FormDraft<Values> {
 export function useStoredDraft<Values>(draftKey: string, recordId: string | undefined) {
   const { storage } = useAccountScope();
   const { generateUuid } = useServices();
-  const key = `draft/${draftKey}`;
+  const key = DRAFT_KEY_PREFIX + draftKey;
   return useQuery({
     queryKey: [key],
     queryFn: async (): Promise<FormDraft<Values>> => {

@@ -11,6 +11,6 @@ export function useOpenLesson(): (lesson: LessonSummary, stepId?: string) => voi
   return ({ id, requiredPlan }, stepId) => {
     if (isPlanSufficient(plan, requiredPlan))
       navigation.navigate("Lesson", { lessonId: id, stepId });
-    else navigation.navigate("Paywall", { lessonId: id });
+    else navigation.navigate("Paywall", { lessonId: id, stepId });
   };
 }

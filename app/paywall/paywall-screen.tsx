@@ -22,18 +22,18 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
   const plan = usePlan();
   const [initialPlan] = useState(plan);
 
-  const lessonId = route.params?.lessonId;
+  const { lessonId, stepId, feature } = route.params ?? {};
   const lessons = catalog.status === "ready" ? catalog.catalog.courses.flatMap(listLessons) : [];
-  const lockedItem = route.params?.feature ?? lessons.find((lesson) => lesson.id === lessonId);
+  const lockedItem = feature ?? lessons.find((lesson) => lesson.id === lessonId);
   const isUpgraded = !isPlanSufficient(initialPlan, plan);
 
   // This watches the plan, not the checkout: an approval or a retried receipt also raises it.
   useEffect(() => {
     if (!isUpgraded) return;
     playHaptic("success");
-    if (lessonId) navigation.popTo("Lesson", { lessonId });
+    if (lessonId) navigation.popTo("Lesson", { lessonId, stepId });
     else navigation.goBack();
-  }, [isUpgraded, lessonId, navigation]);
+  }, [isUpgraded, lessonId, stepId, navigation]);
 
   return (
     <Screen>

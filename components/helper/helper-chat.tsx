@@ -24,6 +24,7 @@ import {
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useLanguageModel } from "@/hooks/use-language-model";
 import { useServices } from "@/hooks/use-services";
+import type { Tier } from "@/lib/billing/billing";
 import { describeError } from "@/lib/api/describe-error";
 import type { Answer } from "@/lib/tasks/types";
 
@@ -39,7 +40,7 @@ export interface HelperChatProps {
   topic: HelperTopic;
   /** Props cross the sheet's portal one render late, which resets a controlled input's caret. */
   draftStore: StoreApi<string>;
-  onUpgrade: () => void;
+  onUpgrade: (tier: Tier) => void;
   onClose: () => void;
 }
 

@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { HelperChat, type HelperChatProps } from "@/components/helper/helper-chat";
 import { SheetModal } from "@/components/ui/sheet";
+import type { Tier } from "@/lib/billing/billing";
 
 /** Below this window height, the sheet takes all of it. Above, the task's prompt stays in view. */
 const MIN_HEIGHT_FOR_PROMPT = 700;
@@ -18,9 +19,9 @@ export function HelperSheet({ onClose, ...chatProps }: HelperSheetProps) {
   const { height } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
 
-  function openPaywall(): void {
+  function openPaywall(requiredPlan: Tier): void {
     modalRef.current?.dismiss();
-    navigation.navigate("Paywall");
+    navigation.navigate("Paywall", { feature: { title: t("limit.feature"), requiredPlan } });
   }
 
   return (

@@ -5,11 +5,12 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import type { HelperConversation } from "@/hooks/use-helper";
 import { usePlan } from "@/hooks/use-plan";
+import type { Tier } from "@/lib/billing/billing";
 import { HELPER_LIMITS } from "@/lib/plans/helper-limits";
 
 interface LimitNoticeProps {
   allowance: HelperConversation["allowance"];
-  onUpgrade: () => void;
+  onUpgrade: (tier: Tier) => void;
 }
 
 export function LimitNotice({ allowance, onUpgrade }: LimitNoticeProps) {
@@ -25,7 +26,11 @@ export function LimitNotice({ allowance, onUpgrade }: LimitNoticeProps) {
   const offer = t("limit.offer", { plan: planName, limit: HELPER_LIMITS[nextPlan] });
   return (
     <Notice icon="moon" title={title} message={`${reset} ${offer}`}>
-      <Button size="compact" label={t("paywall:upgrade", { plan: planName })} onPress={onUpgrade} />
+      <Button
+        size="compact"
+        label={t("paywall:upgrade", { plan: planName })}
+        onPress={() => onUpgrade(nextPlan)}
+      />
     </Notice>
   );
 }

@@ -44,7 +44,13 @@ export function ScenarioGate({ scenarioId, children }: ScenarioGateProps) {
           icon="lock-closed"
           title={t("locked.title")}
           message={t("locked.message")}
-          action={{ label: t("locked.action"), onPress: () => navigation.navigate("Paywall") }}
+          action={{
+            label: t("locked.action"),
+            onPress: () =>
+              navigation.navigate("Paywall", {
+                feature: { title: t("locked.feature"), requiredPlan: "plus" },
+              }),
+          }}
         />
       )}
     </StatusScreen>

@@ -79,7 +79,7 @@ export type StackRoutes = {
     lessonRequest?: LessonRequest;
   };
   SqlConsole: { scenarioId?: string; testCaseId?: string; lessonScript?: string };
-  Paywall: { lessonId?: string; feature?: LockedItem } | undefined;
+  Paywall: { lessonId?: string; stepId?: string; feature?: LockedItem } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -5,6 +5,7 @@ import { isConnectionError } from "@/lib/api/api-error";
 import type { Services } from "@/lib/services/services";
 import { type AccountScope, openAccountScope } from "@/lib/session/account-scope";
 import { type Credentials, readCredentials, writeCredentials } from "@/lib/session/credentials";
+import { hasDrafts } from "@/lib/storage/drafts";
 import { prepareStorage } from "@/lib/storage/prepare-storage";
 import { createSerialQueue } from "@/lib/storage/serial-queue";
 import { throwStorageError } from "@/lib/storage/storage-error";
@@ -67,7 +68,8 @@ export function createSessionManager(services: Services): SessionManager {
     state.setState({ status: "signedOut", endReason, lastEmail, scope: null });
     await scope.close();
 
-    const isSynced = scope.records.state.getState().changes.length === 0;
+    const isSynced =
+      scope.records.state.getState().changes.length === 0 && !(await hasDrafts(scope.storage));
     const shouldErase = endReason === "accountDeleted" || (endReason === "signedOut" && isSynced);
     await Promise.all([
       tokenStore.clear(),

@@ -157,6 +157,15 @@ test("signing out keeps unsynced work for the account's next session", async () 
   expect(getChanges(getScope())).toEqual([]);
 });
 
+test("signing out keeps an unsent draft for the account's next session", async () => {
+  await getScope().storage.write([["draft/report", { title: "Total is wrong" }]]);
+  await session.signOut();
+
+  await signInAs(LOGINS.free.email);
+
+  expect(await getScope().storage.read("draft/report")).toEqual({ title: "Total is wrong" });
+});
+
 test("an unreadable token store leads to sign-in", async () => {
   await session.suspend();
   services.tokenStore.read = () => Promise.reject(new Error("Could not decrypt the value"));
