@@ -9,7 +9,7 @@ const APPLICATION_ID = "app.glowbug";
 
 const ANDROID_WIDGET_DEFAULTS = {
   description: "Your streak, the cards due today and the lesson where you stopped.",
-  minHeight: "140dp",
+  minHeight: "110dp",
   targetCellHeight: 2,
   resizeMode: "horizontal",
   // Android's shortest period. This update changes the day after midnight.
@@ -21,13 +21,15 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams["widgets"] = [
     ...ANDROID_WIDGET_DEFAULTS,
     name: androidWidgets.small,
     label: "Today's shift",
-    minWidth: "130dp",
+    previewImage: "./assets/widget-preview-small.png",
+    minWidth: "110dp",
     targetCellWidth: 2,
   },
   {
     ...ANDROID_WIDGET_DEFAULTS,
     name: androidWidgets.medium,
     label: "Today's shift, wide",
+    previewImage: "./assets/widget-preview-medium.png",
     minWidth: "250dp",
     targetCellWidth: 4,
   },

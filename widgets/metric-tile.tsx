@@ -28,6 +28,7 @@ interface MetricTileProps {
   scheme: ColorScheme;
 }
 
+/** The small tile has a fixed height, so its text does not follow the system's font scale. */
 export function MetricTile({ kind, metric, isMedium, scheme }: MetricTileProps) {
   const { color, path } = ICONS[kind];
   const colors = PALETTES[scheme];
@@ -54,6 +55,7 @@ export function MetricTile({ kind, metric, isMedium, scheme }: MetricTileProps) 
         <TextWidget
           text={String(metric.count)}
           maxLines={1}
+          allowFontScaling={isMedium}
           style={{
             fontSize: isMedium ? 22 : 16,
             fontWeight: "800",
@@ -64,6 +66,7 @@ export function MetricTile({ kind, metric, isMedium, scheme }: MetricTileProps) 
       <TextWidget
         text={metric.label}
         maxLines={1}
+        allowFontScaling={isMedium}
         truncate="END"
         style={{ fontSize: 11, color: colors.muted as HexColor }}
       />
