@@ -40,6 +40,7 @@ export function LinkOpener({ link, clear }: PendingLink) {
 
   const openLink = useEffectEvent((catalog: Catalog) => {
     if (link.target === "lesson") openLessonById(catalog, link.lessonId, link.stepId);
+    else if (link.target === "game") navigation.navigate("Game", { gameType: link.gameType });
     else if (link.target === "cards") openDueCards();
     else openTab("Profile");
     clear();

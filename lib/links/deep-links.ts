@@ -1,5 +1,8 @@
+import { GAME_TYPES, type GameType } from "@/lib/games/schedule";
+
 export type DeepLink =
   | { target: "lesson"; lessonId: string; stepId?: string }
+  | { target: "game"; gameType: GameType }
   | { target: "cards" }
   | { target: "streak" };
 
@@ -22,6 +25,9 @@ export function parseDeepLink(url: string): DeepLink | null {
     .replace(/[?#].*/, "")
     .replace(/^\/|\/$/g, "");
   if (path === "cards" || path === "streak") return { target: path };
+
+  const gameType = GAME_TYPES.find((type) => path === `games/${type}`);
+  if (gameType) return { target: "game", gameType };
 
   const [, lessonId, stepId] = LESSON_PATH_PATTERN.exec(path) ?? [];
   return lessonId ? { target: "lesson", lessonId, stepId } : null;

@@ -66,3 +66,9 @@ test("the cards link opens Review when no card is due", async () => {
 
   expect(screen.getByText("Flashcards")).toBeOnTheScreen();
 });
+
+test("a cold start opens the linked game", async () => {
+  await launchWithLink("glowbug://games/quiz");
+
+  expect(screen.getByLabelText("Check")).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { parseDeepLink } from "@/lib/links/deep-links";
 test.each([
   ["glowbug://cards", { target: "cards" }],
   ["glowbug:///cards/?source=mail", { target: "cards" }],
+  ["glowbug://games/wordSearch", { target: "game", gameType: "wordSearch" }],
   ["glowbug://streak", { target: "streak" }],
   ["glowbug://lessons/basics-1", { target: "lesson", lessonId: "basics-1" }],
   [
@@ -16,6 +17,7 @@ test.each([
 test.each([
   "glowbug://",
   "glowbug://lessons",
+  "glowbug://games/chess",
   "glowbug://lessons/basics 1",
   "glowbug://expo-development-client/?url=metro",
   "app.glowbug:/oauthredirect?code=1",
