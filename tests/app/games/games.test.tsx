@@ -23,7 +23,7 @@ test("a result from another device is shared without its words", async () => {
   });
   await launchApp(services);
 
-  await pressLabels("Games", "Quiz, Done · scored 1 of 2", "Share");
+  await pressLabels("Games", "Quiz, Scored 1 of 2", "Share");
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     "Glowbug Quiz, January 11\n🟩🟨\n1 of 2 correct",
