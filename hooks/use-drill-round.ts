@@ -4,17 +4,17 @@ import { useAccountScope } from "@/hooks/data-provider";
 import { useRecord } from "@/hooks/use-records";
 import { type SaveQueue, useSaveQueue } from "@/hooks/use-save-queue";
 import type { Drill } from "@/lib/content/types";
-import { drawRound } from "@/lib/drills/round";
+import { drawRound, type DrillTask } from "@/lib/drills/round";
 import { type DrillScore, isNewBest } from "@/lib/drills/scores";
 import { checkAnswer } from "@/lib/tasks/check-answer";
-import type { Answer, Task } from "@/lib/tasks/types";
+import type { Answer } from "@/lib/tasks/types";
 
 export type DrillRound = {
   saves: SaveQueue;
   index: number;
   taskCount: number;
 } & (
-  | { status: "playing"; task: Task; recordAnswer(answer: Answer): void; advance(): void }
+  | { status: "playing"; task: DrillTask; recordAnswer(answer: Answer): void; advance(): void }
   | { status: "finished"; score: DrillScore; previousBest: DrillScore | undefined }
 );
 

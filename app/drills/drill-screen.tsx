@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { LessonHeader } from "@/components/lesson/lesson-header";
 import { SaveFailure } from "@/components/lesson/save-failure";
 import { PlusGate } from "@/components/paywall/plus-gate";
+import { ReportProblemButton } from "@/components/review/report-problem-button";
 import { SessionSummary } from "@/components/review/session-summary";
 import { TaskPlayer } from "@/components/tasks/task-player";
 import { Badge } from "@/components/ui/badge";
@@ -55,6 +56,9 @@ function Round({ drill, seed, onRestart }: { drill: Drill; seed: string; onResta
             label: t(index === taskCount - 1 ? "finish" : "continue"),
             onPress: round.advance,
           }}
+          accessory={
+            <ReportProblemButton itemId={round.task.itemId} contentVersion={drill.version} />
+          }
           onCheck={round.recordAnswer}
         />
       ) : (

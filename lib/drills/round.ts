@@ -4,6 +4,9 @@ import type { Task } from "@/lib/tasks/types";
 
 export const ROUND_SIZE = 10;
 
+/** `itemId` names the item in a problem report, by its position in the drill. */
+export type DrillTask = Task & { itemId: string };
+
 function convertItemToTask(drill: Drill, item: Drill["items"][number]): Task {
   const { answer, alternatives, distractors, explanation } = item;
   const base = {
@@ -23,8 +26,11 @@ function convertItemToTask(drill: Drill, item: Drill["items"][number]): Task {
 }
 
 /** The tasks of one round: a sample of the drill's items that depends only on `seed`. */
-export function drawRound(drill: Drill, seed: string): Task[] {
+export function drawRound(drill: Drill, seed: string): DrillTask[] {
   return shuffleItems(drill.items, seed)
     .slice(0, ROUND_SIZE)
-    .map((item) => convertItemToTask(drill, item));
+    .map((item) => ({
+      ...convertItemToTask(drill, item),
+      itemId: `drill.${drill.id}.${drill.items.indexOf(item) + 1}`,
+    }));
 }

@@ -1,5 +1,6 @@
 """The `problemReport` record type, which only goes up."""
 
+import re
 from collections.abc import Sequence
 from typing import Literal
 
@@ -17,6 +18,8 @@ from glowbug.sync.context import PushContext
 from glowbug.sync.record_type import BaseChange, RecordType
 
 MAX_COMMENT_LENGTH = 2000
+# A drill's items have no IDs, so a report names the drill and the item's position.
+DRILL_ITEM_ID = re.compile(r"(drill\.[a-z0-9-]+)\.\d+")
 
 
 class ProblemReport(Schema):
@@ -39,7 +42,8 @@ async def apply_problem_reports(
     item_ids = set(await context.session.scalar(statement) or [])
     rows = []
     for change in changes:
-        if change.data.item_id in item_ids:
+        drill_match = DRILL_ITEM_ID.fullmatch(change.data.item_id)
+        if (drill_match[1] if drill_match else change.data.item_id) in item_ids:
             identity = {"user_id": context.user.id, "id": change.key}
             rows.append({**identity, **dict(change.data), "created_at": context.now})
         else:

@@ -1,6 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.content import list_causes
+from tests.support.progress import list_error_codes
+from tests.support.sync import build_change, push_changes
 
 DOCUMENT_PATHS = [
     "/v1/content/documents/drillSet/drills",
@@ -96,3 +100,12 @@ def test_rejects_wide_snippet(content, section):
     section["snippets"] = [{"label": "Find", "language": "bash", "code": "grep " + "x" * 38}]
 
     assert list_causes(content) == ["a line has 43 characters; the limit is 42"]
+
+
+async def test_problem_report_on_a_drill_item_is_accepted(client, drill, publish_content):
+    await publish_content()
+    data = {"itemId": "drill.codes.7", "contentVersion": "v1", "reason": "typo", "comment": ""}
+
+    response = await push_changes(client, [build_change("problemReport", str(uuid4()), data)])
+
+    assert list_error_codes(response) == [None]

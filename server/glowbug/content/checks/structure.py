@@ -58,6 +58,8 @@ def list_item_ids(tree: SourceTree) -> Iterator[Occurrence]:
         for exam in course.exams:
             for index, question in enumerate(exam.value):
                 yield exam, (index, "id"), question.id
+    for drill in tree.drills:
+        yield drill, ("id",), f"drill.{drill.value.id}"
     for sandbox in tree.sandboxes:
         for index, challenge in enumerate(sandbox.value.challenges):
             yield sandbox, ("challenges", index, "id"), challenge.id
