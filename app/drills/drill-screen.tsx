@@ -39,7 +39,14 @@ function RoundSummary({ score, previousBest, onRestart }: RoundSummaryProps) {
   );
 }
 
-function Round({ drill, seed, onRestart }: { drill: Drill; seed: string; onRestart: () => void }) {
+interface RoundProps {
+  drill: Drill;
+  contentVersion: string;
+  seed: string;
+  onRestart: () => void;
+}
+
+function Round({ drill, contentVersion, seed, onRestart }: RoundProps) {
   const { t } = useTranslation("lesson");
   const round = useDrillRound(drill, seed);
   const { index, taskCount, saves } = round;
@@ -57,7 +64,7 @@ function Round({ drill, seed, onRestart }: { drill: Drill; seed: string; onResta
             onPress: round.advance,
           }}
           accessory={
-            <ReportProblemButton itemId={round.task.itemId} contentVersion={drill.version} />
+            <ReportProblemButton itemId={round.task.itemId} contentVersion={contentVersion} />
           }
           onCheck={round.recordAnswer}
         />
@@ -74,12 +81,7 @@ export function DrillScreen({ route }: ScreenProps<"Drill">) {
   const [seed, setSeed] = useState(generateUuid);
   return (
     <PlusGate title={t("title")}>
-      <Round
-        key={seed}
-        drill={route.params.drill}
-        seed={seed}
-        onRestart={() => setSeed(generateUuid())}
-      />
+      <Round key={seed} {...route.params} seed={seed} onRestart={() => setSeed(generateUuid())} />
     </PlusGate>
   );
 }

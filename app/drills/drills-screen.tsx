@@ -44,7 +44,7 @@ export function DrillsScreen({ navigation }: ScreenProps<"Drills">) {
   const { t } = useTranslation("drills");
   return (
     <PlusDocumentGate title={t("title")} kind="drillSet">
-      {({ drills }) => (
+      {({ drills, version }) => (
         <Screen>
           <ScreenHeader title={t("title")} />
           <ScreenScroll>
@@ -56,7 +56,7 @@ export function DrillsScreen({ navigation }: ScreenProps<"Drills">) {
                 <DrillRow
                   key={drill.id}
                   drill={drill}
-                  onPress={() => navigation.navigate("Drill", { drill })}
+                  onPress={() => navigation.navigate("Drill", { drill, contentVersion: version })}
                 />
               ))}
             </RowGroup>

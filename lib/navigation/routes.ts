@@ -47,7 +47,7 @@ export type StackRoutes = {
   Exam: { examId: string };
   ExamReview: { examId: string; questions: AnsweredQuestion[] };
   Drills: undefined;
-  Drill: { drill: Drill };
+  Drill: { drill: Drill; contentVersion: string };
   CheatSheets: undefined;
   CheatSheet: { sheet: CheatSheet };
   Game: { gameType: GameType };
