@@ -37,7 +37,7 @@ steps:
 
       So use the old version first. Sign in, change settings and leave something unfinished. Upgrade, and check that it is all still there.
 
-      Uninstalling removes the app's data. It often “fixes” the problem, and takes your evidence with it.
+      Uninstalling removes the app's data, though a backup may restore some of it. Reinstalling often “fixes” the problem, and takes your evidence with it.
   - id: mobile-builds.crash-log
     kind: text
     title: What a crash leaves behind

@@ -39,7 +39,7 @@ steps:
     kind: image
     title: Copies that save time
     body: |
-      The browser keeps copies of pictures, styles and scripts in its [cache](term:cache). The server says how long each copy may be reused, and the browser finds it again by its URL. A copy that is out of date is [stale](term:stale).
+      The browser keeps copies of pictures, styles and scripts in its [cache](term:cache). The server usually says how long each copy may be reused, and the browser finds it again by its URL. A copy that is out of date is [stale](term:stale).
 
       | Network shows | The browser |
       | --- | --- |

@@ -47,7 +47,7 @@ steps:
     kind: image
     title: Why it looks that way
     body: |
-      [CSS](term:css) gives elements their color, size and position. The **Styles** pane lists the CSS for the selected element. A crossed-out line has lost to another one. Clear a line's checkbox to see the page without it.
+      [CSS](term:css) gives elements their color, size and position. The **Styles** pane lists the CSS for the selected element. A crossed-out line has lost to another one, or is invalid. Clear a line's checkbox to see the page without it.
 
       Each block starts with a [selector](term:selector), which says which elements it applies to.
 

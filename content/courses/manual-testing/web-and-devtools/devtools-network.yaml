@@ -18,7 +18,7 @@ steps:
 
       Here we added one headlamp to the basket, and then tried to add five more. The second row is red.
 
-      If a click that should save something adds no row, the page never asked the server.
+      If a click that should save something adds no row, even under **All**, the page probably never asked the server.
     image:
       file: devtools-network/list.webp
       alt: The Network panel lists two requests named items. The first has status 201. The second is red, has status 409 and is marked.
