@@ -29,7 +29,7 @@
   clue: The XML file that describes a SOAP service
 - id: operation
   term: operation
-  definition: One action that a service offers, with a defined request and response.
+  definition: One action that a service offers, with a defined request and, usually, a response.
   lesson: soap-wsdl
   clue: One action that a service offers
 - id: binding

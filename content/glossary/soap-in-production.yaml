@@ -29,7 +29,7 @@
   term: DOCTYPE
   definition: A declaration that can define shortcuts and refer to outside files in XML. SOAP messages must not have one.
   lesson: soap-security
-  clue: An XML declaration that SOAP forbids
+  clue: A declaration in XML that SOAP forbids
 - id: media-type
   term: media type
   definition: The label in a Content-Type header that names a body's format, such as text/xml.

@@ -232,7 +232,7 @@ steps:
         - id: shop-right
           text: The shop is right, and the hotel should stop repeating
           correct: true
-          explanation: A Client fault will not go away by resending.
+          explanation: A Client fault says not to resend the request unchanged.
         - id: shop-crashing
           text: The shop is crashing, since each response has status 500
           explanation: Every SOAP 1.1 fault has that status.

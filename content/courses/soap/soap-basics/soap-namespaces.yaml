@@ -87,7 +87,7 @@ steps:
       <m:Code>schema_violation</m:Code>
       ```
 
-      The XML is readable, but it does not fit the contract. In the WSDL, `targetNamespace` gives the right label. Its `elementFormDefault="qualified"` means that child elements must be in that namespace too.
+      The XML is readable, but it does not fit the contract. In the WSDL's `types`, the schema's `targetNamespace` gives the right label. Its `elementFormDefault="qualified"` means that child elements must be in that namespace too.
 
       Not every program complains. Some skip elements that they do not recognize, so a wrong namespace can look like an empty result.
   - id: soap-namespaces.same
@@ -251,7 +251,7 @@ cards:
     back: That element and those inside it, where they have no prefix.
   - id: soap-namespaces.card-inherit
     front: Does a child inherit its parent's prefix?
-    back: No. Only a default namespace is inherited.
+    back: No. It can use the prefix, but has to write it. A default namespace applies by itself.
   - id: soap-namespaces.card-address
     front: Must a namespace that looks like a web address open in a browser?
     back: No. It is only a label.

@@ -144,12 +144,12 @@ steps:
         - The type does not decide this.
         - Read each minimum.
         - What applies when none is written?
-      explanation: An element is required unless its minOccurs is 0.
+      explanation: In a plain list like this, an element is required unless its minOccurs is 0.
   - id: soap-wsdl.message
     kind: task
     task:
       type: typed
-      prompt: Which element goes in the Body of a request for this operation? Leave out the `h:`.
+      prompt: Which element goes in the Body of a request for this operation, in the usual `document` style? Leave out the `h:`.
       evidence: |
         ```xml
         <operation name="Reserve">
@@ -181,7 +181,7 @@ steps:
         - A request is the operation's input.
         - Find the message with that name.
         - Read which element its part names.
-      explanation: The input is the message ReserveIn, and its part is the element Stay. The names need not be alike.
+      explanation: The input is the message ReserveIn, and its part is the element Stay. The names need not be alike. A binding with the style `rpc` would wrap it in an element named after the operation.
   - id: soap-wsdl.beyond
     kind: task
     task:

@@ -176,7 +176,7 @@ steps:
           mistakes:
             - answers:
                 - "400"
-              explanation: Only the caller's faults moved to 400.
+              explanation: Only Sender faults moved to 400.
       hints:
         - Whose failure is an outage?
         - The new names describe who sends and who gets the request.

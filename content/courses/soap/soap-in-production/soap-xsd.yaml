@@ -12,11 +12,11 @@ steps:
     kind: image
     title: Readable is not enough
     body: |
-      An [XSD](term:xsd), or XML schema, holds the rules for a message's elements and values. It is the `types` section of the WSDL. XML that follows it is **valid**.
+      An [XSD](term:xsd), or XML schema, holds the rules for a message's elements and values. You find it in the WSDL's `types` section. XML that follows it is **valid**.
 
       The free tool `xmllint` checks a file against a schema. This request is well-formed, but its `Id` is not a number. Give the tool the element from inside the Body, since the shop's schema does not describe the envelope.
 
-      Validate responses too. A service can break its own contract, such as by sending an `xs:dateTime` that is not written like `2026-09-30T23:15:00`.
+      Validate responses too. A service can break its own contract, such as by sending an `xs:dateTime` that is not written like `2026-09-30T23:15:00`. A fraction of a second and a time zone may follow.
     image:
       file: soap-xsd/validate.webp
       alt: A terminal runs xmllint with the shop's schema on a request whose Id is the word lantern. The marked error says that lantern is not a valid xs:int.
@@ -303,7 +303,7 @@ questions:
       - id: invalid-needs
         text: "Invalid: it needs a form like `2026-10-01T02:00:00`"
         correct: true
-        explanation: The type has one fixed format.
+        explanation: The year comes first, and a T stands before the time.
       - id: valid-since
         text: Valid, since a person can read the date and the time
         explanation: Programs follow the type.

@@ -1,6 +1,6 @@
 - id: websocket-handshake.exam-offered
   lesson: websocket-handshake
-  prompt: A client offers the subprotocols `shop.v1` and `shop.v2`. Which answer breaks the handshake's rules?
+  prompt: A client offers the subprotocols `shop.v1` and `shop.v2`. Which answer is the server forbidden to give?
   options:
     - id: server-chooses
       text: The server chooses `shop.v3`
@@ -14,7 +14,7 @@
       explanation: That one was offered.
     - id: server-chooses-neither
       text: The server chooses neither one
-      explanation: It may leave the header out, though a client can then give up.
+      explanation: It may leave the header out, though a browser then gives up.
 - id: websocket-handshake.exam-handshakes
   lesson: websocket-handshake
   prompt: A page connects once, then receives 40 updates without a break. How many handshakes took place?

@@ -26,7 +26,7 @@ steps:
     kind: image
     title: Two places to say no
     body: |
-      A wrong token in the header is refused during the handshake, with HTTP **401**. No socket opens.
+      Moonbasket refuses a wrong token in the header during the handshake, with HTTP **401**. No socket opens.
 
       With no header, the socket opens and waits. If the first message is not a valid `auth`, Moonbasket closes it with its own code, **4401**. After 30 seconds of silence, it closes with **4408**.
 

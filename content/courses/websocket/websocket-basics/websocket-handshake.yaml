@@ -49,12 +49,12 @@ steps:
 
       The server turns the key into `Sec-WebSocket-Accept`, to prove that it understood the handshake. The key is not a password.
 
-      A named set of message rules is a [subprotocol](term:subprotocol). The server may choose one that was offered, or none. Moonbasket's is `moonbasket.v1`.
+      A named set of message rules is a [subprotocol](term:subprotocol). The server may choose one that was offered, or none. A browser that made an offer gives up if none is chosen. Moonbasket's subprotocol is `moonbasket.v1`.
   - id: websocket-handshake.first
     kind: text
     title: Prove that it talks
     body: |
-      A 101 shows that the connection opened. Next, check that messages pass through it. A signed-in client sends this:
+      A 101 shows that the server agreed. The browser can still reject its answer. Next, check that messages pass. A signed-in client sends this:
 
       ```websocket run
       {"type": "ping"}

@@ -52,7 +52,7 @@ steps:
       | 1012 | Service restarting |
       | 4000 to 4999 | Defined by the product |
 
-      **1006** is special. It is never sent. Your own client reports it when the connection ended with no close frame.
+      **1006** is special. It is never sent. Your own client reports it when the connection ended with no close frame. A browser also reports it after a refused handshake.
   - id: websocket-heartbeats.run-close
     kind: task
     task:
@@ -74,7 +74,7 @@ steps:
         - No JSON reply comes.
         - Read the line about the connection closing.
         - Copy the word beside the number.
-      explanation: The code 1012 is for programs, and the reason is for people. Put both in a report.
+      explanation: The code 1012 is for programs, and the reason is for debugging, not for customers. Put both in a report.
   - id: websocket-heartbeats.endings
     kind: task
     task:
@@ -84,7 +84,7 @@ steps:
         - id: work-done
           left: The work is done, and the client closes
           right: "1000"
-          explanation: This is a normal closure.
+          explanation: This is a normal closure. If the close frames carry no code, a browser reports 1005 instead.
         - id: server-refuses
           left: The server refuses a huge message
           right: "1009"
