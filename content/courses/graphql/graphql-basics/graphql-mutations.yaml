@@ -53,7 +53,7 @@ steps:
     kind: text
     title: Types are not rules
     body: |
-      Several values can travel together in an [input type](term:input-type). The schema checks that they are present and of the right type. The shop's own code must check the rest.
+      Several values can travel together in an [input type](term:input-type). The schema checks their types, and that the required ones are present. The shop's own code must check the rest.
 
       ```graphql run
       mutation {

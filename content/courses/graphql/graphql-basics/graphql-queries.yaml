@@ -45,12 +45,12 @@ steps:
       }
       ```
 
-      A name is a single value, so it takes no braces. A category has fields of its own, so you must choose at least one. There is no way to say “everything”.
+      A name is a single value, so it takes no braces. A category has fields of its own, so it needs braces that name the ones you want. There is no way to say “everything”.
   - id: graphql-queries.one-address
     kind: text
     title: One address for everything
     body: |
-      Every query goes to the same address, usually ending in `/graphql`. The query travels as text inside the request's [body](term:body).
+      Every query goes to the same address, usually ending in `/graphql`. The query usually travels as text inside the request's [body](term:body).
 
       ```http run
       POST /graphql
@@ -176,7 +176,7 @@ steps:
         - The argument is fine.
         - Which of the two fields is a single value?
         - Think about what the server would send for the second one.
-      explanation: Every branch of a query must end in single values.
+      explanation: A field with fields of its own needs a selection set.
   - id: graphql-queries.unused
     kind: task
     task:
@@ -337,7 +337,7 @@ questions:
         explanation: GraphQL has no such sign.
       - id: leave-braces
         text: Leave the braces empty
-        explanation: A selection set needs at least one field.
+        explanation: Empty braces select nothing, and many servers refuse them.
       - id: leave-braces-out
         text: Leave the braces out
         explanation: The server refuses that for a thing with fields.

@@ -68,7 +68,7 @@ steps:
       }
       ```
 
-      Names are case-sensitive. An argument marked `!` is required, unless it has a default after `=`. An [enum](term:enum) allows only the values that it lists, written without quotes, as in `sort: PRICE_ASC`.
+      Names are case-sensitive. An argument marked `!` is required, unless it has a default after `=`. An [enum](term:enum) allows only the values that it lists, written without quotes inside a query, as in `sort: PRICE_ASC`.
 
       These checks know types, not the shop's rules. A quantity of 500 is a perfectly good `Int`.
   - id: graphql-schema.introspection

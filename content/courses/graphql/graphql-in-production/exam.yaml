@@ -1,6 +1,6 @@
 - id: graphql-errors.exam-kind
   lesson: graphql-errors
-  prompt: Which of these gives a field error, and not a request error?
+  prompt: Which of these can give a field error, and not a request error?
   options:
     - id: well-formed
       text: A well-formed ID that matches none of the orders

@@ -70,7 +70,7 @@ steps:
       }
       ```
 
-      A closing brace is missing here. Our shop sends `400` for request errors, but some servers send `200` even for these. The missing `data` key is the sign to trust.
+      A closing brace is missing here. Our shop sends `400` for request errors, but other servers may send `422`, or even `200`. The missing `data` key is the sign to trust.
   - id: graphql-errors.quality
     kind: text
     title: Test the error itself

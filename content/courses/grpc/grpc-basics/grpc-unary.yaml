@@ -63,7 +63,7 @@ steps:
       moonbasket.v1.Shop
       ```
 
-      Many live servers turn reflection off. Their methods still work. Give grpcurl the file instead, with `-proto moonbasket.proto`. It may then print `price_cents` as `priceCents`. Both name the same field.
+      Reflection is off until a developer adds it, and many live servers leave it off. Their methods still work. Give grpcurl the file instead, with `-proto moonbasket.proto`. It may then print `price_cents` as `priceCents`. Both name the same field.
   - id: grpc-unary.where
     kind: text
     title: Where did it stop?

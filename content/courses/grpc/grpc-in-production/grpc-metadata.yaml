@@ -63,7 +63,7 @@ steps:
       PERMISSION_DENIED
       ```
 
-      Some services answer `NOT_FOUND` instead, to hide that the order exists.
+      Some services answer `NOT_FOUND` instead, to hide that the order exists. gRPC's own guide asks for `PERMISSION_DENIED` here.
 
       Test with two test accounts, on a server that you are allowed to test. After a refused change, read the item as its owner, to see that nothing happened.
   - id: grpc-metadata.trailers

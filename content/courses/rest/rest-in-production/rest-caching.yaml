@@ -80,7 +80,7 @@ steps:
     body: |
       A [rate limit](term:rate-limit) caps how many requests a caller may send in a period. It protects the server, and slows down anyone who is guessing codes or passwords.
 
-      Moonbasket allows five coupon attempts a minute. This is the sixth. The status is `429`, and `Retry-After` gives the seconds to wait.
+      Moonbasket allows five coupon attempts a minute. This is the sixth. The status is `429`, and `Retry-After` gives the seconds to wait. Other APIs may put a date there.
 
       Test it like any limit:
 

@@ -50,7 +50,7 @@ steps:
     kind: image
     title: Give the action a name
     body: |
-      An [idempotency key](term:idempotency-key) lets a `POST` be repeated without harm. The client invents a unique text for one action, and sends it in the `Idempotency-Key` header on every try.
+      An [idempotency key](term:idempotency-key) lets a `POST` be repeated without harm, if the API supports it. The client invents a unique text for one action, and sends it in the `Idempotency-Key` header on every try.
 
       The server remembers the key. When it comes again, the server does no new work and sends a [replay](term:replay) of its first answer. Moonbasket marks that with the header shown here.
 
