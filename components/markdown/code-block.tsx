@@ -4,8 +4,6 @@ import { Text } from "@/components/ui/text";
 import { highlightCode, type CodeCategory } from "@/lib/markdown/highlight";
 import { PALETTES } from "@/lib/theme/palette";
 
-
-
 // A code block is dark in both schemes.
 const CATEGORY_COLORS: Record<CodeCategory, string> = {
   comment: PALETTES.dark.muted,
