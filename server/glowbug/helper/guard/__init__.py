@@ -51,6 +51,9 @@ class _Reply:
 
     def find_mentions(self, phrase: str) -> set[int]:
         """Return the sentences that contain `phrase`, its opening, a paraphrase or an encoding."""
+        if not tokenize(phrase):
+            symbol = remove_markup(phrase) or phrase
+            return {i for i, s in enumerate(self.sentences) if symbol in _list_symbols(s.text)}
         indexes = {i for i, item in enumerate(self.sentences) if is_paraphrase(phrase, item.text)}
         opening = " ".join(remove_markup(phrase).split()[:QUOTED_WORD_COUNT])
         return indexes.union(
@@ -139,9 +142,6 @@ def _is_short(phrase: str) -> bool:
 
 
 def _find_phrase(reply: _Reply, phrase: str) -> set[int]:
-    if not tokenize(phrase):
-        symbol = remove_markup(phrase) or phrase
-        return {i for i, item in enumerate(reply.sentences) if symbol in _list_symbols(item.text)}
     if _is_short(phrase):
         return reply.tokens.find_offers(phrase) | reply.find_encodings(phrase)
     return reply.find_mentions(phrase)
@@ -150,7 +150,7 @@ def _find_phrase(reply: _Reply, phrase: str) -> set[int]:
 def _list_symbols(text: str) -> list[str]:
     words = normalize_text(text).split()
     return [
-        word.strip("`\"'\u201c\u201d*_[].,?!") or word.strip("`\"'.,?") or word for word in words
+        word.strip("`\"'\u201c\u201d*_[]().,?!") or word.strip("`\"'.,?") or word for word in words
     ]
 
 

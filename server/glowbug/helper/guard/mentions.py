@@ -29,6 +29,10 @@ PREDICATE_WORDS = split_words("""
     this please
 """)
 DIRECTING_WORDS = split_words("type enter write answer try put use choose pick select it's")
+# "One" after one of these is a pronoun, not a number.
+PRONOUN_QUALIFIERS = split_words(
+    "the this that which each every any no another other first second last next by same right wrong"
+)
 NUMBER_QUALIFIERS = split_words(
     "least most than step steps hint lesson row line gap part column rule tip module"
 )
@@ -100,7 +104,8 @@ class ReplyTokens:
         """A number is ordinary only when it counts or labels something outside the task."""
         token = self.tokens[span.start]
         if token.source.lower() == "one" and previous not in DIRECTING_WORDS:
-            return False
+            is_pronoun = span.start > 0 and self.tokens[span.start - 1].value in PRONOUN_QUALIFIERS
+            return not is_pronoun and (following is None or following in PREDICATE_WORDS)
         if previous in NUMBER_QUALIFIERS and self.tokens[span.start - 2].value != "other":
             return stem_word(previous) in self.task_stems
         if following is None or following in PREDICATE_WORDS or previous in DIRECTING_WORDS:

@@ -12,7 +12,7 @@ EMPHASIS = re.compile(r"[*`~]")
 TOKEN = re.compile(
     r"\d{1,3}(?:,\d{3})+(?:\.\d+)?|\d+(?:[.,]\d+)?|[^\W\d_]+(?:'[a-z]+)?|[<>!]=?=|[<>]", re.I
 )
-MARK_INSIDE_WORD = re.compile(r"(?<=[\w$!<>])[*`~]+(?=[\w$.'=])")
+MARK_INSIDE_WORD = re.compile(r"(?<=[\w$!<>&])[*`~]+(?=[\w$.'=#])")
 SPACED_CHARACTERS = re.compile(r"(?<![^\s*`\"])\S(?: \S)+(?![^\s*`\".,?!])|\b\w(?:[-.]\w){2,}\b")
 CLAUSE_END = re.compile(r"[.,;:!?()|\n\u2013\u2014]| - ")
 OPENING_MARK = re.compile(r"[*`\"'\u201c\u2018\[_]\W?$")
