@@ -17,6 +17,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/tests"],
     testMatch: ["**/*.test.ts?(x)"],
+    // lib/ has no views, so one preset covers it.
+    testPathIgnorePatterns: platform === "ios" ? [] : ["<rootDir>/tests/lib/"],
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/jest-setup.ts"],

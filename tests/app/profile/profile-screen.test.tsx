@@ -1,12 +1,12 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { useAppearanceStore } from "@/lib/theme/appearance-store";
+import { openProfile } from "@/tests/support/paywall";
 import { pressButton, renderApp } from "@/tests/support/render-app";
 import { createServicesWithPendingActivity } from "@/tests/support/seed-pending-change";
 
 test("signing out with everything synced returns to Welcome at once", async () => {
-  renderApp();
-  await pressButton("Profile");
+  await openProfile();
   await pressButton(/^Settings and account/);
 
   await pressButton(/^Sign out/);
@@ -17,8 +17,7 @@ test("signing out with everything synced returns to Welcome at once", async () =
 test("signing out with unsynced work shows a warning first", async () => {
   const services = await createServicesWithPendingActivity("2026-03-01");
   services.setOnline(false);
-  renderApp(services);
-  await pressButton("Profile");
+  await openProfile(services);
   await pressButton(/^Settings and account/);
 
   await pressButton(/^Sign out/);
@@ -29,8 +28,7 @@ test("signing out with unsynced work shows a warning first", async () => {
 test("confirming the warning signs out", async () => {
   const services = await createServicesWithPendingActivity("2026-03-01");
   services.setOnline(false);
-  renderApp(services);
-  await pressButton("Profile");
+  await openProfile(services);
   await pressButton(/^Settings and account/);
   await pressButton(/^Sign out/);
 
@@ -42,9 +40,8 @@ test("confirming the warning signs out", async () => {
 test("unsynced work is counted in the header", async () => {
   const services = await createServicesWithPendingActivity("2026-03-01");
   services.setOnline(false);
-  renderApp(services);
 
-  await pressButton("Profile");
+  await openProfile(services);
 
   expect(await screen.findByText("1 change waiting to sync")).toBeOnTheScreen();
 });
@@ -60,8 +57,7 @@ test("a rejected change is reported until it is discarded", async () => {
 });
 
 test("the appearance can be overridden", async () => {
-  renderApp();
-  await pressButton("Profile");
+  await openProfile();
   await pressButton(/^Settings and account/);
 
   await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
