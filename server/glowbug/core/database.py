@@ -5,8 +5,9 @@ from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import DateTime, MetaData, Text, event
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncSession,
@@ -14,6 +15,7 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from glowbug.core.settings import DatabaseSettings
 
@@ -40,6 +42,15 @@ class Base(DeclarativeBase):
     }
 
 
+def reject_closed_connection(_connection: object, entry: ConnectionPoolEntry, *_: object) -> None:
+    """Have the pool replace a connection that a cancelled task or the server has closed.
+
+    Unlike `pool_pre_ping`, this costs no round trip.
+    """
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError("The pooled connection is closed.")
+
+
 class Database:
     """A connection pool. It opens no connection until the first statement."""
 
@@ -55,6 +66,7 @@ class Database:
             # Every request authenticates in this mode, so it is the one that needs no switch.
             isolation_level="AUTOCOMMIT",
         )
+        event.listen(self._autocommit_engine.sync_engine, "checkout", reject_closed_connection)
         self.engine = self._autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self._session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
