@@ -6,7 +6,8 @@ import { startExpo, waitForSuccess } from "@/scripts/child-processes";
 import { listRepositoryFiles, REPOSITORY_ROOT } from "@/scripts/repository";
 
 const BUNDLE_DIRECTORY = path.join(REPOSITORY_ROOT, "dev/dist");
-const UNBUNDLED_FILE_PATTERN = /^(\.ci|content|docs|scripts|server|tests)\/|\.md$|^playwright/;
+const UNBUNDLED_FILE_PATTERN =
+  /^(\.ci|benchmarks|content|docs|scripts|server|tests)\/|\.md$|^playwright/;
 
 function hashBundleSources(): string {
   const hash = createHash("sha256");
