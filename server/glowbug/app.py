@@ -69,11 +69,12 @@ def create_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware, {"/v1/transcriptions": MAX_RECORDING_MEGABYTES})
     app.add_middleware(RequestLogMiddleware)
 
+    # Routers are matched in order, and sync gets most requests.
+    app.include_router(sync_router, prefix="/v1")
     app.include_router(health_router)
     app.include_router(pages_router)
     app.include_router(certificate_pages_router)
     app.include_router(deletion_page_router)
-    app.include_router(sync_router, prefix="/v1")
     app.include_router(certificates_router, prefix="/v1")
     app.include_router(accounts_router, prefix="/v1")
     app.include_router(identities_router, prefix="/v1")

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -55,8 +57,9 @@ class AuthenticatedUser:
             raise PlanRequiredError(f"The resource requires the {required_plan} plan.")
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def create_session_token(session: AsyncSession, settings: Settings, user_id: UUID) -> str:
@@ -64,7 +67,7 @@ def create_session_token(session: AsyncSession, settings: Settings, user_id: UUI
     expires_at = datetime.now(UTC) + timedelta(days=settings.session_idle_days)
     session.add(UserSession(id=session_id, user_id=user_id, expires_at=expires_at))
     claims = {"sub": user_id.hex, "sid": session_id.hex}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.secret_key), TOKEN_ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
@@ -72,7 +75,7 @@ def decode_session_token(settings: Settings, token: str) -> tuple[UUID, UUID]:
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            load_signing_key(settings.secret_key),
             [TOKEN_ALGORITHM],
             options={"require": ["sub", "sid"]},
         )

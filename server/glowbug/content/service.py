@@ -2,7 +2,6 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from functools import lru_cache
 
 from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,8 +12,6 @@ from glowbug.content.models import ContentRelease, DocumentVersion, ReleaseDocum
 from glowbug.content.schemas.documents import Lesson
 from glowbug.content.schemas.tasks import Task
 from glowbug.core.errors import NotFoundError
-
-PARSED_LESSON_CACHE_SIZE = 512
 
 LessonKey = tuple[str, str]
 """A lesson's ID and version."""
@@ -31,6 +28,10 @@ SELECT_LESSON_VERSIONS = text("""
 class LessonVersion:
     required_plan: Plan
     tasks_by_id: dict[str, Task]
+
+
+# A version is the hash of its lesson and plan, so an entry is never stale.
+_lesson_version_cache: dict[LessonKey, LessonVersion] = {}
 
 
 async def read_catalog(session: AsyncSession) -> tuple[str, str]:
@@ -72,16 +73,13 @@ async def read_lesson_versions(
     session: AsyncSession, keys: Collection[LessonKey]
 ) -> dict[LessonKey, LessonVersion]:
     """Return those of `keys` that any release has published."""
-    result = await session.execute(
-        SELECT_LESSON_VERSIONS,
-        {"ids": [lesson_id for lesson_id, _ in keys], "versions": [version for _, version in keys]},
-    )
-    return {
-        (row.id, row.version): LessonVersion(Plan(row.required_plan), _parse_tasks(row.body))
-        for row in result
-    }
-
-
-@lru_cache(maxsize=PARSED_LESSON_CACHE_SIZE)
-def _parse_tasks(lesson_json: str) -> dict[str, Task]:
-    return Lesson.model_validate_json(lesson_json).tasks_by_id
+    missing_keys = [key for key in keys if key not in _lesson_version_cache]
+    if missing_keys:
+        ids, versions = zip(*missing_keys, strict=True)
+        result = await session.execute(SELECT_LESSON_VERSIONS, {"ids": ids, "versions": versions})
+        for row in result:
+            lesson = Lesson.model_validate_json(row.body)
+            _lesson_version_cache[row.id, row.version] = LessonVersion(
+                Plan(row.required_plan), lesson.tasks_by_id
+            )
+    return {key: _lesson_version_cache[key] for key in keys if key in _lesson_version_cache}

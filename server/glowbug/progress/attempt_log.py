@@ -1,14 +1,13 @@
 """Reading and writing the attempts table, in one statement for any number of attempts."""
 
 from collections.abc import Collection
-from datetime import datetime
+from dataclasses import dataclass
+from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
-
-from glowbug.progress.schemas import Attempt
 
 RunKey = tuple[str, UUID]
 """A lesson's ID and a run's ID."""
@@ -17,8 +16,15 @@ FirstAttempts = dict[str, bool]
 """Whether each task's first attempt in a run was correct, by task ID."""
 
 
-class CheckedAttempt(Attempt):
+@dataclass
+class CheckedAttempt:
     id: UUID
+    lesson_id: str
+    task_id: str
+    run_id: UUID
+    content_version: str
+    answer: list[str]
+    local_date: date
     correct: bool
     is_first: bool
 
@@ -73,7 +79,7 @@ async def insert_attempts(
     session: AsyncSession, user_id: UUID, attempts: list[CheckedAttempt], created_at: datetime
 ) -> list[CheckedAttempt]:
     """Store `attempts`, whose IDs are distinct, and return those that were not stored before."""
-    rows = CHECKED_ATTEMPTS_ADAPTER.dump_json(attempts, by_alias=False).decode()
+    rows = CHECKED_ATTEMPTS_ADAPTER.dump_json(attempts).decode()
     result = await session.scalars(
         INSERT_ATTEMPTS, {"user_id": user_id, "created_at": created_at, "attempts": rows}
     )

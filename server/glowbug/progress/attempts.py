@@ -45,12 +45,14 @@ async def apply_attempts(context: PushContext, changes: Sequence[AttemptChange])
         + [(LessonProgressRecord.get_type_name(), attempt.lesson_id) for attempt in attempts]
     )
     for attempt in new_attempts:
-        first_attempts = runs[attempt.lesson_id, attempt.run_id]
         if attempt.is_first:
-            first_attempts[attempt.task_id] = attempt.correct
+            runs[attempt.lesson_id, attempt.run_id][attempt.task_id] = attempt.correct
         _update_summary(context, attempt)
-        lesson = lessons[attempt.lesson_id, attempt.content_version]
-        _update_progress(context, attempt, first_attempts, lesson)
+
+    # One attempt stands for each version of each run, which is evaluated once.
+    run_attempts = {(a.lesson_id, a.run_id, a.content_version): a for a in new_attempts}
+    for (lesson_id, run_id, version), attempt in run_attempts.items():
+        _update_progress(context, attempt, runs[lesson_id, run_id], lessons[lesson_id, version])
 
 
 def _check_attempts(
@@ -64,7 +66,7 @@ def _check_attempts(
             continue
         task_ids = attempted_task_ids[data.lesson_id, data.run_id]
         attempts[attempt_id] = CheckedAttempt(
-            **dict(data),
+            **vars(data),
             id=attempt_id,
             correct=check_answer(lesson.tasks_by_id[data.task_id], data.answer),
             is_first=data.task_id not in task_ids,

@@ -15,6 +15,10 @@ from glowbug.sync.record_type import BaseChange
 from glowbug.sync.registry import RECORD_TYPES
 from glowbug.sync.schemas import ChangeResult, MalformedChange, PushResponse
 
+STORED_TYPE_NAMES = {
+    entry.record_class.get_type_name() for entry in RECORD_TYPES if entry.record_class
+}
+
 # The user's row lock serializes an account's pushes: a merge never reads a stale record.
 LOCK_USER_AND_CLAIM_CHANGES = text("""
     WITH account AS (
@@ -38,7 +42,9 @@ async def apply_push(
     new_changes = await claim_new_changes(session, user.id, valid_changes)
 
     context = PushContext(session, user)
-    await context.load_records((change.type, change.key) for change in valid_changes)
+    await context.load_records(
+        (change.type, change.key) for change in valid_changes if change.type in STORED_TYPE_NAMES
+    )
     for record_type in RECORD_TYPES:
         typed_changes = [
             change for change in new_changes if type(change) is record_type.change_class

@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import TYPE_CHECKING, Annotated, Any
 from uuid import UUID
 
@@ -24,6 +25,7 @@ class BaseRecord(Schema):
     version: int = Field(default=0, description="The account's version at the last write.")
 
     @classmethod
+    @cache
     def get_type_name(cls) -> str:
         type_name: str = cls.model_fields["type"].default
         return type_name
