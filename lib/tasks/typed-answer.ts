@@ -2,6 +2,7 @@ const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const SINGLE_QUOTES = /[‘’‚‛′´ʼ]/g;
 const DOUBLE_QUOTES = /[“”„‟″«»]/g;
 const HYPHENS = /[\u2010-\u2012\u2212]/g;
+const SHORT_OPTION = /^-[A-Za-z]/;
 const EN_DASH = "\u2013";
 const EM_DASH = "\u2014";
 
@@ -22,13 +23,21 @@ function normalizeText(text: string): string {
       .replaceAll(EM_DASH, "--")
       .replace(/\s+/g, " ")
       .trim()
-      .toLowerCase()
   );
 }
 
+/** A command's short option keeps its case: `-d` and `-D` are different options. */
+function foldCase(text: string): string {
+  return text
+    .split(" ")
+    .map((word) => (SHORT_OPTION.test(word) ? word : word.toLowerCase()))
+    .join(" ");
+}
+
 /** Keyboards substitute an en dash for either one hyphen or two. */
-function listDashVariants(text: string): string[] {
-  return [text.replaceAll(EN_DASH, "-"), text.replaceAll(EN_DASH, "--")];
+function listVariants(text: string): string[] {
+  const normalized = normalizeText(text);
+  return ["-", "--"].map((dash) => foldCase(normalized.replaceAll(EN_DASH, dash)));
 }
 
 /** A comma that can separate thousands is never read as a decimal comma: `1,000` is 1000. */
@@ -38,14 +47,12 @@ function normalizeNumber(number: string): string {
   return number;
 }
 
-/** Whether `input` equals one of `acceptedAnswers`, ignoring case and keyboard substitutions. */
+/** Whether `input` equals one of `acceptedAnswers`, ignoring keyboard substitutions. */
 export function isTypedAnswerAccepted(input: string, acceptedAnswers: readonly string[]): boolean {
   // Only the input's commas are reinterpreted: an accepted `1,2` is a list, not a number.
-  const inputVariants = listDashVariants(normalizeText(input)).flatMap((variant) => [
+  const inputVariants = listVariants(input).flatMap((variant) => [
     variant,
     variant.replace(NUMBER_WITH_SEPARATORS, normalizeNumber),
   ]);
-  return acceptedAnswers
-    .flatMap((answer) => listDashVariants(normalizeText(answer)))
-    .some((answer) => inputVariants.includes(answer));
+  return acceptedAnswers.flatMap(listVariants).some((answer) => inputVariants.includes(answer));
 }

@@ -10,6 +10,7 @@ DOUBLE_QUOTES = re.compile(r"[\u201C-\u201F\u2033\u00AB\u00BB]")
 HYPHENS = re.compile(r"[\u2010-\u2012\u2212]")
 # JavaScript's \s after NFKC. Python's \s also matches U+001C to U+001F and U+0085.
 WHITESPACE = re.compile(r"[ \t\n\v\f\r\u1680\u2028\u2029]+")
+SHORT_OPTION = re.compile(r"-[A-Za-z]")
 EN_DASH = "\u2013"
 EM_DASH = "\u2014"
 
@@ -20,7 +21,7 @@ NUMBER_WITH_DECIMAL_COMMA = re.compile(r"\d+,\d+")
 
 
 def is_typed_answer_accepted(text: str, accepted_answers: Sequence[str]) -> bool:
-    """Tell whether `text` is an accepted answer, ignoring case and keyboard substitutions."""
+    """Tell whether `text` is an accepted answer, ignoring keyboard substitutions."""
     variants = _list_variants(text)
     # Only the input's commas are reinterpreted: an accepted `1,2` is a list, not a number.
     variants |= {NUMBER_WITH_SEPARATORS.sub(_normalize_number, variant) for variant in variants}
@@ -30,7 +31,12 @@ def is_typed_answer_accepted(text: str, accepted_answers: Sequence[str]) -> bool
 def _list_variants(text: str) -> set[str]:
     """Keyboards substitute an en dash for either one hyphen or two."""
     normalized = _normalize_text(text)
-    return {normalized.replace(EN_DASH, "-"), normalized.replace(EN_DASH, "--")}
+    return {_fold_case(normalized.replace(EN_DASH, dash)) for dash in ("-", "--")}
+
+
+def _fold_case(text: str) -> str:
+    """A command's short option keeps its case: `-d` and `-D` are different options."""
+    return " ".join(word if SHORT_OPTION.match(word) else word.lower() for word in text.split(" "))
 
 
 def _normalize_text(text: str) -> str:
@@ -38,7 +44,7 @@ def _normalize_text(text: str) -> str:
     # Quotes precede NFKC, which decomposes U+00B4 and U+2033 into two characters.
     text = DOUBLE_QUOTES.sub('"', SINGLE_QUOTES.sub("'", text))
     text = HYPHENS.sub("-", unicodedata.normalize("NFKC", text)).replace(EM_DASH, "--")
-    return WHITESPACE.sub(" ", text).strip(" ").lower()
+    return WHITESPACE.sub(" ", text).strip(" ")
 
 
 def _normalize_number(match: re.Match[str]) -> str:

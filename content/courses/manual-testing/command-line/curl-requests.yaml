@@ -196,6 +196,8 @@ steps:
               explanation: That would send the JSON as a header.
             - answers: ["-X"]
               explanation: That sets the method, and sends no body.
+            - answers: ["-D"]
+              explanation: A capital letter makes it a different flag, which saves the response headers.
             - answers: ["d"]
               explanation: A flag starts with a dash.
       hints:
