@@ -9,8 +9,9 @@ from weakref import WeakValueDictionary
 
 from glowbug.core.database import Database
 from glowbug.core.errors import NotFoundError
+from glowbug.sandboxes.challenges import save_completions
 from glowbug.sql_console import schemas
-from glowbug.sql_console.challenges import complete_challenges
+from glowbug.sql_console.challenges import find_solved_ids, read_challenges
 from glowbug.sql_console.errors import (
     MAX_SCRIPT_CHARACTERS,
     MAX_STATEMENT_COUNT,
@@ -69,10 +70,13 @@ async def run_on_lesson_data(
     database: Database, limiter: ProcessLimiter, user_id: UUID, script: str
 ) -> schemas.SqlRun:
     statements = parse_script(script)
+    async with database.begin_session() as session:
+        challenges = await read_challenges(session)
     async with limiter.acquire_slot(user_id):
         execution, run = await execute_script(script, statements, LESSON_FAULTS_SCRIPT)
+        solved_ids = await find_solved_ids(challenges, statements, execution)
     async with database.begin_session() as session:
-        run.completed_challenge_ids = await complete_challenges(session, user_id, execution)
+        run.completed_challenge_ids = await save_completions(session, user_id, solved_ids)
     return run
 
 

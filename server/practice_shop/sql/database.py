@@ -15,6 +15,10 @@ from practice_shop.sql.schema import metadata
 LESSON_FAULTS_SCRIPT = Path(__file__).with_name("lesson_faults.sql").read_text(encoding="utf-8")
 """The changes that the lessons investigate. Applied whenever no scenario is selected."""
 
+VARIATION_PATH = Path(__file__).with_name("challenge_variation.sql")
+VARIED_DATA_SCRIPT = LESSON_FAULTS_SCRIPT + VARIATION_PATH.read_text(encoding="utf-8")
+"""The lessons' data with other IDs and names, on which a challenge's answer is checked again."""
+
 COPY_ADDRESSES = """
     INSERT INTO addresses (id, customer_id, street, city, zip_code)
     SELECT 700 + id, id, street, city, zip_code FROM customers

@@ -37,6 +37,26 @@ async def test_counterexample_completes_nothing(client, challenge):
     assert await solve(client, challenge["counterexample"][0]) == []
 
 
+@each_challenge
+async def test_goal_rows_as_literals_complete_nothing(client, challenge):
+    rows = ", ".join(f"({', '.join(map(repr, row))})" for row in challenge["goal"]["rows"])
+
+    assert await solve(client, f"VALUES {rows}") == []
+
+
+async def test_filter_on_the_ids_of_the_goal_rows_completes_nothing(client):
+    assert await solve(client, "SELECT id FROM orders WHERE id IN (5932, 5937, 5944)") == []
+
+
+async def test_other_query_with_a_value_from_the_prompt_completes_the_challenge(client):
+    script = """
+        SELECT COUNT(DISTINCT order_id), SUM(quantity)
+        FROM order_items JOIN products ON id = product_id WHERE name = 'Bed socks'
+    """
+
+    assert await solve(client, script) == ["sql-units-ordered"]
+
+
 async def test_every_example_returns_rows(client):
     examples = (await client.get("/v1/sql/examples")).json()["examples"]
 
