@@ -36,7 +36,7 @@ class ObservationRow(Base):
     __tablename__ = "practice_shop_observations"
 
     shop_id: Mapped[UUID] = mapped_column(
-        ForeignKey(ShopRow.id, ondelete="CASCADE"), primary_key=True
+        ForeignKey(ShopRow.id, ondelete="CASCADE", onupdate="CASCADE"), primary_key=True
     )
     defect_id: Mapped[str] = mapped_column(primary_key=True)
     defect_state: Mapped[str] = mapped_column(primary_key=True)

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -50,6 +50,13 @@ async def get_or_create_shop_id(session: AsyncSession, user_id: UUID) -> UUID:
         .on_conflict_do_nothing(index_elements=[ShopRow.user_id])
     )
     return (await session.scalars(query)).one()
+
+
+async def revoke_shop_tokens(session: AsyncSession, user_id: UUID) -> None:
+    """Give the account's shop a new ID. Every token and open stream names the previous one."""
+    if shop_id := await session.scalar(select(ShopRow.id).where(ShopRow.user_id == user_id)):
+        await session.execute(update(ShopRow).where(ShopRow.id == shop_id).values(id=uuid4()))
+        await notify_subscribers(session, shop_id)
 
 
 async def open_shop(

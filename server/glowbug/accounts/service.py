@@ -14,6 +14,7 @@ from glowbug.accounts.sessions import revoke_other_sessions
 from glowbug.core.database import Database
 from glowbug.sync.record_type import RecordType
 from glowbug.sync.records import write_records
+from practice_shop.service import revoke_shop_tokens
 
 ACCOUNT_RECORD_TYPE = RecordType(record_class=AccountRecord)
 
@@ -98,9 +99,10 @@ async def update_account(session: AsyncSession, user_id: UUID, **values: object)
 async def set_password(
     session: AsyncSession, user_id: UUID, password: str, kept_session_id: UUID | None = None
 ) -> None:
-    """Replace the password and end every session except `kept_session_id`."""
+    """Replace the password and revoke every token except that of `kept_session_id`."""
     await update_account(session, user_id, password_hash=await hash_password(password))
     await revoke_other_sessions(session, user_id, kept_session_id)
+    await revoke_shop_tokens(session, user_id)
 
 
 async def set_timezone(session: AsyncSession, user_id: UUID, timezone: str) -> User:

@@ -30,6 +30,7 @@ def upgrade() -> None:
             ["practice_shops.id"],
             name=op.f("fk_practice_shop_observations_shop_id"),
             ondelete="CASCADE",
+            onupdate="CASCADE",
         ),
         sa.PrimaryKeyConstraint(
             "shop_id",

@@ -1,17 +1,12 @@
 import pytest
 
-from tests.support.accounts import PASSWORD, sign_in
+from tests.support.accounts import change_password, sign_in
 from tests.support.billing import pull_account
 from tests.support.http import get_error
 
 
 async def update_name(client, name):
     return await client.put("/v1/accounts/current/name", json={"displayName": name})
-
-
-async def change_password(client, current_password=PASSWORD):
-    body = {"currentPassword": current_password, "newPassword": "a new password"}
-    return await client.put("/v1/accounts/current/password", json=body)
 
 
 async def test_new_name_reaches_other_devices(client, create_user_client, user):

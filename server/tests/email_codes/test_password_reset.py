@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from glowbug.email_codes.delivery import send_pending_codes
+from practice_shop.service import get_or_create_shop_id, open_shop
 from tests.support.accounts import sign_in
 from tests.support.http import get_error
 from tests.support.schema_rows import find_tables_containing
@@ -65,6 +66,17 @@ async def test_reset_closes_sockets(
     await complete_reset(anonymous_client, code_id, code)
 
     assert await receive_close_frame(socket) == (4401, "unauthorized")
+
+
+async def test_reset_revokes_shop_link(create_client, database, settings, user, code_id, code):
+    async with database.begin_session() as session:
+        shop_id = await get_or_create_shop_id(session, user.id)
+        path = await open_shop(session, settings, shop_id, None)
+    shop_client = await create_client(path.partition("#token=")[2])
+
+    await complete_reset(await create_client(), code_id, code)
+
+    assert get_error(await shop_client.get("/shop/api/basket")) == (401, "invalid_token")
 
 
 async def test_code_is_accepted_with_spaces_and_dashes(anonymous_client, code_id, code):

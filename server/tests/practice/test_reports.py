@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from glowbug.accounts.plans import Plan
 from glowbug.content.models import DocumentVersion
+from tests.support.accounts import change_password
 from tests.support.http import get_error
 
 
@@ -136,3 +137,10 @@ async def test_confirmed_defect_has_no_hints(learner):
     await learner.confirm_last_unit_defect()
 
     assert (await learner.get_json("/scenarios/shop-limits/hints"))["remainingCount"] == 10
+
+
+async def test_defect_triggered_before_a_password_change_is_confirmed(learner):
+    await learner.shop.add_item(107, 3)
+    (await change_password(learner.client)).raise_for_status()
+
+    assert (await learner.submit_report())["review"]["outcome"] == "confirmed"

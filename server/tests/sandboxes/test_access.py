@@ -13,6 +13,7 @@ from practice_shop.sandbox import gateway
 from practice_shop.sandbox.grpc import moonbasket_pb2 as pb
 from practice_shop.storage import lock_shop_row
 from practice_shop.storefront.links import build_shop_path
+from tests.support.accounts import change_password
 from tests.support.sandbox_requests import build_envelope
 
 REQUESTS = {
@@ -105,6 +106,12 @@ async def test_account_without_plan_gets_no_token(create_sandbox, account):
 
 async def test_anonymous_caller_gets_no_token(sandbox):
     assert (await sandbox.http.get("/v1/sandbox")).status_code == 401
+
+
+async def test_new_password_revokes_token(sandbox):
+    await change_password(sandbox.api)
+
+    assert (await sandbox.send_http("GET /v1/me")).status == "401"
 
 
 async def test_storefront_token_is_refused(sandbox, settings):

@@ -7,6 +7,7 @@ import pytest
 from websockets.exceptions import ConnectionClosed
 
 from practice_shop.sandbox.websocket import connection
+from tests.support.accounts import change_password
 from tests.support.sandbox_requests import LANTERN_ITEMS, REST_ORDER, SUBSCRIBE_TO_ORDERS
 
 PLACED_EVENT = {"type": "order.updated", "sequence": 1, "order_id": 6001, "status": "placed"}
@@ -70,6 +71,13 @@ async def test_lapse_closes_open_websocket(sandbox, end_plan):
         await socket.send('{"type": "ping"}')
 
         assert await wait_for_close(socket) == (4403, "plan_required")
+
+
+async def test_new_password_closes_open_websocket(sandbox):
+    async with subscribe_to_orders(sandbox) as socket:
+        await change_password(sandbox.api)
+
+        assert await wait_for_close(socket) == (4401, "invalid_token")
 
 
 async def test_lapse_ends_open_grpc_stream(sandbox, end_plan, monkeypatch):

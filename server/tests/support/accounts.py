@@ -16,6 +16,11 @@ async def sign_in(client, **overrides):
     return await post_json(client, "/v1/sessions", body | overrides)
 
 
+async def change_password(client, current_password=PASSWORD):
+    body = {"currentPassword": current_password, "newPassword": "a new password"}
+    return await client.put("/v1/accounts/current/password", json=body)
+
+
 async def delete_account(client, password=PASSWORD):
     return await client.post("/v1/accounts/current/deletion", json={"password": password})
 
