@@ -1,12 +1,12 @@
 id: graphql-mutations
-title: The basket that was one tap behind
+title: The lantern that was never saved
 topic: Mutations
 minutes: 11
 scenario: graphql-api
 brief:
   time: "01:30"
   sender: warehouse
-  message: Customer says her screen showed two lanterns. Order says three. I packed three. She says the plus button did nothing, so she gave up and paid. Somebody can't count.
+  message: Customer says her screen showed three lanterns. Order says two. I packed two. She says she pressed the plus button and watched the number change. Somebody can't count.
 steps:
   - id: graphql-mutations.mutation
     kind: image
@@ -191,32 +191,33 @@ steps:
     kind: task
     task:
       type: single
-      prompt: You raise a quantity from 2 to 3 with `setQuantity`, and then query the basket. What is the defect?
+      prompt: You raise a quantity from 2 to 3 with the app's mutation, and then query the basket. What is the defect?
       evidence: |
         | Source | Quantity |
         | --- | --- |
         | You sent | 3 |
-        | The mutation's answer | 2 |
-        | The query afterward | 3 |
+        | The mutation's answer | 3 |
+        | The query afterward | 2 |
+        | The order that you place | 2 |
       options:
-        - id: mutation-answers
-          text: The mutation answers with the old basket
-          correct: true
-          explanation: It saved 3, but reported the state before the change.
         - id: mutation-fails
-          text: The mutation fails to save the new quantity
-          explanation: The query finds 3.
+          text: The mutation does not save the change
+          correct: true
+          explanation: Its answer only repeats what you sent.
+        - id: order-drops
+          text: Placing the order removes one lantern
+          explanation: The basket held 2 before the order.
         - id: query-reads
-          text: The query reads an old basket
-          explanation: The query has the new value.
+          text: Only the query reads an outdated basket
+          explanation: The order has 2 as well, so that is what was stored.
         - id: app-sends
           text: The app sends the wrong quantity
           explanation: The request held 3.
       hints:
-        - Which row differs from the others?
-        - The last row shows what was saved.
-        - The screen is drawn from the middle row.
-      explanation: The change is right and its answer is stale, so the screen stays one tap behind.
+        - Where does the number change?
+        - The last two rows show what was stored.
+        - The screen is drawn from the second row.
+      explanation: The answer looks right, so the screen does too. Only a separate query shows that nothing changed.
   - id: graphql-mutations.retest
     kind: task
     task:
@@ -233,7 +234,7 @@ steps:
           mistakes:
             - answers:
                 - "3"
-              explanation: That is the old defect.
+              explanation: That is the quantity from before the change.
             - answers:
                 - "7"
               explanation: Setting replaces the quantity. It does not add.
@@ -252,8 +253,8 @@ steps:
       explanation: Expectation, answer and saved data must all agree.
 resolution:
   time: "02:02"
-  title: Saved, but not shown
-  body: '`setQuantity` built its answer before saving. The plus button worked, and the screen never said so. Tomas swaps two lines, and Priya refunds a lantern. You can now test a change by its answer and by its effect.'
+  title: Shown, but not saved
+  body: The mutation repeated the new quantity in its answer, and never stored it. Tomas adds the missing line, and Rosa sends the third lantern. You can now test a change by its answer and by its effect.
 cards:
   - id: graphql-mutations.card-mutation
     front: What is a mutation?
@@ -272,21 +273,21 @@ cards:
     back: No. They stay, unless the server's own code undoes them.
 questions:
   - id: graphql-mutations.question-unsaved
-    prompt: A mutation answers with your new phone number. A later query gives the old one. What do you suspect?
+    prompt: A mutation that changes your phone number answers without errors. What is the best proof that it worked?
     options:
-      - id: mutation-answered
-        text: The mutation answered without saving the change
+      - id: separate-query
+        text: A new query gives the new number
         correct: true
+        explanation: It reads what was stored.
+      - id: answer-has
+        text: Its own answer has the new number
         explanation: The answer may only repeat your input.
-      - id: query-changed
-        text: The query changed it back
-        explanation: A query only reads.
-      - id: mutation-selected
-        text: The mutation selected too few fields
-        explanation: Selection does not affect saving.
-      - id: number-had
-        text: The number had the wrong type
-        explanation: Then the mutation would have been refused.
+      - id: status-200
+        text: The HTTP status of the answer is 200
+        explanation: That says nothing about the stored data.
+      - id: screen-shows
+        text: The screen shows the new number
+        explanation: The app may draw it from the answer.
   - id: graphql-mutations.question-twice
     prompt: An empty basket gets the same `addToBasket` for 2 mugs twice. Stock is plentiful. How many mugs do you expect?
     options:

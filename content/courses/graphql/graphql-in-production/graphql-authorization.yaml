@@ -1,12 +1,12 @@
 id: graphql-authorization
-title: The reviewer who got a postcard
+title: The postcard from a stranger
 topic: Field authorization
 minutes: 11
 scenario: graphql-api
 brief:
   time: "02:10"
   sender: support
-  message: “A stranger sent a postcard to my home, about my lantern review. How did he get my address?” Our review page shows only first names. Maren says that you may investigate on the test shop. Please be quick.
+  message: “A stranger sent a postcard to my home, about my wish list. How did he get my address?” Shared wish lists are new, and their page shows only first names. Maren says that you may investigate on the test shop. Please be quick.
 steps:
   - id: graphql-authorization.caller
     kind: text
@@ -185,19 +185,19 @@ steps:
     kind: task
     task:
       type: typed
-      prompt: You ask for each field separately, as one test customer reading another's review. Only `firstName` is public; which field leaks?
+      prompt: You ask for each field separately, as one test customer reading the `owner` of another's shared wish list. Only `firstName` is public; which field leaks?
       evidence: |
         | Field | Value | Error |
         | --- | --- | --- |
         | `firstName` | Ana | None |
-        | `email` | Author is null | Forbidden |
+        | `email` | Owner is null | Forbidden |
         | `phone` | null | Forbidden |
         | `street` | 4 Test Road | None |
       is_code: true
       accepted:
         - street
         - the street
-        - author.street
+        - owner.street
       mistakes:
         - answers:
             - firstName
@@ -211,7 +211,7 @@ steps:
         - Find the rows with no error.
         - Two values arrived.
         - One of those is allowed.
-      explanation: '`street` has no check, and reviews offer a path to any author.'
+      explanation: '`street` has no check, and a shared wish list offers a path to its owner.'
   - id: graphql-authorization.retest
     kind: task
     task:
@@ -226,8 +226,8 @@ steps:
           text: '`me { street }` still gives your own'
           correct: true
           explanation: The owner has not been locked out.
-        - id: review-page
-          text: The review page shows no addresses
+        - id: list-page
+          text: The wish list page shows no addresses
           explanation: It never did.
         - id: introspection-no
           text: Introspection no longer lists the field
@@ -240,7 +240,7 @@ steps:
 resolution:
   time: "02:47"
   title: The unguarded street
-  body: Email and phone had checks. The street was added later, without one. Tomas closes it, and Maren starts the process for telling affected customers. You can now test every private field along every path.
+  body: Wish lists opened a new path to a customer. Email and phone had checks on it, and the street had none. Tomas closes it, and Maren starts the process for telling affected customers. You can now test every private field along every path.
 cards:
   - id: graphql-authorization.card-field
     front: What is field-level authorization?

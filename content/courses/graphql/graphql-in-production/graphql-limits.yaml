@@ -156,32 +156,32 @@ steps:
     kind: task
     task:
       type: single
-      prompt: The depth limit is 6. What do your three results show?
+      prompt: The cost limit is 1,000, and this query costs 1,101 with a page size of 50. What do your three results show?
       evidence: |
-        | Depth | Written | Result |
+        | Page size | Written as | Result |
         | --- | --- | --- |
-        | 6 | Directly | Runs |
-        | 7 | Directly | Refused |
-        | 7 | With a fragment | Runs |
+        | 10 | `first: 10` | Runs |
+        | 50 | `first: 50` | Refused |
+        | 50 | `first: $size` | Runs |
       options:
-        - id: fields-in
-          text: Fields in fragments are not counted
+        - id: variable-ignored
+          text: The variable's value is not counted
           correct: true
-          explanation: The same depth passes when it is written another way.
+          explanation: The same work passes when it is written another way.
         - id: limit-set
-          text: The limit is set one level too high
-          explanation: Direct queries stop at the right place.
-        - id: fragments-make
-          text: Fragments make a query cheaper to run
+          text: The limit is set a little too high
+          explanation: With a plain number, that size is refused.
+        - id: variables-make
+          text: Variables make a query cheaper to run
           explanation: The server does the same work.
         - id: limit-works
           text: The limit works as it should
-          explanation: A depth of 7 ran.
+          explanation: A query that costs 1,101 ran.
       hints:
         - The first two rows are correct.
         - What differs between the last two?
         - Would the server do less work for the third?
-      explanation: The partner's query used fragments, and walked past the limit.
+      explanation: The partner's query sent its page size in a variable, and got past the limit.
   - id: graphql-limits.breaking
     kind: task
     task:
@@ -233,7 +233,7 @@ steps:
 resolution:
   time: "04:20"
   title: Limits that count everything
-  body: The depth check skipped fragments. Tomas fixes it, and leaves `price` alone until the old apps are gone. “Good,” says Maren. You can now test a GraphQL API, from its first query to its limits.
+  body: The cost check never read the variables. Tomas fixes it, and leaves `price` alone until the old apps are gone. “Good,” says Maren. You can now test a GraphQL API, from its first query to its limits.
 cards:
   - id: graphql-limits.card-depth
     front: What is query depth?
@@ -316,10 +316,10 @@ questions:
         text: The replacement field
         explanation: The server does not substitute.
   - id: graphql-limits.question-wrong
-    prompt: A deprecated `price` gives 24, while `priceCents` gives 2499. What do you do?
+    prompt: A deprecated `weight` gives 5 kilograms, while the new `weightGrams` correctly gives 500. What do you do?
     options:
       - id: report-as
-        text: Report it, as old apps show that price
+        text: Report it, as old apps show that weight
         correct: true
         explanation: Deprecated fields must stay correct.
       - id: ignore-as
@@ -328,6 +328,6 @@ questions:
       - id: ask-for
         text: Ask for the field to be removed tonight
         explanation: That breaks those apps entirely.
-      - id: report-pricecents
-        text: Report `priceCents` as too exact
-        explanation: Cents are the true price.
+      - id: report-new-field
+        text: Report `weightGrams` as too exact
+        explanation: The new field is the correct one.

@@ -1,12 +1,12 @@
 id: graphql-pagination
-title: The candle that appeared twice
+title: The candle that fell between the pages
 topic: Nulls and pagination
 minutes: 11
 scenario: graphql-api
 brief:
   time: "00:50"
   sender: product-manager
-  message: The endless product list is live, and it feels wonderfully long! Perhaps too long. I scrolled past the Beeswax candle twice in a row. And why does the new Moon phase calendar have zero stars? Nobody has even reviewed it.
+  message: The endless product list is live, and it is wonderfully quick! Perhaps too quick. I scrolled to the end and never saw the Beeswax candle. And why does the new Moon phase calendar arrive in 0 days? We do not even have a delivery date for it.
 steps:
   - id: graphql-pagination.nulls
     kind: text
@@ -206,61 +206,61 @@ steps:
     kind: task
     task:
       type: single
-      prompt: You walk Dele's list five at a time, passing each `endCursor` as `after`. What is the defect?
+      prompt: You walk Dele's list four at a time, passing each `endCursor` as `after`. It should hold every ID from 101 to 140; what is the defect?
       evidence: |
         | Page | IDs |
         | --- | --- |
-        | 1 | 101 to 105 |
-        | 2 | 105 to 109 |
-        | 3 | 109 to 113 |
+        | 1 | 101 to 104 |
+        | 2 | 106 to 109 |
+        | 3 | 111 to 114 |
       options:
         - id: page-starts
-          text: A page starts at the cursor's own item
+          text: Each next page starts one item late
           correct: true
-          explanation: It should start one later.
-        - id: candle-stored
-          text: The candle is stored twice
-          explanation: Product 109 repeats too, and always at a join.
+          explanation: It should start right after the cursor.
+        - id: candle-deleted
+          text: The candle, 105, was deleted by mistake
+          explanation: Product 110 is missing too, and always at a join.
         - id: server-ignores
           text: The server ignores the cursor
           explanation: Then every page would start at 101.
         - id: pages-hold
-          text: The pages hold one item too many
-          explanation: Each holds five, as asked.
+          text: The pages hold one item too few
+          explanation: Each holds four, as asked.
       hints:
         - Compare the end of one page with the start of the next.
         - Does it happen once, or at every join?
         - Think about what “after” should mean.
-      explanation: Each page repeats the previous page's last item, so the server is off by one.
-  - id: graphql-pagination.stars
+      explanation: One product is lost at every join, so the server is off by one.
+  - id: graphql-pagination.zero
     kind: task
     task:
       type: multi
-      prompt: 'The calendar has no reviews, and ratings run from 1 to 5. The server sends `"rating": 0`; which two statements belong in your report?'
+      prompt: 'The calendar has no delivery date yet, and `deliveryDays` may be null. The server sends `"deliveryDays": 0`; which two statements belong in your report?'
       options:
-        - id: rating-should
-          text: The rating should be null
+        - id: value-should
+          text: The value should be null
           correct: true
-          explanation: No average exists.
-        - id: zero-makes
-          text: Zero makes an unrated product look bad
+          explanation: No number of days exists yet.
+        - id: zero-promises
+          text: Zero promises delivery today
           correct: true
-          explanation: That is the harm to the shop.
+          explanation: That is the harm to customers.
         - id: answer-should
           text: The answer should include an error
-          explanation: Having no reviews is not a failure.
-        - id: review-list
-          text: The review list should be null
-          explanation: An empty list is the true answer.
+          explanation: Having no date yet is not a failure.
+        - id: field-absent
+          text: The field should be left out
+          explanation: A selected field always appears in the answer.
       hints:
         - Did anything fail?
-        - Can an average of values from 1 to 5 be zero?
+        - How would a customer read that number?
         - Give the expected value and the effect on customers.
-      explanation: Null says “no value”. Zero states a score that nobody gave.
+      explanation: Null says “no value”. Zero states a fact that nobody knows.
 resolution:
   time: "01:24"
-  title: One too early
-  body: The server began each page at the cursor, and turned missing ratings into zero. Tomas fixes both, and you count 40 different products. You can now walk a paged list and explain each null in it.
+  title: One too late
+  body: The server skipped one product after each cursor, and turned a missing date into zero days. Tomas fixes both, and you count 40 different products. You can now walk a paged list and explain each null in it.
 cards:
   - id: graphql-pagination.card-null
     front: How do you tell a failed field from one with no value?

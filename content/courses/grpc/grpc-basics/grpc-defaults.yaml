@@ -1,12 +1,12 @@
 id: grpc-defaults
-title: The membership that would not end
+title: The newsletter that would not stop
 topic: Defaults and field presence
 minutes: 11
 scenario: grpc-api
 brief:
   time: "01:45"
   sender: support
-  message: “I have switched off my membership three times. It says Saved, and then it is on again.” Switching it on works for everyone. Changing a name works too. Only leaving is impossible, and people are getting angry.
+  message: “I have switched off your newsletter three times. It says Saved, and then it is on again.” Switching it on works for everyone. Changing an email address works too. Only leaving is impossible, and people are getting angry.
 steps:
   - id: grpc-defaults.defaults
     kind: text
@@ -182,19 +182,19 @@ steps:
     kind: task
     task:
       type: order
-      prompt: You want to test leaving the membership, on a new account that is not a member. Put the steps in order.
+      prompt: You want to test leaving the newsletter, on a new account that has not joined it. Put the steps in order.
       items:
-        - id: update-member
-          text: Update `is_member` to true
+        - id: update-setting
+          text: Update `wants_newsletter` to true
           explanation: Starting from false would prove nothing.
-        - id: read-profile
-          text: Read the profile, to confirm that you joined
+        - id: read-settings
+          text: Read the mail settings, to confirm that you joined
           explanation: Check the starting state before the real test.
-        - id: update-member-false
-          text: Update `is_member` to false
+        - id: update-setting-false
+          text: Update `wants_newsletter` to false
           explanation: This is the change under test.
-        - id: read-profile-see
-          text: Read the profile, to see whether you left
+        - id: read-settings-see
+          text: Read the mail settings, to see whether you left
           explanation: A separate read shows what was saved.
       hints:
         - You cannot leave what you have not joined.
@@ -205,7 +205,7 @@ steps:
     kind: task
     task:
       type: multi
-      prompt: '`is_member` is an `optional bool`, and each update returns OK. Which two statements do your results support?'
+      prompt: '`wants_newsletter` is an `optional bool`, and each update returns OK. Which two statements do your results support?'
       evidence: |
         | Before | You send | After |
         | --- | --- | --- |
@@ -235,7 +235,7 @@ steps:
 resolution:
   time: "02:16"
   title: False is an answer
-  body: The server changed the membership only when the value was true. Tomas makes it check whether the field is set, and Priya ends the customer's membership. You can now test zero, false and empty as real values.
+  body: The mail service changed the setting only when the value was true. Tomas makes it check whether the field is set, and Priya stops the customer's newsletter. You can now test zero, false and empty as real values.
 cards:
   - id: grpc-defaults.card-number
     front: What does an absent plain `int32` read as?

@@ -1,12 +1,12 @@
 id: grpc-status-codes
-title: The card that was declined five times
+title: One wrong PIN, tried five times
 topic: Status codes
 minutes: 11
 scenario: grpc-api
 brief:
   time: "00:25"
   sender: support
-  message: “I pressed Pay once. My bank sent me five messages about a declined payment, and then it blocked my card.” She is very polite about it, which makes it worse. Why would we try five times?
+  message: “I mistyped the PIN of my gift card, once. Then you told me that it was locked after five wrong tries.” She is very polite about it, which makes it worse. Why would we try five times?
 steps:
   - id: grpc-status-codes.status
     kind: image
@@ -148,10 +148,10 @@ steps:
           text: A negative quantity gives `INTERNAL`
           correct: true
           explanation: Bad input should be refused as an invalid argument.
-        - id: missing-order
-          text: A missing order gives `UNKNOWN`
+        - id: expired-coupon
+          text: An expired coupon gives `UNKNOWN`
           correct: true
-          explanation: The client needs to know that it was not found.
+          explanation: The shop expects that case, so it deserves a code of its own.
         - id: empty-order
           text: An empty order gives `INVALID_ARGUMENT`
           explanation: An order needs items, so that fits.
@@ -195,22 +195,22 @@ steps:
         - The first call counts as an attempt.
         - Check each code against the policy.
         - A code that is not listed ends the attempts.
-      explanation: The code alone decides whether the bank is asked once or five times.
+      explanation: The code alone decides whether the PIN is tried once or five times.
   - id: grpc-status-codes.cause
     kind: task
     task:
       type: single
-      prompt: You pay with a test card that is always declined, and get this. What should change?
+      prompt: You send a wrong PIN for a test gift card, and get this. What should change?
       evidence: |
         ```text
         UNAVAILABLE:
-        Your card was declined. Try another card.
+        That PIN is wrong. Check the card.
         ```
       options:
         - id: code-one
           text: The code, to one that is not retried
           correct: true
-          explanation: A declined card does not pass by waiting.
+          explanation: A wrong PIN does not become right by waiting.
         - id: message-say
           text: The message, to say “do not retry”
           explanation: Retry policies do not read messages.
@@ -219,7 +219,7 @@ steps:
           explanation: Real outages still deserve them.
         - id: code-ok
           text: The code, to OK with the same message
-          explanation: The client would treat the order as paid.
+          explanation: The client would treat the PIN as accepted.
       hints:
         - The message is accurate.
         - Which part does a program read?
@@ -228,7 +228,7 @@ steps:
 resolution:
   time: "00:58"
   title: One wrong word
-  body: The server reported every payment failure as `UNAVAILABLE`, so the app retried. A declined card now gives `FAILED_PRECONDITION`, once. Priya calls the customer. You can now judge a status by what it makes the client do.
+  body: The gift card service reported every failure as `UNAVAILABLE`, so the app retried. A wrong PIN now gives `INVALID_ARGUMENT`, once. Priya unlocks the card. You can now judge a status by what it makes the client do.
 cards:
   - id: grpc-status-codes.card-success
     front: Which gRPC status code means success?

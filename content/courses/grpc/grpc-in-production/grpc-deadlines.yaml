@@ -1,12 +1,12 @@
 id: grpc-deadlines
-title: Express delivery, eventually
+title: The pickup points that came too late
 topic: Deadlines
 minutes: 11
 scenario: grpc-api
 brief:
   time: "00:05"
   sender: product-manager
-  message: Nobody has bought express delivery since Tuesday! When I choose it, checkout thinks for two seconds and says “Try again”. Standard is fine. Tomas says that the server's own code reports no errors. How can it fail without failing?
+  message: Nobody in the city has chosen a pickup point since Tuesday! When I ask for the list, checkout thinks for two seconds and says “Try again”. My own village is fine. Tomas says that the server's own code reports no errors. How can it fail without failing?
 steps:
   - id: grpc-deadlines.deadline
     kind: image
@@ -188,36 +188,36 @@ steps:
     kind: task
     task:
       type: single
-      prompt: Checkout allows 2 seconds, and a quote should take under 1. What do your measurements show?
+      prompt: Checkout allows 2 seconds, and a search for pickup points should take under 1. What do your measurements show?
       evidence: |
-        | Quote | Deadline | Result |
+        | Search | Deadline | Result |
         | --- | --- | --- |
-        | Standard | 2 s | OK in 0.5 s |
-        | Express | 2 s | Exceeded |
-        | Express | 10 s | OK in 3.0 s |
+        | Village | 2 s | OK in 0.4 s |
+        | City | 2 s | Exceeded |
+        | City | 10 s | OK in 4.0 s |
       options:
-        - id: express-quotes
-          text: Express quotes work, but take too long
+        - id: city-searches
+          text: City searches work, but take too long
           correct: true
-          explanation: They take three times the allowed second.
-        - id: express-request
-          text: The express request has an invalid field
+          explanation: They take four times the allowed second.
+        - id: city-request
+          text: The city request has an invalid field
           explanation: Then more time would not help.
         - id: network-slow
           text: The network is slow for every call
-          explanation: Standard takes half a second.
+          explanation: The village takes under half a second.
         - id: checkouts-deadline
-          text: Checkout's deadline is shorter than agreed for a quote
-          explanation: Two seconds is twice what a quote should need.
+          text: Checkout's deadline is shorter than agreed for a search
+          explanation: Two seconds is twice what a search should need.
       hints:
-        - Does express ever succeed?
+        - Does the failing search ever succeed?
         - Compare its time with the requirement.
-        - Is the other method affected?
-      explanation: The server finishes without an error, a second after checkout has stopped listening.
+        - Is the other search affected?
+      explanation: The server finishes without an error, two seconds after checkout has stopped listening.
 resolution:
   time: "00:37"
   title: A good answer, too late
-  body: Since Tuesday, express quotes had downloaded the carrier's whole price list each time. Tomas stores the list, and they take half a second again. You can now tell slow from broken, and test what happens when time runs out.
+  body: Since Tuesday, the search had asked each pickup point for its opening hours, and the city has hundreds. Tomas stores the hours, and it takes half a second again. You can now tell slow from broken, and test what happens when time runs out.
 cards:
   - id: grpc-deadlines.card-default
     front: What deadline does a gRPC call have by default?

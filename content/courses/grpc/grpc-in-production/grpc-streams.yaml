@@ -1,12 +1,12 @@
 id: grpc-streams
-title: The shelf list that was always one short
+title: The shelf list that stopped early
 topic: Streams
 minutes: 12
 scenario: grpc-api
 brief:
   time: "01:55"
   sender: warehouse
-  message: 'Counting stock with the scanner. It lists a category, I count the shelf. Lanterns: eight kinds on the shelf, seven on the list. Blankets: also one short. No error. Different product each time, always at the bottom.'
+  message: 'Counting stock with the scanner. It lists a category, I count the shelf. Lanterns: eight kinds on the shelf, five on the list. Blankets: also short. No error. Small shelves are fine.'
 steps:
   - id: grpc-streams.kinds
     kind: text
@@ -204,37 +204,37 @@ steps:
     kind: task
     task:
       type: multi
-      prompt: You call the server directly, without the scanner. Which two conclusions do the results support?
+      prompt: You call the warehouse's server directly, without the scanner. Which two conclusions do the results support?
       evidence: |
         | In the database | Received | Status |
         | --- | --- | --- |
-        | 101 to 108 | 101 to 107 | OK |
-        | 116 to 122 | 116 to 121 | OK |
-        | Only 109 | Nothing | OK |
+        | 101 to 108 | 101 to 105 | OK |
+        | 116 to 122 | 116 to 120 | OK |
+        | 109 to 111 | 109 to 111 | OK |
       options:
-        - id: last-product
-          text: The last product is left out each time
+        - id: stream-stops
+          text: The stream stops after five messages
           correct: true
-          explanation: Even a list of one loses it.
+          explanation: Both longer lists end there, and the short one is complete.
         - id: fault-on
           text: The fault is on the server's side
           correct: true
           explanation: It happens without the scanner.
-        - id: stream-stops
-          text: The stream stops at seven messages
-          explanation: The other two stopped sooner.
+        - id: three-lost
+          text: Every list loses its last three products
+          explanation: The second loses two, and the third loses none.
         - id: deadline-cuts
           text: The deadline cuts the stream short
           explanation: Then the status would not be OK.
       hints:
-        - What do the missing products share?
+        - Count what arrived in each row.
         - Which program did you leave out of the test?
         - Read the status column.
-      explanation: The server ends each stream one message early, and reports success.
+      explanation: The server sends no more than five products, and reports success.
 resolution:
   time: "02:29"
-  title: The last one out
-  body: The server's loop stopped one product early. Tomas fixes it, and you check lists of none, one and many. Rosa's shelves match. You can now test a stream by its count, its order and its ending.
+  title: Only the first five
+  body: The server read the products in groups of five, and sent only the first group. Tomas fixes it, and you check lists of none, one and many. Rosa's shelves match. You can now test a stream by its count, its order and its ending.
 cards:
   - id: grpc-streams.card-server
     front: What does `returns (stream Product)` mean?

@@ -2,6 +2,7 @@ id: rest-pagination
 title: The blanket that was on no page
 topic: Filters, sorting and pages
 minutes: 10
+scenario: rest-api
 brief:
   time: 03:35
   sender: warehouse

@@ -5,7 +5,7 @@ minutes: 10
 brief:
   time: "00:42"
   sender: support
-  message: "A customer writes: “Your app thanked me for my order on Monday. Where is my honey?” She even sent a picture of the thank-you screen. But the warehouse has no such order, and I don't know what to tell her."
+  message: "A customer writes: “Your app thanked me for my order on Monday. Where is my hammock?” She even sent a picture of the thank-you screen. But the warehouse has no such order, and I don't know what to tell her."
 steps:
   - id: rest-status-codes.response-parts
     kind: text
@@ -174,10 +174,10 @@ steps:
           text: "`500` when you ask for a product with the ID `abc`"
           correct: true
           explanation: Your request was wrong, but the server should refuse it with a 4xx instead of failing.
-        - id: false-created
-          text: "`201` for a new review, but its `Location` gives `404`"
+        - id: false-deleted
+          text: "`204` for deleting a review, which a `GET` then still finds"
           correct: true
-          explanation: The server says the review exists at that address, and then cannot find it. Both cannot be right.
+          explanation: The server says that the review is gone, and then shows it. Both cannot be right.
         - id: missing-product
           text: "`404` when you ask for a product that never existed"
           explanation: This is a correct refusal. An error code is not a bug when the request deserves it.
@@ -188,22 +188,22 @@ steps:
         - Don't judge by whether a code sounds good or bad.
         - For each request, decide what a healthy server would answer.
         - Look for a server that could not cope, and for one that contradicts itself.
-      explanation: A response is wrong when it does not fit the request or the facts. A 404 can be right, and a 201 can be wrong.
+      explanation: A response is wrong when it does not fit the request or the facts. A 404 can be right, and a 204 can be wrong.
   - id: rest-status-codes.read-evidence
     kind: task
     task:
       type: single
       prompt: You repeat the customer's steps, and the app thanks you too. Your list of orders stays empty. What is wrong with this response?
       evidence: |
-        You put the last jar of honey in your basket. Someone else buys it. Then you send `POST /v1/orders`.
+        You put a hammock and a one-time coupon in your basket. You spend the same coupon on another order. Then you send `POST /v1/orders`.
 
         ```http
         HTTP/1.1 200 OK
         Content-Type: application/json
 
         {
-          "code": "insufficient_stock",
-          "message": "The honey is sold out."
+          "code": "coupon_already_used",
+          "message": "That coupon is spent."
         }
         ```
       options:
@@ -230,16 +230,16 @@ steps:
     task:
       type: gap
       prompt: Tomas will correct the endpoint. Give him the most exact three-digit code for each case.
-      evidence: In both cases the customer is signed in, the request is correctly written, and the product exists.
-      text: If the last jar has just been sold, answer {{refused}}. If it is in stock and the order is saved, answer {{saved}}.
+      evidence: In both cases the customer is signed in, the request is correctly written, and the product is in stock.
+      text: If the coupon in the basket has just been spent, answer {{refused}}. If it is still good and the order is saved, answer {{saved}}.
       gaps:
         - id: refused
           accepted: ["409", "409 Conflict"]
           mistakes:
             - answers: ["404"]
-              explanation: The path and the product both exist. Only the stock has changed.
+              explanation: The path and the coupon both exist. Only its state has changed.
             - answers: ["500"]
-              explanation: Selling out is normal. The server has not failed.
+              explanation: A spent coupon is normal. The server has not failed.
             - answers: ["400", "422"]
               explanation: Some APIs do this, but it suggests a fault in what was sent. This same request would have worked a minute ago.
             - answers: ["200", "204"]
@@ -261,7 +261,7 @@ steps:
 resolution:
   time: "01:09"
   title: An honest no
-  body: The server refused sold-out orders correctly, but labeled the refusal 200 OK, and the app believed the label. Now it answers 409, and the app says that the honey is sold out. Priya writes to the customer, who was never charged. You can now check a response's status code and body against what really happened.
+  body: The server refused orders with a spent coupon correctly, but labeled the refusal 200 OK, and the app believed the label. Now it answers 409, and the app says that the coupon was already used. Priya writes to the customer, who was never charged. You can now check a response's status code and body against what really happened.
 cards:
   - id: rest-status-codes.card-groups
     front: How does a 4xx status code differ from a 5xx?

@@ -2,6 +2,7 @@ id: rest-access
 title: The order that a stranger cancelled
 topic: Tokens and access to others' data
 minutes: 11
+scenario: rest-api
 brief:
   time: "23:25"
   sender: support

@@ -2,6 +2,7 @@ id: rest-caching
 title: The change that changed back
 topic: Caching, concurrency and rate limits
 minutes: 11
+scenario: rest-api
 brief:
   time: 02:50
   sender: support

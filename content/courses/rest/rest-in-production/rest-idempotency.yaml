@@ -2,6 +2,7 @@ id: rest-idempotency
 title: One tap, two telescopes
 topic: Idempotency and retries
 minutes: 11
+scenario: rest-api
 brief:
   time: 01:05
   sender: warehouse

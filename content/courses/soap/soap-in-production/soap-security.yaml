@@ -208,33 +208,33 @@ steps:
 
         ```xml
         <soap:Header>
-         <Rehearsal xmlns="urn:owlhotel:rooms"
-          soap:mustUnderstand="1"/>
+          <Rehearsal xmlns="urn:owlhotel:rooms"
+            mustUnderstand="1"/>
         </soap:Header>
         ```
       options:
-        - id: hotel-was
-          text: "The hotel: it was owed a fault and no order"
+        - id: shop-unmarked
+          text: "The shop: that attribute is not SOAP's own"
           correct: true
-          explanation: An unknown mandatory block must stop the message.
+          explanation: With no prefix, it is outside the envelope's namespace.
         - id: shop-may
           text: "The shop: it may skip any block that it does not know"
           explanation: Only optional blocks may be skipped.
+        - id: hotel-was
+          text: "The hotel: it was owed a fault and no order"
+          explanation: That needs soap:mustUnderstand, with its prefix.
         - id: hotel-was-owed
           text: "The hotel: it was owed a successful rehearsal"
           explanation: The shop need not have that feature.
-        - id: shop-empty
-          text: "The shop: an empty block has no meaning"
-          explanation: The attribute applies to an empty block too.
       hints:
-        - Read the block's attribute.
-        - Does the shop know this block?
-        - Which choice does that leave it?
-      explanation: The shop did not have to obey the header, but it did have to refuse.
+        - Read the block's attribute closely.
+        - An attribute does not take its element's namespace.
+        - In which namespace does this attribute count?
+      explanation: The hotel meant to make the block mandatory, but left out the prefix. So it was optional, and the shop could skip it.
 resolution:
   time: 03:49
   title: Refused, as requested
-  body: The service skipped every unknown header, mandatory or not. It now sends a MustUnderstand fault before it touches the Body. Rosa unpacks ten blankets. You can test who is calling, and what a header demands.
+  body: The hotel had left the prefix off its attribute. With it, the next rehearsal gets a MustUnderstand fault and creates no order. Rosa unpacks ten blankets. You can test who is calling, and what a header demands.
 cards:
   - id: soap-security.card-headers
     front: How does a SOAP header differ from an HTTP header?

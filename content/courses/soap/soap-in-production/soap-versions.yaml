@@ -266,21 +266,21 @@ cards:
     back: In an optional action parameter of Content-Type.
 questions:
   - id: soap-versions.question-mixed
-    prompt: A valid 1.2 envelope asks for an unknown product, and gets a fault with `faultcode` and `faultstring`. What is wrong?
+    prompt: A SOAP 1.2 service has lost its database. It answers with a `Receiver` fault and HTTP 400. What is wrong?
     options:
-      - id: fault-in
-        text: The fault is in the 1.1 format
+      - id: status-should
+        text: The status should be 500
         correct: true
-        explanation: A 1.2 client will look for Code and Reason.
-      - id: fault-should
-        text: The fault should have been a result
-        explanation: The product does not exist.
-      - id: fault-lacks
-        text: The fault lacks a SOAPAction
-        explanation: Responses do not need one.
+        explanation: Only Sender faults come with 400.
+      - id: code-sender
+        text: The code should be `Sender`
+        explanation: The caller did nothing wrong.
+      - id: code-server
+        text: The code should be `Server`
+        explanation: That name belongs to 1.1.
       - id: nothing-as
-        text: Nothing, as both versions use those
-        explanation: Version 1.2 replaced them.
+        text: Nothing, as all 1.2 faults use 400
+        explanation: The status depends on the fault's code.
   - id: soap-versions.question-supports
     prompt: How do you find out which SOAP versions a service offers?
     options:

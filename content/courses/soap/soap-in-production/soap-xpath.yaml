@@ -193,22 +193,22 @@ steps:
     kind: task
     task:
       type: multi
-      prompt: You suspect that `UnitCount` counts lines instead of adding quantities. Which two orders would reveal that?
+      prompt: You suspect that a line's `TotalCents` is the price of one item, whatever the quantity. Which two orders would reveal that?
       options:
         - id: one-line
           text: One line, with quantity 3
           correct: true
-          explanation: It would say 1 instead of 3.
+          explanation: Its total would be a third of the right one.
         - id: two-lines
           text: Two lines, with quantities 1 and 2
           correct: true
-          explanation: It would say 2 instead of 3.
+          explanation: The second line's total would be half of the right one.
         - id: one-line-with
           text: One line, with quantity 1
-          explanation: Both ways give 1.
+          explanation: Both ways give the price of one item.
         - id: three-lines
           text: Three lines, each with quantity 1
-          explanation: Both ways give 3.
+          explanation: Both ways agree on every line.
       hints:
         - Work out the right answer for each.
         - Then work out the suspected one.

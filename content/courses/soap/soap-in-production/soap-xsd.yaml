@@ -1,12 +1,12 @@
 id: soap-xsd
-title: The reference that fit nowhere
+title: The delivery that does not exist
 topic: XSD validation
 minutes: 11
 scenario: soap-api
 brief:
   time: 02:20
   sender: warehouse
-  message: Hotel orders carry a reference. Two letters, a dash, four digits. My label printer depends on it. Tonight I got “oh-77”. The printer stopped. I was told that could not get in.
+  message: Hotel orders name a delivery. Standard or express. I have two carts, one for each. Tonight I got “overnight”. There is no such cart. I was told that could not get in.
 steps:
   - id: soap-xsd.validate
     kind: image
@@ -16,7 +16,7 @@ steps:
 
       The free tool `xmllint` checks a file against a schema. This request is well-formed, but its `Id` is not a number. Give the tool the element from inside the Body, since the shop's schema does not describe the envelope.
 
-      Validate responses too. A service can break its own contract, such as by sending an `xs:dateTime` that is not written like `2026-09-30T23:15:00`. A fraction of a second and a time zone may follow.
+      Validate responses too. A service can break its own contract, and every type has an exact form. An `xs:dateTime` is written like `2026-09-30T23:15:00`. A fraction of a second and a time zone may follow.
     image:
       file: soap-xsd/validate.webp
       alt: A terminal runs xmllint with the shop's schema on a request whose Id is the word lantern. The marked error says that lantern is not a valid xs:int.
@@ -217,37 +217,37 @@ steps:
     kind: task
     task:
       type: single
-      prompt: You send these orders to tonight's build, changing one value each time. What do you report?
+      prompt: "`Delivery` has an enumeration of `standard` and `express`. You send these orders to tonight's build, changing one value each time; what do you report?"
       evidence: |
         | Value | Result |
         | --- | --- |
-        | Reference `OH-0077` | Accepted |
-        | Reference `oh-0077` | Accepted |
-        | Reference `OH-77` | Accepted |
+        | Delivery `express` | Accepted |
+        | Delivery `EXPRESS` | Accepted |
+        | Delivery `overnight` | Accepted |
         | Quantity 11 | `schema_violation` |
       options:
         - id: service-does
-          text: The service does not enforce the pattern
+          text: The service does not enforce the list
           correct: true
-          explanation: Two values that break it got in.
+          explanation: Two values that are not on it got in.
         - id: service-does-not
           text: The service does not validate anything at all
           explanation: It refused the quantity.
-        - id: pattern-permits
-          text: The pattern permits small letters and short numbers
-          explanation: It asks for capitals and exactly four digits.
+        - id: enumeration-suggests
+          text: An enumeration only gives examples of good values
+          explanation: It lists every allowed value, letter for letter.
         - id: service-only
           text: The service only ignores letter case
-          explanation: It also accepted two digits.
+          explanation: It also accepted a different word.
       hints:
-        - Which references should have been refused?
-        - Each breaks a different part of the rule.
+        - Which deliveries should have been refused?
+        - Each differs from the allowed values in another way.
         - What does the last row rule out?
       explanation: A rule in the contract protects nobody until the service enforces it.
 resolution:
   time: 02:54
   title: The rule is back
-  body: Tomas had switched off pattern checks for an experiment and forgotten them. He restores them, and Rosa's printer carries on. You can now turn a schema into tests, one rule at a time.
+  body: Tomas had switched off the check of Delivery for an experiment and forgotten it. He restores it, and Rosa's two carts are enough again. You can now turn a schema into tests, one rule at a time.
 cards:
   - id: soap-xsd.card-valid
     front: How does valid differ from well-formed?
@@ -298,7 +298,7 @@ questions:
         text: No, that tag is not well-formed
         explanation: It is a correct empty element.
   - id: soap-xsd.question-date
-    prompt: A response's `xs:dateTime` holds `10/01/2026 02:00`. What is the verdict?
+    prompt: A hotel's request has an `xs:dateTime` of `1 Oct 2026, 2 am`. What is the verdict?
     options:
       - id: invalid-needs
         text: "Invalid: it needs a form like `2026-10-01T02:00:00`"
@@ -308,11 +308,11 @@ questions:
         text: Valid, since a person can read the date and the time
         explanation: Programs follow the type.
       - id: valid-if
-        text: Valid, if the server is American
+        text: Valid, if both sides use English
         explanation: The type does not vary by country.
-      - id: invalid-slashes
-        text: "Invalid: slashes must be escaped"
-        explanation: Slashes are ordinary text.
+      - id: invalid-comma
+        text: "Invalid: the comma must be escaped"
+        explanation: A comma is ordinary text.
   - id: soap-xsd.question-many
     prompt: An element has `maxOccurs="5"`. Which counts test that edge?
     options:

@@ -192,38 +192,38 @@ steps:
     kind: task
     task:
       type: multi
-      prompt: You record the lantern page, which shows each number in turn. Which two faults does this show?
+      prompt: You record the page of the lantern, product 104, which shows each number in turn. Which two faults does this show?
       evidence: |
-        | Direction | Message | Product |
+        | Direction | Message | `product_id` |
         | --- | --- | --- |
-        | Sent | `subscribe` to `stock` | 104 |
+        | Sent | `subscribe` to `stock` | Left out |
         | Received | `subscribed` | |
         | Received | `stock` is 24 | 104 |
         | Received | `stock` is 118 | 109 |
       options:
-        - id: server-sends
-          text: The server sends events outside the filter
+        - id: page-subscribes
+          text: The page subscribes without a filter
           correct: true
-          explanation: Product 109 was not requested.
+          explanation: It asked for the stock of every product.
         - id: page-shows
           text: The page shows a number without checking its product
           correct: true
           explanation: It put the tea's stock beside the lantern.
-        - id: page-subscribes
-          text: The page subscribes to the wrong product
-          explanation: It asked for 104, the lantern.
+        - id: server-sends
+          text: The server sends an event that nobody asked for
+          explanation: The subscription named no product, so both events belong.
         - id: server-sends-each
           text: The server sends each of its stock events two times over
           explanation: The two events are for different products.
       hints:
         - Compare what was asked with what came.
-        - Which event does not belong?
-        - What should the page have done with it?
-      explanation: The server ignored the filter, and the page trusted every event. Report both.
+        - Did the server do anything that it was not asked to do?
+        - What should the page have done with the last event?
+      explanation: The page asked for every product, and then trusted every event. The server did nothing wrong.
 resolution:
   time: 00:42
   title: That was the tea
-  body: The server accepted the filter and never used it. Tomas fixes that, and the page now checks the product too. Rosa's lanterns stay at 24. You can test what a subscription must send, and what it must not.
+  body: The page forgot its filter. Tomas adds it, and the page now checks the product of each event too. Rosa's lanterns stay at 24. You can test what a subscription must send, and what it must not.
 cards:
   - id: websocket-subscriptions.card-subscription
     front: What is a subscription?
