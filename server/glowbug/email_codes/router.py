@@ -68,6 +68,5 @@ async def request_email_verification(
 async def verify_email(
     body: CodeSubmission, user: CurrentUser, codes: EmailCodes, session: DatabaseSession
 ) -> AccountRecord:
-    if await codes.redeem_code(session, body, "email_verification") != user.id:
-        raise InvalidCodeError
+    await codes.redeem_code(session, body, "email_verification", owner_id=user.id)
     return await accounts.update_account(session, user.id, is_email_verified=True)

@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import BackgroundTasks, Depends, Request
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.accounts.models import User
@@ -62,13 +62,21 @@ class EmailCodeService:
         return code_id
 
     async def redeem_code(
-        self, session: AsyncSession, submission: CodeSubmission, purpose: CodePurpose
+        self,
+        session: AsyncSession,
+        submission: CodeSubmission,
+        purpose: CodePurpose,
+        *,
+        owner_id: UUID | None = None,
     ) -> UUID:
-        """Return the ID of the code's user. The code is used up when `session` commits."""
+        """Return the ID of the code's user. The code is used up when `session` commits.
+
+        With `owner_id`, another user's code is treated as unknown.
+        """
         await self.rate_limiter.enforce(
             RateLimit("code check", self.settings.sign_in_limit_per_address, RATE_LIMIT_WINDOW)
         )
-        code_hash = await self._count_attempt(submission.code_id, purpose)
+        code_hash = await self._count_attempt(submission.code_id, purpose, owner_id)
         digits = "".join(filter(str.isdecimal, submission.code))
         if not await verify_password(digits, code_hash):
             raise InvalidCodeError
@@ -90,7 +98,9 @@ class EmailCodeService:
             RateLimit("code", MAX_CODES_PER_EMAIL, RATE_LIMIT_WINDOW, email)
         )
 
-    async def _count_attempt(self, code_id: UUID, purpose: CodePurpose) -> str | None:
+    async def _count_attempt(
+        self, code_id: UUID, purpose: CodePurpose, owner_id: UUID | None
+    ) -> str | None:
         """Return the hash if the code is usable. The count commits even if the check fails."""
         async with self.database.connect_autocommit() as connection:
             return await connection.scalar(
@@ -98,6 +108,7 @@ class EmailCodeService:
                 .where(
                     EmailCode.id == code_id,
                     EmailCode.purpose == purpose,
+                    EmailCode.user_id == owner_id if owner_id else true(),
                     EmailCode.attempt_count < MAX_ATTEMPT_COUNT,
                     EmailCode.expires_at > datetime.now(UTC),
                 )

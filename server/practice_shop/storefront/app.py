@@ -32,12 +32,17 @@ async def add_response_headers(request: Request, call_next: RequestResponseEndpo
     return response
 
 
-def mount_storefront(parent: FastAPI) -> None:
+def create_storefront_app() -> FastAPI:
     storefront = FastAPI(openapi_url=None)
-    storefront.state = parent.state
     register_error_handlers(storefront)
     storefront.middleware("http")(add_response_headers)
     for module in (account, basket, catalog, orders, shop):
         storefront.include_router(module.router, prefix="/api")
     storefront.mount("/", StaticFiles(directory=STATIC_DIRECTORY, html=True))
+    return storefront
+
+
+def mount_storefront(parent: FastAPI) -> None:
+    storefront = create_storefront_app()
+    storefront.state = parent.state
     parent.mount(STOREFRONT_PATH, storefront, name="storefront")

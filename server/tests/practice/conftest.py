@@ -1,32 +1,11 @@
 from dataclasses import dataclass
-from pathlib import Path
 from uuid import UUID, uuid4
 
 import pytest
-import yaml
 from httpx import AsyncClient
 
+from tests.support.practice import COUPON_TEST_CASE, LAST_UNIT_REPORT
 from tests.support.shop import ShopClient
-
-SCENARIO_FILE = Path(__file__).parents[3] / "content/scenarios/shop-limits.yaml"
-LAST_UNIT_REPORT = {
-    "scenarioId": "shop-limits",
-    "title": "The last 3 headlamps can't be added to the basket",
-    "steps": "1. Open Red-light headlamp\n2. Add 3 to the basket",
-    "expected": "All 3 are added",
-    "actual": "The shop refuses and adds nothing",
-    "severity": "high",
-    "environment": "iOS 19",
-}
-COUPON_TEST_CASE = {
-    "scenarioId": "shop-limits",
-    "requirementId": "shop-limits.coupon",
-    "title": "Coupon at the minimum",
-    "preconditions": "The subtotal is $50",
-    "steps": "Apply NIGHT10",
-    "expected": "$10.00 off, unlike at $49.99",
-    "status": "not_run",
-}
 
 
 @dataclass
@@ -61,8 +40,7 @@ class Learner:
 
 @pytest.fixture
 async def create_learner(content, publish_content, create_client):
-    content.files["scenarios/shop-limits.yaml"] = yaml.safe_load(SCENARIO_FILE.read_text())
-    content.files["scenarios/shop-limits.yaml"]["mission"]["sender"] = "support"
+    content.add_repository_files("scenarios/shop-limits.yaml")
     await publish_content()
 
     async def create(client):

@@ -4,11 +4,19 @@ The course `basics` is free and has the lessons `intro` and `reports`. The cours
 `methods` and `statuses`, which are free, and `tokens`, which requires Plus.
 """
 
+from pathlib import Path
+
 import yaml
 from PIL import Image
 
 from glowbug.content.checks import load_checked_tree
+from glowbug.content.publishing import publish_release
+from glowbug.content.release.build import build_release
 from glowbug.content.source.errors import InvalidContentError
+
+REPOSITORY_CONTENT = Path(__file__).parents[3] / "content"
+# What a file of the repository can refer to in the test content.
+TEST_REFERENCES = {"lesson": "intro", "sender": "support"}
 
 LESSON_IDS_BY_COURSE = {"basics": ["intro", "reports"], "rest": ["methods", "statuses", "tokens"]}
 
@@ -77,6 +85,19 @@ def build_lesson(lesson_id):
     }
 
 
+def load_repository_file(name):
+    """Return a file of content/, with every scalar as text."""
+    return yaml.load((REPOSITORY_CONTENT / name).read_text("utf-8"), yaml.CBaseLoader)
+
+
+def replace_references(node):
+    if isinstance(node, list):
+        return [replace_references(item) for item in node]
+    if isinstance(node, dict):
+        return {key: TEST_REFERENCES.get(key) or replace_references(node[key]) for key in node}
+    return node
+
+
 class ContentDirectory:
     def __init__(self, path):
         self.path = path
@@ -124,6 +145,10 @@ class ContentDirectory:
         self.get_lesson(lesson_id)["steps"].insert(3, step)
         return image_path
 
+    def add_repository_files(self, *names):
+        for name in names:
+            self.files[name] = replace_references(load_repository_file(name))
+
     def get_lesson_name(self, lesson_id):
         return next(name for name in self.files if name.endswith(f"/{lesson_id}.yaml"))
 
@@ -143,6 +168,13 @@ class ContentDirectory:
             path.parent.mkdir(parents=True, exist_ok=True)
             path.write_text(yaml.dump(value, Dumper=yaml.CSafeDumper, sort_keys=False))
         return self.path
+
+    async def publish(self, database, **options):
+        """Return the versions by lesson ID."""
+        release = build_release(load_checked_tree(self.write()))
+        async with database.begin_session() as session:
+            await publish_release(session, release, **options)
+        return {item.id: item.version for item, _ in release.documents if item.kind == "lesson"}
 
 
 def list_causes(content):
