@@ -11,7 +11,13 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from glowbug.career.vocabulary import RESPELLINGS, SYNONYMS
-from glowbug.practice.review.text import extract_words, get_stem, get_stems
+from glowbug.practice.review.text import (
+    SENTENCE_END,
+    extract_words,
+    get_stem,
+    get_stems,
+    normalize_text,
+)
 
 SPEECH_WORD_DISTANCE = 7
 WRITING_WORD_DISTANCE = 2
@@ -20,6 +26,9 @@ CONTRACTION_SUFFIX = re.compile(r"'(?:d|ll|m|re|s|ve)\b")
 
 Term = frozenset[str]
 """The stems that satisfy one word of a cue."""
+
+Match = list[int]
+"""The word index of each term of a cue."""
 
 
 @cache
@@ -30,6 +39,17 @@ def compile_cues(source: str) -> list[list[Term]]:
 def _compile_term(source: str) -> Term:
     words = source.split("/")
     return get_stems([*words, *(item for word in words for item in SYNONYMS.get(word, "").split())])
+
+
+def split_spoken_sentences(text: str) -> list[list[str]]:
+    """Return the words of each sentence, with the usual mishearings respelled."""
+    sentences = []
+    for sentence in SENTENCE_END.split(normalize_text(text)):
+        normalized_text = CONTRACTION_SUFFIX.sub("", " ".join(extract_words(sentence)))
+        for pattern, replacement in RESPELLINGS.items():
+            normalized_text = re.sub(pattern, replacement, normalized_text)
+        sentences.append(normalized_text.split())
+    return sentences
 
 
 class CueText:
@@ -53,10 +73,8 @@ class CueText:
     @classmethod
     def parse_speech(cls, text: str) -> Self:
         """Parse a transcript or a typed answer, which may have slips and no punctuation."""
-        normalized_text = CONTRACTION_SUFFIX.sub("", " ".join(extract_words(text)))
-        for pattern, replacement in RESPELLINGS.items():
-            normalized_text = re.sub(pattern, replacement, normalized_text)
-        return cls(normalized_text.split(), SPEECH_WORD_DISTANCE, allows_slips=True)
+        words = [word for sentence in split_spoken_sentences(text) for word in sentence]
+        return cls(words, SPEECH_WORD_DISTANCE, allows_slips=True)
 
     @classmethod
     def parse_writing(cls, text: str) -> Self:
@@ -65,14 +83,17 @@ class CueText:
     def contains(self, cues: str) -> bool:
         return next(self.find_matches(cues), None) is not None
 
-    def find_matches(self, cues: str) -> Iterator[int]:
-        """Yield the word index of the first term of each match."""
-        for terms in compile_cues(cues):
-            for index in sorted(self._find_indexes(terms[0])):
-                window = set(range(index - self._max_distance, index + self._max_distance + 1))
-                window.remove(index)
-                if all(window & self._find_indexes(term) for term in terms[1:]):
-                    yield index
+    def find_matches(self, cues: str) -> Iterator[Match]:
+        for first_term, *other_terms in compile_cues(cues):
+            for index in sorted(self._find_indexes(first_term)):
+                other_indexes = [self._find_nearest_index(term, index) for term in other_terms]
+                if None not in other_indexes:
+                    yield [index, *(other for other in other_indexes if other is not None)]
+
+    def _find_nearest_index(self, term: Term, origin: int) -> int | None:
+        indexes = [i for i in self._find_indexes(term) if 0 < abs(i - origin) <= self._max_distance]
+        # On a tie, the later word is the one in the cue's order.
+        return min(indexes, key=lambda index: (abs(index - origin), -index), default=None)
 
     def _find_indexes(self, term: Term) -> set[int]:
         stems = set(term)

@@ -1,6 +1,6 @@
 """The English that all cues share. Words that concern one question belong in its cues."""
 
-from glowbug.practice.review.vocabulary import split_words
+from glowbug.practice.review.vocabulary import FUNCTION_WORDS, split_words
 
 # Words that only a sentence needs. "and", "not" and "before" also occur in a list of terms.
 GRAMMAR_WORDS = split_words("""
@@ -10,6 +10,8 @@ GRAMMAR_WORDS = split_words("""
 """)
 # A list of short phrases, such as "my fault, since then", still lacks these.
 CORE_GRAMMAR_WORDS = split_words("a an is it of the to")
+# The grammar words that end a list of terms, unless they are part of a cue.
+SENTENCE_WORDS = (GRAMMAR_WORDS | FUNCTION_WORDS) - {"and", "or"}
 
 # Patterns over normalized words: what recognizers write for technical terms and for numbers.
 RESPELLINGS = {

@@ -23,9 +23,9 @@ def grade_labelled_answers(file_name, label):
     return [grade_answer(QUESTIONS[row[0]], row[2]).score_pct for row in rows if row[1] == label]
 
 
-def build_keyword_list(question, separator):
-    """List the first alternative of every cue."""
-    cues = [cue for point in question.points for cue in point.cues.split(", ")]
+def build_keyword_list(question, separator, cue_count=None):
+    """List the first alternative of each point's first `cue_count` cues, or of all its cues."""
+    cues = [cue for point in question.points for cue in point.cues.split(", ")[:cue_count]]
     return separator.join(" ".join(term.split("/")[0] for term in cue.split()) for cue in cues)
 
 
@@ -51,13 +51,30 @@ def test_keyword_list_scores_nothing(separator):
     assert scores == {0}
 
 
-def test_keyword_list_after_a_filler_sentence_averages_under_half():
-    scores = [
-        grade_answer(question, f"{FILLER} {build_keyword_list(question, ' ')}").score_pct
+@pytest.mark.parametrize("template", ["{filler} {keywords}", "{keywords}. {filler}"])
+@pytest.mark.parametrize("cue_count", [1, None])
+def test_keyword_list_beside_a_filler_sentence_scores_nothing(template, cue_count):
+    scores = {
+        grade_answer(
+            question,
+            template.format(filler=FILLER, keywords=build_keyword_list(question, " ", cue_count)),
+        ).score_pct
         for question in QUESTIONS.values()
-    ]
+    }
 
-    assert mean(scores) < 50
+    assert scores == {0}
+
+
+def test_enumeration_inside_a_sentence_is_covered():
+    answer = "A request is made up of a method, URL, headers and body, and it goes to the server."
+
+    assert grade_answer(QUESTIONS["api.request-parts"], answer).score_pct == 100
+
+
+def test_single_point_in_a_fragment_is_covered():
+    answer = "It has a method and a URL, and then there are the headers that go with it. Plus body."
+
+    assert grade_answer(QUESTIONS["api.request-parts"], answer).score_pct == 100
 
 
 def test_listed_term_is_reported_as_named():

@@ -1,32 +1,34 @@
 """Grades an answer against a question's key points."""
 
-from itertools import takewhile
-
-from glowbug.career.cues import CueText
+from glowbug.career.cues import CueText, Match, split_spoken_sentences
+from glowbug.career.interview.keyword_lists import find_listed_indexes
 from glowbug.career.interview.schemas import AnswerFeedback, AnswerForm, PointResult, PointStatus
 from glowbug.career.vocabulary import CORE_GRAMMAR_WORDS, GRAMMAR_WORDS
-from glowbug.content.schemas.career import InterviewQuestion, KeyPoint
+from glowbug.content.schemas.career import InterviewQuestion
 from glowbug.progress.scoring import calculate_score_pct
 
 MIN_WORD_COUNT = 15
-MAX_CONTENT_WORD_RUN = 9
 # About 40% of the words of a spoken answer are grammar words, and few of a list's are.
 MIN_GRAMMAR_WORD_SHARE = 0.25
 MIN_DISTINCT_GRAMMAR_WORD_COUNT = 4
-CONTEXT_RADIUS = 10
-MIN_CONTEXT_GRAMMAR_WORD_COUNT = 2
 
 
 def grade_answer(question: InterviewQuestion, answer: str) -> AnswerFeedback:
     text = CueText.parse_speech(answer)
     form = _classify_form(text.words)
+    matches_by_point = [list(text.find_matches(point.cues)) for point in question.points]
+    listed_indexes = (
+        find_listed_indexes(split_spoken_sentences(answer), matches_by_point)
+        if form == "sentences"
+        else set(range(len(text.words)))
+    )
     points = [
         PointResult(
             text=point.text,
-            status=_grade_point(point, text, form),
+            status=_grade_point(matches, listed_indexes),
             lesson_id=point.lesson or question.lesson,
         )
-        for point in question.points
+        for point, matches in zip(question.points, matches_by_point, strict=True)
     ]
     covered_count = sum(point.status == "covered" for point in points)
     return AnswerFeedback(
@@ -52,19 +54,7 @@ def _classify_form(words: list[str]) -> AnswerForm:
     return "keyword_list" if is_list else "sentences"
 
 
-def _grade_point(point: KeyPoint, text: CueText, form: AnswerForm) -> PointStatus:
-    indexes = list(text.find_matches(point.cues))
-    if not indexes:
+def _grade_point(matches: list[Match], listed_indexes: set[int]) -> PointStatus:
+    if not matches:
         return "missed"
-    is_explained = form == "sentences" and any(_is_in_sentence(text.words, i) for i in indexes)
-    return "covered" if is_explained else "named"
-
-
-def _is_in_sentence(words: list[str], index: int) -> bool:
-    """Tell a sentence from a list that is appended to one."""
-    following_run = takewhile(lambda word: word not in GRAMMAR_WORDS, words[index:])
-    preceding_run = takewhile(lambda word: word not in GRAMMAR_WORDS, reversed(words[:index]))
-    if len([*following_run, *preceding_run]) > MAX_CONTENT_WORD_RUN:
-        return False
-    context = words[max(index - CONTEXT_RADIUS, 0) : index + CONTEXT_RADIUS + 1]
-    return len(GRAMMAR_WORDS.intersection(context)) >= MIN_CONTEXT_GRAMMAR_WORD_COUNT
+    return "covered" if any(map(listed_indexes.isdisjoint, matches)) else "named"

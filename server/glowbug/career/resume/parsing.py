@@ -71,5 +71,8 @@ def _is_statement(rubric: ResumeRubricSource, text: str, cue_text: CueText) -> b
     return (
         word_count >= MIN_STATEMENT_WORD_COUNT
         and word_count / len(ITEM_SEPARATOR.split(text)) >= MIN_WORDS_PER_ITEM
-        and any(i < VERB_SEARCH_WORD_COUNT for i in cue_text.find_matches(rubric.action_verbs))
+        and any(
+            match[0] < VERB_SEARCH_WORD_COUNT
+            for match in cue_text.find_matches(rubric.action_verbs)
+        )
     )
