@@ -6,6 +6,7 @@ export interface EditorDraft<Value> {
   value: Value;
   isLoaded: boolean;
   history: HistoryEntry<Value>[];
+  saveError: Error | null;
   editValue(value: Value): void;
   /** Replaces the draft. Edits that were never sent go to the history first. */
   loadValue(value: Value): void;
@@ -35,6 +36,7 @@ export function useEditorDraft<Value>(
     value,
     isLoaded: draft.isLoaded && history.isLoaded,
     history: history.value,
+    saveError: draft.saveError ?? history.saveError,
     editValue: (nextValue) => draft.storeValue({ value: nextValue, isEdited: true }),
     loadValue(nextValue) {
       if (isEdited) addToHistory(false);

@@ -1,6 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  useForm,
+} from "react-hook-form";
+import type { TextInputProps } from "react-native";
 
 import { useAccountScope } from "@/hooks/data-provider";
 import { useServices } from "@/hooks/use-services";
@@ -29,14 +36,18 @@ export function useStoredDraft<Values>(draftKey: string, recordId: string | unde
   });
 }
 
-/** Stores every change of a form. `saveError` is set while the latest change is not stored. */
-export function useDraftAutosave<Values extends FieldValues>(
-  { key, recordId }: FormDraft<Values>,
-  subscribe: UseFormReturn<Values>["subscribe"],
+/** A form that starts from `draft` and stores every change in it. */
+export function useDraftForm<Values extends FieldValues>(
+  draft: FormDraft<Values>,
+  resolver: Resolver<Values>,
+  initialValues: NoInfer<DefaultValues<Values>>,
 ) {
   const { storage } = useAccountScope();
   const { reportError } = useServices();
+  const form = useForm<Values>({ resolver, defaultValues: { ...initialValues, ...draft.values } });
   const [saveError, setSaveError] = useState<Error | null>(null);
+  const { subscribe, setFocus } = form;
+  const { key, recordId } = draft;
   useEffect(
     () =>
       subscribe({
@@ -48,5 +59,16 @@ export function useDraftAutosave<Values extends FieldValues>(
       }),
     [subscribe, storage, key, recordId],
   );
-  return { saveError, removeDraft: () => void storage.remove([key]).catch(reportError) };
+  return {
+    ...form,
+    /** Set while the latest change is not stored. */
+    saveError,
+    removeDraft: () => void storage.remove([key]).catch(reportError),
+    /** The props of a single-line field whose return key focuses the field `name`. */
+    getNextKeyProps: (name: Path<Values>): TextInputProps => ({
+      returnKeyType: "next",
+      submitBehavior: "submit",
+      onSubmitEditing: () => setFocus(name),
+    }),
+  };
 }

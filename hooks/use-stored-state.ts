@@ -6,12 +6,14 @@ import { useServices } from "@/hooks/use-services";
 /**
  * State that the account's storage keeps under `key`, which must not change while mounted.
  * It is `initialValue` until the stored value is read. With a null `key`, nothing is stored.
+ * `saveError` is set while the latest value is not stored.
  */
 export function useStoredState<Value>(key: string | null, initialValue: Value) {
   const { storage } = useAccountScope();
   const { reportError } = useServices();
   const [value, setValue] = useState(initialValue);
   const [isLoaded, setIsLoaded] = useState(key === null);
+  const [saveError, setSaveError] = useState<Error | null>(null);
 
   useEffect(() => {
     if (key === null) return;
@@ -24,8 +26,9 @@ export function useStoredState<Value>(key: string | null, initialValue: Value) {
 
   function storeValue(nextValue: Value): void {
     setValue(nextValue);
-    if (key !== null) storage.write([[key, nextValue]]).catch(reportError);
+    if (key !== null)
+      storage.write([[key, nextValue]]).then(() => setSaveError(null), setSaveError);
   }
 
-  return { value, isLoaded, storeValue };
+  return { value, isLoaded, saveError, storeValue };
 }

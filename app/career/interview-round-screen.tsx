@@ -1,11 +1,12 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AnswerForm } from "@/components/career/answer-form";
 import { RoundSummary } from "@/components/career/round-summary";
 import { TurnFeedback } from "@/components/career/turn-feedback";
-import { PendingQuery } from "@/components/practice/query-gate";
-import { StatusScreen } from "@/components/practice/screen-gates";
+import { PendingQuery } from "@/components/errors/query-gate";
+import { PendingScreen } from "@/components/errors/status-screen";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -13,6 +14,8 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useStoredDraft } from "@/hooks/use-form-draft";
 import { useInterviewRound } from "@/hooks/use-interview";
 import type { AnswerValues } from "@/lib/career/form-schemas";
@@ -44,17 +47,27 @@ function RoundPlayer({ round }: { round: InterviewRound }) {
   const { t } = useTranslation("career");
   const [index, setIndex] = useState(() => findUnansweredIndex(round));
   const turn = round.turns[index];
-  if (!turn) return <RoundSummary round={round} onOpenTurn={setIndex} />;
-
   const nextIndex = findUnansweredIndex(round);
   const isFinished = nextIndex === -1;
+  const showNext = () => setIndex(nextIndex);
+  useBackButton(useIsFocused() && isFinished && turn !== undefined, showNext);
+  useAnnouncement(
+    turn?.answer ? t("round.score", { scorePct: turn.answer.feedback.scorePct }) : undefined,
+  );
+  if (!turn) return <RoundSummary round={round} onOpenTurn={setIndex} />;
+
   const position = { number: index + 1, questionCount: round.questionCount };
   const header = (
     <ScreenHeader
       dismissal="close"
-      onDismiss={isFinished ? () => setIndex(nextIndex) : undefined}
+      onDismiss={isFinished ? showNext : undefined}
       trailing={
-        <Text aria-hidden variant="caption" className="pr-2 font-semibold">
+        <Text
+          aria-hidden
+          variant="caption"
+          maxFontSizeMultiplier={1.5}
+          className="pr-2 font-semibold"
+        >
           {position.number} / {position.questionCount}
         </Text>
       }
@@ -77,10 +90,7 @@ function RoundPlayer({ round }: { round: InterviewRound }) {
         <TurnFeedback turn={turn} />
       </ScreenScroll>
       <ActionBar>
-        <Button
-          label={t(isFinished ? "round.results" : "round.next")}
-          onPress={() => setIndex(nextIndex)}
-        />
+        <Button label={t(isFinished ? "round.results" : "round.next")} onPress={showNext} />
       </ActionBar>
     </Screen>
   );
@@ -89,9 +99,5 @@ function RoundPlayer({ round }: { round: InterviewRound }) {
 export function InterviewRoundScreen({ route }: ScreenProps<"InterviewRound">) {
   const query = useInterviewRound(route.params.roundId);
   if (query.data) return <RoundPlayer round={query.data} />;
-  return (
-    <StatusScreen>
-      <PendingQuery query={query} />
-    </StatusScreen>
-  );
+  return <PendingScreen query={query} />;
 }

@@ -5,9 +5,8 @@ import { ModelChoice } from "@/components/career/model-choice";
 import { PastRounds } from "@/components/career/past-rounds";
 import { SampleHeading } from "@/components/career/sample-heading";
 import { TurnFeedback } from "@/components/career/turn-feedback";
-import { FailureNotice } from "@/components/practice/failure-notice";
-import { PendingQuery } from "@/components/practice/query-gate";
-import { StatusScreen } from "@/components/practice/screen-gates";
+import { FailureNotice } from "@/components/errors/failure-notice";
+import { PendingScreen } from "@/components/errors/status-screen";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
@@ -29,11 +28,7 @@ export function InterviewScreen({ navigation }: ScreenProps<"Interview">) {
   const start = useStartRound();
 
   if (!query.data) {
-    return (
-      <StatusScreen title={t("interview.title")}>
-        <PendingQuery query={query} />
-      </StatusScreen>
-    );
+    return <PendingScreen title={t("interview.title")} query={query} />;
   }
   const { topics, preview, rounds } = query.data;
   const questionCount = topics.reduce((sum, topic) => sum + topic.questionCount, 0);

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ModelChoice } from "@/components/career/model-choice";
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { FormField } from "@/components/ui/form-field";

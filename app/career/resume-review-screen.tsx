@@ -5,10 +5,9 @@ import { CoachingCard } from "@/components/career/coaching-card";
 import { FeatureHero } from "@/components/career/feature-hero";
 import { ResumeFindingsView } from "@/components/career/resume-findings";
 import { SampleHeading } from "@/components/career/sample-heading";
+import { FailureNotice } from "@/components/errors/failure-notice";
+import { PendingScreen } from "@/components/errors/status-screen";
 import { DeleteButton } from "@/components/practice/delete-button";
-import { FailureNotice } from "@/components/practice/failure-notice";
-import { PendingQuery } from "@/components/practice/query-gate";
-import { StatusScreen } from "@/components/practice/screen-gates";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -26,11 +25,7 @@ export function ResumeReviewScreen({ navigation }: ScreenProps<"ResumeReview">) 
   const deletion = useDeleteResumeReview();
 
   if (!query.data) {
-    return (
-      <StatusScreen title={t("resume.title")}>
-        <PendingQuery query={query} />
-      </StatusScreen>
-    );
+    return <PendingScreen title={t("resume.title")} query={query} />;
   }
   const { preview, review } = query.data;
   return (

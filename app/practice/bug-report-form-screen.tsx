@@ -1,17 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
+import { PendingScreen } from "@/components/errors/status-screen";
 import { DraftFormScreen } from "@/components/practice/draft-form-screen";
-import { PendingQuery } from "@/components/practice/query-gate";
-import { StatusScreen } from "@/components/practice/screen-gates";
+import { ResultField } from "@/components/practice/result-field";
 import { SeverityField } from "@/components/practice/severity-field";
 import { StepsField } from "@/components/practice/steps-field";
 import { FormField } from "@/components/ui/form-field";
 import { Text } from "@/components/ui/text";
 import { useSubmitBugReport } from "@/hooks/use-bug-reports";
-import { useDraftAutosave, useStoredDraft, type FormDraft } from "@/hooks/use-form-draft";
+import { useDraftForm, useStoredDraft, type FormDraft } from "@/hooks/use-form-draft";
 import { useServices } from "@/hooks/use-services";
 import { playHaptic } from "@/lib/haptics";
 import type { ScreenProps } from "@/lib/navigation/routes";
@@ -37,12 +36,12 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
   const { scenarioId, reportId, initialValues } = route.params;
   const environment = useEnvironment();
   const emptyValues = { title: "", steps: "", expected: "", actual: "", environment };
-  const { control, formState, handleSubmit, setFocus, subscribe } = useForm<BugReportValues>({
-    resolver: zodResolver(bugReportSchema),
-    defaultValues: { ...emptyValues, ...initialValues, ...draft.values },
+  const form = useDraftForm(draft, zodResolver(bugReportSchema), {
+    ...emptyValues,
+    ...initialValues,
   });
-  const { saveError, removeDraft } = useDraftAutosave(draft, subscribe);
-  const submitReport = useSubmitBugReport(draft.recordId, removeDraft);
+  const { control, getNextKeyProps } = form;
+  const submitReport = useSubmitBugReport(draft.recordId, form.removeDraft);
 
   function showReview(report: BugReport): void {
     if (isConfirmed(report)) playHaptic("success");
@@ -50,22 +49,21 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
     else navigation.replace("BugReport", { reportId: report.id });
   }
 
-  const submitForm = handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     submitReport.mutate({ ...values, scenarioId }, { onSuccess: showReview }),
   );
 
   return (
     <DraftFormScreen
       title={t(reportId ? "reportForm.editTitle" : "reportForm.title")}
-      error={saveError ?? submitReport.error}
-      fieldErrors={formState.errors}
+      form={form}
+      submitError={submitReport.error}
       choiceName="severity"
       submission={{
         label: t(reportId ? "reportForm.resend" : "reportForm.send"),
         isLoading: submitReport.isPending,
         onPress: () => void submitForm(),
       }}
-      onDiscard={removeDraft}
     >
       <Text variant="caption">{t("reportForm.intro")}</Text>
       <FormField
@@ -73,25 +71,11 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
         name="title"
         label={t("fields.title")}
         placeholder={t("reportForm.titlePlaceholder")}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("steps")}
+        {...getNextKeyProps("steps")}
       />
       <StepsField control={control} name="steps" hint={t("reportForm.stepsHint")} />
-      <FormField
-        multiline
-        control={control}
-        name="expected"
-        label={t("fields.expected")}
-        placeholder={t("reportForm.expectedPlaceholder")}
-      />
-      <FormField
-        multiline
-        control={control}
-        name="actual"
-        label={t("fields.actual")}
-        placeholder={t("reportForm.actualPlaceholder")}
-      />
+      <ResultField control={control} name="expected" />
+      <ResultField control={control} name="actual" />
       <SeverityField control={control} />
       <FormField
         control={control}
@@ -108,9 +92,5 @@ export function BugReportFormScreen(props: ScreenProps<"BugReportForm">) {
   const draftKey = `bug-report/${reportId ?? sourceId ?? scenarioId}`;
   const draft = useStoredDraft<BugReportValues>(draftKey, reportId);
   if (draft.data) return <BugReportForm {...props} draft={draft.data} />;
-  return (
-    <StatusScreen>
-      <PendingQuery query={draft} />
-    </StatusScreen>
-  );
+  return <PendingScreen query={draft} />;
 }

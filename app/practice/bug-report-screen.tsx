@@ -3,14 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { DeleteButton } from "@/components/practice/delete-button";
-import { FailureNotice } from "@/components/practice/failure-notice";
 import { FeedbackList } from "@/components/practice/feedback-list";
 import { FieldList } from "@/components/practice/field-list";
 import { ModelReportSheet } from "@/components/practice/model-report-sheet";
 import { OutcomeCard } from "@/components/practice/outcome-card";
+import { RecordGate } from "@/components/practice/record-gate";
 import { ScenarioProgress } from "@/components/practice/scenario-progress";
-import { RecordGate } from "@/components/practice/screen-gates";
 import { REPORT_STATUS_TILES } from "@/components/practice/status-tiles";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Badge } from "@/components/ui/badge";

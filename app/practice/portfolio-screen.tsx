@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
+import { PendingScreen, StatusScreen } from "@/components/errors/status-screen";
 import { PortfolioSummary } from "@/components/practice/portfolio-summary";
-import { PendingQuery } from "@/components/practice/query-gate";
 import { ReportRow } from "@/components/practice/report-row";
-import { StatusScreen } from "@/components/practice/screen-gates";
 import { TestCaseRow } from "@/components/practice/test-case-row";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
@@ -30,9 +29,7 @@ export function PortfolioScreen({ navigation }: ScreenProps<"Portfolio">) {
 
   if (!reports || !testCases) {
     return (
-      <StatusScreen title={t("portfolio.title")}>
-        <PendingQuery query={reports ? testCasesQuery : reportsQuery} />
-      </StatusScreen>
+      <PendingScreen title={t("portfolio.title")} query={reports ? testCasesQuery : reportsQuery} />
     );
   }
   if (reports.length + testCases.length === 0) {

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { FieldList } from "@/components/practice/field-list";
 import { OutcomeCard } from "@/components/practice/outcome-card";
-import { RecordGate } from "@/components/practice/screen-gates";
+import { RecordGate } from "@/components/practice/record-gate";
 import { REPORT_STATUS_TILES } from "@/components/practice/status-tiles";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
@@ -34,16 +34,8 @@ function Retest({ report, scenario }: { report: BugReport; scenario: Scenario })
   return (
     <Screen>
       <ScreenHeader title={t("retest.title")} />
-      <ScreenScroll>
-        <OutcomeCard
-          tile={REPORT_STATUS_TILES[status]}
-          title={t(`retest.status.${status}.title`)}
-          message={t(`retest.status.${status}.message`)}
-        />
-        <FieldList fields={{ title, steps, expected }} />
-      </ScreenScroll>
-      <ActionBar>
-        <FailureNotice error={retest.error} />
+      {/* The key scrolls a new outcome into view. */}
+      <ScreenScroll key={retest.submittedAt}>
         {result && result.outcome !== "verified" && (
           <Notice
             tone={result.outcome === "reopened" ? "success" : "warning"}
@@ -53,6 +45,15 @@ function Retest({ report, scenario }: { report: BugReport; scenario: Scenario })
             })}
           />
         )}
+        <OutcomeCard
+          tile={REPORT_STATUS_TILES[status]}
+          title={t(`retest.status.${status}.title`)}
+          message={t(`retest.status.${status}.message`)}
+        />
+        <FieldList fields={{ title, steps, expected }} />
+      </ScreenScroll>
+      <ActionBar>
+        <FailureNotice error={retest.error} />
         {status === "verified" ? (
           <Button label={t("report.continue")} onPress={leaveForWorkspace} />
         ) : (

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { BriefCard } from "@/components/lesson/brief-card";
 import { RequirementList } from "@/components/practice/requirement-list";
+import { ScenarioGate } from "@/components/practice/scenario-gate";
 import { ScenarioHints } from "@/components/practice/scenario-hints";
 import { ScenarioProgress } from "@/components/practice/scenario-progress";
 import { ScenarioReports } from "@/components/practice/scenario-reports";
 import { ScenarioTestCases } from "@/components/practice/scenario-test-cases";
-import { ScenarioGate } from "@/components/practice/screen-gates";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";

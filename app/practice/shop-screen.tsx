@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { PendingQuery } from "@/components/errors/query-gate";
 import { FieldList } from "@/components/practice/field-list";
-import { PendingQuery } from "@/components/practice/query-gate";
 import { RequirementList } from "@/components/practice/requirement-list";
 import { RetestBanner } from "@/components/practice/retest-banner";
+import { ScenarioGate } from "@/components/practice/scenario-gate";
 import { ScenarioHints } from "@/components/practice/scenario-hints";
-import { ScenarioGate } from "@/components/practice/screen-gates";
 import { TestCaseVerdict } from "@/components/practice/test-case-verdict";
 import { ComputerLinkSheet } from "@/components/shop/computer-link-sheet";
 import { Inspector } from "@/components/shop/inspector";
@@ -41,7 +41,8 @@ function ShopWorkspace({ scenario, testCaseId }: { scenario: Scenario; testCaseI
   const [selectedPanel, setSelectedPanel] = useState<ShopPanel | null>("testCase");
   const [isLinkShown, setIsLinkShown] = useState(false);
   const panel = selectedPanel === "testCase" && !(testCase && shopUrl.data) ? null : selectedPanel;
-  useBackButton(useIsFocused() && panel !== null, () => setSelectedPanel(null));
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && panel !== null, () => setSelectedPanel(null));
   // A loaded page still shows the defect, so each fix reloads the storefront.
   const buildKey = fixedReports.map(({ id, fixStatus }) => id + fixStatus).sort();
 
@@ -64,7 +65,12 @@ function ShopWorkspace({ scenario, testCaseId }: { scenario: Scenario; testCaseI
         <View className={hasSidePanel ? "flex-1 flex-row" : "flex-1"}>
           <View className="flex-1">
             {shopUrl.data ? (
-              <ShopView key={buildKey.join()} url={shopUrl.data} onMessage={logMessage} />
+              <ShopView
+                key={buildKey.join()}
+                url={shopUrl.data}
+                handlesBackButton={isFocused && panel === null}
+                onMessage={logMessage}
+              />
             ) : (
               <ScreenScroll>
                 <PendingQuery query={shopUrl} />

@@ -1,14 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { PendingScreen } from "@/components/errors/status-screen";
 import { DraftFormScreen } from "@/components/practice/draft-form-screen";
-import { PendingQuery } from "@/components/practice/query-gate";
 import { RequirementField } from "@/components/practice/requirement-field";
-import { ScenarioGate, StatusScreen } from "@/components/practice/screen-gates";
+import { ResultField } from "@/components/practice/result-field";
+import { ScenarioGate } from "@/components/practice/scenario-gate";
 import { StepsField } from "@/components/practice/steps-field";
 import { FormField } from "@/components/ui/form-field";
-import { useDraftAutosave, useStoredDraft, type FormDraft } from "@/hooks/use-form-draft";
+import { useDraftForm, useStoredDraft, type FormDraft } from "@/hooks/use-form-draft";
 import { useSaveTestCase } from "@/hooks/use-test-cases";
 import type { Scenario } from "@/lib/content/types";
 import type { ScreenProps } from "@/lib/navigation/routes";
@@ -23,15 +23,12 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
   const { t } = useTranslation("practice");
   const { testCase, requirementId = "" } = route.params;
   const emptyValues = { requirementId, title: "", preconditions: "", steps: "", expected: "" };
-  const { control, formState, handleSubmit, setFocus, subscribe } = useForm<TestCaseValues>({
-    resolver: zodResolver(testCaseSchema),
-    defaultValues: { ...emptyValues, ...testCase, ...draft.values },
-  });
-  const { saveError, removeDraft } = useDraftAutosave(draft, subscribe);
-  const saveTestCase = useSaveTestCase(removeDraft);
+  const form = useDraftForm(draft, zodResolver(testCaseSchema), { ...emptyValues, ...testCase });
+  const { control, getNextKeyProps } = form;
+  const saveTestCase = useSaveTestCase(form.removeDraft);
 
   // An edited test case has not been run in its new form.
-  const submitForm = handleSubmit((values) =>
+  const submitForm = form.handleSubmit((values) =>
     saveTestCase.mutate(
       { ...values, id: draft.recordId, scenarioId: scenario.id, status: "not_run" },
       { onSuccess: () => navigation.goBack() },
@@ -41,15 +38,14 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
   return (
     <DraftFormScreen
       title={t(testCase ? "testCase.edit" : "testCase.new")}
-      error={saveError ?? saveTestCase.error}
-      fieldErrors={formState.errors}
+      form={form}
+      submitError={saveTestCase.error}
       choiceName="requirementId"
       submission={{
         label: t("testCase.save"),
         isLoading: saveTestCase.isPending,
         onPress: () => void submitForm(),
       }}
-      onDiscard={removeDraft}
     >
       <RequirementField control={control} requirements={scenario.requirements} />
       <FormField
@@ -57,27 +53,17 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
         name="title"
         label={t("fields.title")}
         placeholder={t("testCase.titlePlaceholder")}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("preconditions")}
+        {...getNextKeyProps("preconditions")}
       />
       <FormField
         control={control}
         name="preconditions"
         label={t("fields.preconditions")}
         placeholder={t("testCase.preconditionsPlaceholder")}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("steps")}
+        {...getNextKeyProps("steps")}
       />
       <StepsField control={control} name="steps" hint={t("testCase.stepsHint")} />
-      <FormField
-        multiline
-        control={control}
-        name="expected"
-        label={t("fields.expected")}
-        placeholder={t("reportForm.expectedPlaceholder")}
-      />
+      <ResultField control={control} name="expected" />
     </DraftFormScreen>
   );
 }
@@ -87,13 +73,7 @@ export function TestCaseFormScreen(props: ScreenProps<"TestCaseForm">) {
   const draftKey = `test-case/${testCase?.id ?? requirementId ?? scenarioId}`;
   const draftQuery = useStoredDraft<TestCaseValues>(draftKey, testCase?.id);
   const draft = draftQuery.data;
-  if (!draft) {
-    return (
-      <StatusScreen>
-        <PendingQuery query={draftQuery} />
-      </StatusScreen>
-    );
-  }
+  if (!draft) return <PendingScreen query={draftQuery} />;
   return (
     <ScenarioGate scenarioId={scenarioId}>
       {(scenario) => <TestCaseForm {...props} scenario={scenario} draft={draft} />}

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { DeleteButton } from "@/components/practice/delete-button";
-import { FailureNotice } from "@/components/practice/failure-notice";
 import { FieldList } from "@/components/practice/field-list";
-import { RecordGate } from "@/components/practice/screen-gates";
+import { RecordGate } from "@/components/practice/record-gate";
 import { TEST_CASE_STATUS_TILES } from "@/components/practice/status-tiles";
 import { TestCaseVerdict } from "@/components/practice/test-case-verdict";
 import { ActionBar } from "@/components/ui/action-bar";

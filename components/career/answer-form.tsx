@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 
 import { SpeechButton } from "@/components/career/speech-button";
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { FormScreen } from "@/components/ui/form-screen";
@@ -15,7 +15,7 @@ import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { RecordButton } from "@/components/voice/record-button";
 import { RecordingStatus } from "@/components/voice/recording-status";
-import { type FormDraft, useDraftAutosave } from "@/hooks/use-form-draft";
+import { type FormDraft, useDraftForm } from "@/hooks/use-form-draft";
 import { useAnswerQuestion } from "@/hooks/use-interview";
 import { type Speech, useSpeech } from "@/hooks/use-speech";
 import { useVoiceInput } from "@/hooks/use-voice-input";
@@ -48,11 +48,8 @@ function useSpokenPrompt(prompt: string): Speech {
 
 export function AnswerForm({ header, roundId, index, turn, draft }: AnswerFormProps) {
   const { t } = useTranslation("career");
-  const { control, getValues, handleSubmit, setValue, subscribe } = useForm<AnswerValues>({
-    resolver: zodResolver(answerSchema),
-    defaultValues: { text: "", ...draft.values },
-  });
-  const { saveError, removeDraft } = useDraftAutosave(draft, subscribe);
+  const form = useDraftForm(draft, zodResolver(answerSchema), { text: "" });
+  const { control, getValues, handleSubmit, setValue, saveError, removeDraft } = form;
   const answer = useAnswerQuestion(roundId, index, removeDraft);
   const speech = useSpokenPrompt(turn.prompt);
   const voice = useVoiceInput((transcript) =>
@@ -62,6 +59,8 @@ export function AnswerForm({ header, roundId, index, turn, draft }: AnswerFormPr
   const isDictating = voice.phase === "recording" || voice.phase === "transcribing";
   const submitAnswer = handleSubmit(({ text }) => answer.mutate(text));
   const isMicrophoneDenied = voice.phase === "denied";
+  // A denial lasts, so its notice gives way to the typed answer.
+  const voiceProblem = isMicrophoneDenied && hasText ? null : voice.problem;
 
   return (
     <FormScreen
@@ -69,7 +68,7 @@ export function AnswerForm({ header, roundId, index, turn, draft }: AnswerFormPr
       actions={
         <>
           <FailureNotice error={saveError ?? answer.error} offlineMessage={t("answer.kept")} />
-          {voice.problem && !hasText && <Notice tone="warning" message={voice.problem} />}
+          {voiceProblem ? <Notice tone="warning" message={voiceProblem} /> : null}
           <View className="flex-row items-center gap-2.5">
             {isDictating ? (
               <RecordingStatus voice={voice} />

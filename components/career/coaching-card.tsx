@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { Quote } from "@/components/career/quote";
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Icon } from "@/components/ui/icon";

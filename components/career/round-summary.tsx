@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { CoverageBadge, useCoverageLabel } from "@/components/career/coverage-badge";
 import { LessonLink } from "@/components/career/lesson-link";
 import { ScoreCard } from "@/components/career/score-card";
-import { CoverageBadge, useCoverageLabel } from "@/components/career/turn-feedback";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { DeleteButton } from "@/components/practice/delete-button";
-import { FailureNotice } from "@/components/practice/failure-notice";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";

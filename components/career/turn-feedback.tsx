@@ -2,32 +2,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CoachingCard } from "@/components/career/coaching-card";
+import { CoverageBadge } from "@/components/career/coverage-badge";
 import { FindingRow } from "@/components/career/finding-row";
 import { Quote } from "@/components/career/quote";
 import { SpeechButton } from "@/components/career/speech-button";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
-import { type Speech, useSpeech } from "@/hooks/use-speech";
-import { getScoreLevel } from "@/lib/career/score-level";
-import type { GradedAnswer, InterviewTurn } from "@/lib/career/types";
-
-export function CoverageBadge({ answer: { feedback } }: { answer: GradedAnswer }) {
-  const label = useCoverageLabel()(feedback);
-  const isStrong = getScoreLevel(feedback.scorePct) === "strong";
-  return <Badge tone={isStrong ? "success" : "warning"} label={label} />;
-}
-
-export function useCoverageLabel(): (feedback: GradedAnswer["feedback"]) => string {
-  const { t } = useTranslation("career");
-  return ({ points }) =>
-    t("feedback.coverage", {
-      coveredCount: points.filter(({ status }) => status === "covered").length,
-      pointCount: points.length,
-    });
-}
+import { useScreenSpeech } from "@/hooks/use-screen-speech";
+import { type Speech } from "@/hooks/use-speech";
+import type { InterviewTurn } from "@/lib/career/types";
 
 function SpokenCard({ title, text, speech }: { title: string; text: string; speech: Speech }) {
   const { t } = useTranslation("career");
@@ -46,7 +31,7 @@ function SpokenCard({ title, text, speech }: { title: string; text: string; spee
 
 export function TurnFeedback({ turn }: { turn: InterviewTurn }) {
   const { t } = useTranslation("career");
-  const speech = useSpeech();
+  const speech = useScreenSpeech();
   if (!turn.answer) return null;
   const { text, feedback } = turn.answer;
   const hasMissedPoints = feedback.form === "sentences" && feedback.scorePct < 100;

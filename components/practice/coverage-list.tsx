@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { QueryGate } from "@/components/practice/query-gate";
+import { QueryGate } from "@/components/errors/query-gate";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";

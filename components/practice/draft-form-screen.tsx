@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { DeleteButton } from "@/components/practice/delete-button";
-import { FailureNotice } from "@/components/practice/failure-notice";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Notice } from "@/components/ui/notice";
@@ -12,24 +12,24 @@ import { ScreenHeader } from "@/components/ui/screen-header";
 
 interface DraftFormScreenProps {
   title: string;
-  error: Error | null;
-  fieldErrors: FieldErrors;
+  form: { formState: { errors: FieldErrors }; saveError: Error | null; removeDraft: () => void };
+  submitError: Error | null;
   /** The field that takes no focus, so that its error may be scrolled out of view. */
   choiceName: string;
   submission: ButtonProps;
-  onDiscard: () => void;
   children: ReactNode;
 }
 
 /** A form that can be closed without a question, because its draft is stored. */
 export function DraftFormScreen(props: DraftFormScreenProps) {
-  const { title, error, fieldErrors, choiceName, submission, onDiscard, children } = props;
+  const { title, form, submitError, choiceName, submission, children } = props;
   const { t } = useTranslation("practice");
   const navigation = useNavigation();
+  const fieldErrors = form.formState.errors;
   const choiceError = Object.keys(fieldErrors).length === 1 && fieldErrors[choiceName]?.message;
 
   function discardDraft(): void {
-    onDiscard();
+    form.removeDraft();
     navigation.goBack();
   }
 
@@ -44,7 +44,7 @@ export function DraftFormScreen(props: DraftFormScreenProps) {
       }
       actions={
         <>
-          <FailureNotice error={error} offlineMessage={t("draftKept")} />
+          <FailureNotice error={form.saveError ?? submitError} offlineMessage={t("draftKept")} />
           {typeof choiceError === "string" && <Notice tone="error" message={choiceError} />}
           <Button {...submission} />
         </>

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DefectProgress } from "@/components/practice/defect-progress";
 import { Button } from "@/components/ui/button";
 import { GradientCard } from "@/components/ui/gradient-card";
 import { Mascot } from "@/components/ui/mascot";
-import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import type { Scenario } from "@/lib/content/types";
 import { countConfirmed } from "@/lib/practice/reports";
@@ -27,7 +27,6 @@ export function NextScenarioCard({ scenarios, reports }: NextScenarioCardProps) 
   const countedScenarios = scenario ? [scenario] : scenarios;
   const foundCount = countedScenarios.reduce((sum, item) => sum + countFound(item), 0);
   const defectCount = countedScenarios.reduce((sum, item) => sum + item.defectCount, 0);
-  const progressLabel = t("found", { foundCount, defectCount });
   return (
     <GradientCard className="gap-3.5">
       <View className="flex-row items-center gap-2">
@@ -44,19 +43,7 @@ export function NextScenarioCard({ scenarios, reports }: NextScenarioCardProps) 
         </View>
         <Mascot size={76} />
       </View>
-      {reports && (
-        <View className="flex-row items-center gap-3">
-          <ProgressBar
-            color="accent"
-            className="flex-1"
-            fraction={foundCount / defectCount}
-            label={progressLabel}
-          />
-          <Text aria-hidden variant="caption" className="shrink font-semibold text-hero-muted">
-            {progressLabel}
-          </Text>
-        </View>
-      )}
+      {reports && <DefectProgress isOnGradient foundCount={foundCount} defectCount={defectCount} />}
       <Button
         variant="inverse"
         size="compact"

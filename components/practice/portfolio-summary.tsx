@@ -23,8 +23,12 @@ export function PortfolioSummary({ reports, testCaseCount }: PortfolioSummaryPro
         {counts.map(([name, count]) => (
           <View key={name} accessible className="flex-1 rounded-control bg-white/12 px-1 py-3">
             <Text className="text-center font-extrabold text-[22px] text-white">{count}</Text>
-            <Text variant="caption" className="text-center text-hero-muted">
-              {t(`portfolio.counts.${name}`)}
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={1.3}
+              className="text-center text-hero-muted"
+            >
+              {t(`portfolio.counts.${name}`, { count })}
             </Text>
           </View>
         ))}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { HintCard } from "@/components/tasks/hint-card";
 import { Button } from "@/components/ui/button";
 import { useHints } from "@/hooks/use-hints";

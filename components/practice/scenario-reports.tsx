@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { QueryGate } from "@/components/practice/query-gate";
+import { QueryGate } from "@/components/errors/query-gate";
+import { EmptyListCard } from "@/components/practice/empty-list-card";
 import { ReportRow } from "@/components/practice/report-row";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
-import { Text } from "@/components/ui/text";
 import { useBugReports } from "@/hooks/use-bug-reports";
 
 export function ScenarioReports({ scenarioId }: { scenarioId: string }) {
@@ -17,9 +17,11 @@ export function ScenarioReports({ scenarioId }: { scenarioId: string }) {
         {(allReports) => {
           const reports = allReports.filter((report) => report.scenarioId === scenarioId);
           return reports.length === 0 ? (
-            <Text variant="detail" className="px-4 py-2 text-center text-muted">
-              {t("scenario.noReports")}
-            </Text>
+            <EmptyListCard
+              icon="bug"
+              title={t("scenario.noReports.title")}
+              message={t("scenario.noReports.message")}
+            />
           ) : (
             <RowGroup>
               {reports.map((report) => (

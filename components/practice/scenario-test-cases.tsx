@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { QueryGate } from "@/components/errors/query-gate";
 import { CoverageList } from "@/components/practice/coverage-list";
-import { QueryGate } from "@/components/practice/query-gate";
+import { EmptyListCard } from "@/components/practice/empty-list-card";
 import { TestCaseRow } from "@/components/practice/test-case-row";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
-import { Text } from "@/components/ui/text";
 import { useTestCases } from "@/hooks/use-test-cases";
 import type { Scenario } from "@/lib/content/types";
 
@@ -20,9 +20,11 @@ export function ScenarioTestCases({ scenario }: { scenario: Scenario }) {
         return (
           <>
             {testCases.length === 0 ? (
-              <Text variant="detail" className="px-4 py-2 text-center text-muted">
-                {t("scenario.noTestCases")}
-              </Text>
+              <EmptyListCard
+                icon="clipboard"
+                title={t("scenario.noTestCases.title")}
+                message={t("scenario.noTestCases.message")}
+              />
             ) : (
               <RowGroup>
                 {testCases.map((testCase) => (

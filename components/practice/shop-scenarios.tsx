@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { QueryGate } from "@/components/errors/query-gate";
 import { NextScenarioCard } from "@/components/practice/next-scenario-card";
-import { QueryGate } from "@/components/practice/query-gate";
 import { ReportRow } from "@/components/practice/report-row";
 import { ScenarioRow } from "@/components/practice/scenario-row";
 import { RowGroup } from "@/components/ui/row-group";

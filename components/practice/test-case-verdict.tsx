@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FailureNotice } from "@/components/practice/failure-notice";
+import { FailureNotice } from "@/components/errors/failure-notice";
 import { Button } from "@/components/ui/button";
 import { useSaveTestCase } from "@/hooks/use-test-cases";
 import type { TestCase } from "@/lib/practice/types";

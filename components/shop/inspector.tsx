@@ -2,7 +2,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { LabelledCode, RequestLine, RequestRow } from "@/components/shop/request-row";
+import { LabelledCode } from "@/components/shop/labelled-code";
+import { RequestLine, RequestRow } from "@/components/shop/request-row";
 import { Icon } from "@/components/ui/icon";
 import { RowGroup } from "@/components/ui/row-group";
 import { SegmentedControl } from "@/components/ui/segmented-control";

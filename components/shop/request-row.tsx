@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { CodeBlock } from "@/components/markdown/code-block";
+import { LabelledCode } from "@/components/shop/labelled-code";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -38,15 +38,6 @@ export function RequestLine({ method, url, status, durationMs }: RequestLineProp
           {joinDetails(method, t("inspector.duration", { durationMs }))}
         </Text>
       </View>
-    </View>
-  );
-}
-
-export function LabelledCode(props: { label: string; code: string; language: string }) {
-  return (
-    <View className="gap-1">
-      <Text variant="overline">{props.label}</Text>
-      <CodeBlock code={props.code} language={props.language} />
     </View>
   );
 }

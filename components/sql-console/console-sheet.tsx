@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { QueryGate } from "@/components/practice/query-gate";
+import { QueryGate } from "@/components/errors/query-gate";
 import { ChallengeList } from "@/components/sandbox/challenge-list";
 import { HistoryList } from "@/components/sandbox/history-list";
 import { ReferenceBrowser, type ReferenceEntry } from "@/components/sandbox/reference-browser";

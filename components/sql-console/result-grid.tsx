@@ -67,7 +67,7 @@ export function ResultGrid({ result: { columns, rows } }: { result: StatementRes
                     selectable
                     role="cell"
                     variant="code"
-                    className={cell === null ? "italic text-muted" : undefined}
+                    className={cell === null ? "text-muted" : undefined}
                     style={cellStyles[index]}
                   >
                     {formatCell(cell)}

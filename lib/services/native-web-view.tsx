@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef } from "react";
 import { WebView } from "react-native-webview";
 
 import type { WebViewProps } from "@/lib/services/services";
@@ -5,9 +6,13 @@ import type { WebViewProps } from "@/lib/services/services";
 // The library opens a URL outside this list in the system browser instead of asking the handler.
 const ALL_ORIGINS = ["*"];
 
-export function NativeWebView({ url, label, isUrlAllowed, onMessage, onError }: WebViewProps) {
+export function NativeWebView(props: WebViewProps) {
+  const { ref, url, label, isUrlAllowed, onMessage, onHistoryChange, onError } = props;
+  const webViewRef = useRef<WebView>(null);
+  useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current?.goBack() }));
   return (
     <WebView
+      ref={webViewRef}
       aria-label={label}
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
@@ -16,6 +21,7 @@ export function NativeWebView({ url, label, isUrlAllowed, onMessage, onError }: 
       allowsLinkPreview={false}
       startInLoadingState
       onMessage={(event) => onMessage(event.nativeEvent.data)}
+      onNavigationStateChange={({ canGoBack }) => onHistoryChange(canGoBack)}
       onError={onError}
       onHttpError={onError}
       onContentProcessDidTerminate={onError}

@@ -1,4 +1,4 @@
-import type { ComponentType } from "react";
+import type { ComponentType, Ref } from "react";
 
 import type { RequestIdentity } from "@/lib/accounts/identity";
 import type { Billing } from "@/lib/billing/billing";
@@ -52,12 +52,18 @@ export interface Clock {
   getTimeZone(): string;
 }
 
+export interface WebViewHandle {
+  goBack(): void;
+}
+
 export interface WebViewProps {
+  ref: Ref<WebViewHandle>;
   url: string;
   label: string;
   /** A navigation to any other URL is cancelled. */
   isUrlAllowed: (url: string) => boolean;
   onMessage: (text: string) => void;
+  onHistoryChange: (canGoBack: boolean) => void;
   /** The page failed to load, or its process ended. */
   onError: () => void;
 }

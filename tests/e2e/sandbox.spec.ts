@@ -1,6 +1,5 @@
-import { execFileSync } from "node:child_process";
-
 import type { Page } from "@playwright/test";
+import { execFileSync } from "node:child_process";
 
 import { buildCommand } from "@/lib/sandbox/commands";
 import { parseRequestText } from "@/lib/sandbox/request-text";
@@ -105,6 +104,7 @@ test("Try it answers as the lesson shows while a scenario is active", async ({
   await openNextStep(page);
 
   await getButton(page, "Try it").nth(1).click();
+  await getButton(page, "Reset and try it").click();
   await getButton(page, "Send").click();
 
   await expectText(page, '"quantity": 4');

@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
+import { pressBackButton, testOnAndroid } from "@/tests/support/back-button";
 import { enterText, launchApp, pressLabels } from "@/tests/support/drive-app";
 import { flushBackgroundWork } from "@/tests/support/render-lesson";
 import { pressTexts } from "@/tests/support/task-actions";
@@ -71,6 +72,16 @@ test("the inspector shows the shop's console messages", async () => {
   await chooseOption("Console");
 
   expect(screen.getByText("RangeError")).toBeOnTheScreen();
+});
+
+testOnAndroid("the back button opens the storefront's previous page", async () => {
+  await openScenario();
+  await pressLabels("Start testing");
+  await fireEventAsync(screen.getByLabelText("Moonbasket"), "historyChange", true);
+
+  await pressBackButton();
+
+  expect(screen.getByLabelText("Moonbasket")).toHaveAccessibilityValue({ now: 1 });
 });
 
 test("the shop needs a connection", async () => {

@@ -62,7 +62,7 @@ describe("request builder", () => {
     [401, "unauthorized", "401 Unauthorized"],
     [403, "plan_required", "403 Forbidden"],
     [429, "rate_limited", "429 Too Many Requests"],
-  ])("shows a sandbox %d as a response and stays signed in", async (status, code, label) => {
+  ])("shows a sandbox %d as a response", async (status, code, label) => {
     const services = interceptPath("/products/104", () =>
       Response.json({ code, message: "Refused." }, { status }),
     );
@@ -71,6 +71,15 @@ describe("request builder", () => {
     await pressLabels("Send");
 
     expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  it("stays signed in after a sandbox 401", async () => {
+    const body = { code: "unauthorized", message: "Refused." };
+    const services = interceptPath("/products/104", () => Response.json(body, { status: 401 }));
+    await renderRoute("Sandbox", services);
+
+    await pressLabels("Send");
+
     expect(await services.tokenStore.read()).not.toBeNull();
   });
 
@@ -124,6 +133,18 @@ describe("SQL console", () => {
   });
 });
 
+test.each([
+  ["Sandbox", "Path"],
+  ["SqlConsole", "SQL script"],
+])("%s says when its draft cannot be saved", async (routeName, fieldLabel) => {
+  const services = await renderRoute(routeName, signIn("plus"));
+  services.storage.isFull = true;
+
+  await enterText(fieldLabel, "products");
+
+  expect(screen.getByText(/^This device is out of space/)).toBeOnTheScreen();
+});
+
 describe("Try it", () => {
   it("opens a query in the console on the free plan", async () => {
     await renderRoute("Lesson", signIn("free"), QUERY_BLOCK);
@@ -139,12 +160,20 @@ describe("Try it", () => {
     expect(screen.queryByLabelText("Try it")).toBeNull();
   });
 
+  it("leaves the shop alone when the reset is cancelled", async () => {
+    const services = await renderRoute("Lesson", signIn("plus"), REQUEST_BLOCK);
+
+    await pressLabels("Try it", "Cancel");
+
+    expect(services.requests.filter((line) => line.includes("sandbox"))).toEqual([]);
+  });
+
   it("resets the shop and replays the preceding request", async () => {
     const text = `\`\`\`http setup\nGET /v1/products/1\n\`\`\`\n\n${REQUEST_BLOCK}`;
     const services = await renderRoute("Lesson", signIn("plus"), text);
 
     await fireEventAsync.press(screen.getAllByLabelText("Try it")[1]!);
-    await flushBackgroundWork();
+    await pressLabels("Reset and try it");
 
     expect(services.requests.filter((line) => line.includes("sandbox")).slice(0, 4)).toEqual([
       "PUT /v1/sandbox/scenario",

@@ -114,7 +114,7 @@ main:empty::before {
   justify-content: space-between;
   max-width: var(--content-width);
   margin: 0 auto;
-  padding: 6px 8px 6px 16px;
+  padding: 6px 10px 6px 16px;
 }
 
 .site-header nav,
@@ -125,7 +125,7 @@ main:empty::before {
 
 .brand {
   gap: 8px;
-  font: bold 20px var(--serif);
+  font: bold min(20px, 5vw) var(--serif);
 }
 
 .brand img {

@@ -7,7 +7,7 @@ import { Skeleton } from "@/components/ui/skeleton";
 
 /** The loading or error state of a query that has no data. */
 export function PendingQuery({ query }: { query: UseQueryResult }) {
-  const { t } = useTranslation("practice");
+  const { t } = useTranslation();
   if (!query.error) return <Skeleton heights={[150, 72, 72, 72]} />;
   return (
     <ErrorView title={t("loadError")} error={query.error} onRetry={() => void query.refetch()} />
