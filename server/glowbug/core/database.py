@@ -20,7 +20,8 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from glowbug.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
-POOL_TIMEOUT_SECONDS = 10
+# A pull waits for the pool up to three times, and the app abandons a request after 15 s.
+POOL_TIMEOUT_SECONDS = 4
 
 
 class Base(DeclarativeBase):

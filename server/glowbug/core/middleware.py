@@ -8,7 +8,11 @@ from collections.abc import Mapping
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from glowbug.core.error_handlers import build_error_response, convert_unhandled_exception
+from glowbug.core.error_handlers import (
+    build_error_response,
+    convert_unhandled_exception,
+    is_database_unavailable,
+)
 from glowbug.core.errors import PayloadTooLargeError
 from glowbug.core.logs import current_request_id
 
@@ -16,6 +20,14 @@ BYTES_PER_MEGABYTE = 1024 * 1024
 DEFAULT_BODY_MEGABYTES = 1
 
 logger = logging.getLogger(__name__)
+
+
+def log_unhandled_exception(exception: Exception) -> None:
+    if is_database_unavailable(exception):
+        # A stack costs more to format than a sync pull to serve, so it prolongs an overload.
+        logger.warning("The database is unavailable: %s", type(exception).__name__)
+    else:
+        logger.error("Unhandled exception", exc_info=exception)
 
 
 class RequestLogMiddleware:
@@ -46,7 +58,7 @@ class RequestLogMiddleware:
         except Exception as exception:
             if status_code is not None:
                 raise
-            logger.exception("Unhandled exception")
+            log_unhandled_exception(exception)
             response = build_error_response(convert_unhandled_exception(exception))
             await response(scope, receive, send_with_request_id)
         finally:

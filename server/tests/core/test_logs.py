@@ -48,6 +48,18 @@ async def test_sql_error_is_logged_without_its_values(app, anonymous_client, ser
     assert "private_text" not in server_log.text
 
 
+async def test_database_outage_is_logged_without_a_stack(app, anonymous_client, server_log):
+    @app.get("/outage")
+    async def refuse_connection():
+        raise ConnectionRefusedError
+
+    await anonymous_client.get("/outage")
+
+    entry = json.loads(server_log.text.splitlines()[0])
+    assert entry["message"] == "The database is unavailable: ConnectionRefusedError"
+    assert "exception" not in entry
+
+
 def test_task_failure_is_logged_without_its_message(server_log):
     @Celery(set_as_current=False).task
     def raise_error(message):
