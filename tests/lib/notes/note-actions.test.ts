@@ -8,6 +8,7 @@ import {
   type TestDevice,
 } from "@/tests/support/test-device";
 
+const HOUR_MS = 60 * 60 * 1000;
 const STEP = { lessonId: "basics-1", stepId: "basics-1.intro" };
 
 let phone: TestDevice;
@@ -40,6 +41,29 @@ test("an edit of another device's synced note makes no copy", async () => {
   await tablet.sync.run();
 
   expect(getTexts(tablet)).toEqual(["edited"]);
+});
+
+test("an edit on a device whose clock is an hour slow survives", async () => {
+  tablet.services.clock.getTime = () => Date.now() - HOUR_MS;
+
+  await tablet.notes.saveDraft(openDraft(tablet), "edited");
+  await tablet.sync.run();
+  await phone.sync.run();
+
+  expect(getTexts(phone)).toEqual(["edited"]);
+});
+
+test("a later edit replaces a note dated 2050", async () => {
+  phone.services.clock.getTime = () => Date.UTC(2050, 0);
+  await phone.notes.saveDraft(openDraft(phone), "from 2050");
+  await phone.sync.run();
+  await tablet.sync.run();
+
+  await tablet.notes.saveDraft(openDraft(tablet), "later");
+  await tablet.sync.run();
+  await phone.sync.run();
+
+  expect(getTexts(phone)).toEqual(["later"]);
 });
 
 test("an edit that arrives while the sheet is open is kept as a second note", async () => {
