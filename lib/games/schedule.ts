@@ -1,18 +1,14 @@
 import type { ApiSchemas } from "@/lib/api/api-client";
 import { type GameTerm, getWord } from "@/lib/games/terms";
 import { hashSeed, shuffleItems } from "@/lib/tasks/shuffle";
+import { getDayNumber } from "@/lib/time/local-date";
 
 export type GameType = ApiSchemas["GameResult"]["gameType"];
 
 export const GAME_TYPES: GameType[] = ["crossword", "wordSearch", "anagrams", "quiz"];
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const BUCKET_COUNT = 8;
 const MIN_CANDIDATE_COUNT = 14;
-
-function getDayNumber(date: string): number {
-  return Date.parse(date) / DAY_MS;
-}
 
 /** Depends on the word alone, so a term keeps its bucket when the pool changes. */
 function getBucketIndex(term: GameTerm): number {

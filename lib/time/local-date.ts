@@ -4,6 +4,13 @@ import type { Clock } from "@/lib/services/services";
 
 export const ISO_DATE_FORMAT = "YYYY-MM-DD";
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** The days from 1970-01-01 to `date`. `Date.parse` reads `YYYY-MM-DD` as UTC, so it is whole. */
+export function getDayNumber(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
 export function addDays(date: string, dayCount: number): string {
   return dayjs(date).add(dayCount, "day").format(ISO_DATE_FORMAT);
 }
