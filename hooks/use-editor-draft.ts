@@ -1,11 +1,18 @@
+import { z } from "zod/mini";
+
 import { useServices } from "@/hooks/use-services";
 import { useStoredState } from "@/hooks/use-stored-state";
 import { addHistoryEntry, type HistoryEntry } from "@/lib/sandbox/history";
+import { createPartialSchema } from "@/lib/storage/partial-schema";
+
+const DRAFT_SHAPE = { isEdited: z.boolean() };
+const HISTORY_ENTRY_SHAPE = { time: z.string(), wasSent: z.boolean() };
 
 export interface EditorDraft<Value> {
   value: Value;
   isLoaded: boolean;
   history: HistoryEntry<Value>[];
+  /** Set while the latest draft or history is not stored. */
   saveError: Error | null;
   editValue(value: Value): void;
   /** Replaces the draft. Edits that were never sent go to the history first. */
@@ -20,11 +27,16 @@ export function useEditorDraft<Value>(
   lessonValue?: Value,
 ): EditorDraft<Value> {
   const { clock } = useServices();
-  const history = useStoredState<HistoryEntry<Value>[]>(`sandbox/${name}/history`, []);
-  const draft = useStoredState(lessonValue === undefined ? `sandbox/${name}/draft` : null, {
-    value: lessonValue ?? starterValue,
-    isEdited: false,
-  });
+  const history = useStoredState(
+    `sandbox/${name}/history`,
+    z.array(createPartialSchema<HistoryEntry<Value>>(HISTORY_ENTRY_SHAPE)),
+    [],
+  );
+  const draft = useStoredState(
+    lessonValue === undefined ? `sandbox/${name}/draft` : null,
+    createPartialSchema<{ value: Value; isEdited: boolean }>(DRAFT_SHAPE),
+    { value: lessonValue ?? starterValue, isEdited: false },
+  );
   const { value, isEdited } = draft.value;
 
   function addToHistory(wasSent: boolean): void {

@@ -8,10 +8,14 @@ import {
   useForm,
 } from "react-hook-form";
 import type { TextInputProps } from "react-native";
+import { z } from "zod/mini";
 
 import { useAccountScope } from "@/hooks/data-provider";
 import { useServices } from "@/hooks/use-services";
 import { DRAFT_KEY_PREFIX } from "@/lib/storage/drafts";
+import { createPartialSchema } from "@/lib/storage/partial-schema";
+
+const DRAFT_SHAPE = { key: z.string(), recordId: z.string(), values: z.object({}) };
 
 export interface FormDraft<Values> {
   key: string;
@@ -28,7 +32,8 @@ export function useStoredDraft<Values>(draftKey: string, recordId: string | unde
   return useQuery({
     queryKey: [key],
     queryFn: async (): Promise<FormDraft<Values>> => {
-      const storedDraft = (await storage.read(key)) as FormDraft<Values> | undefined;
+      const schema = createPartialSchema<FormDraft<Values>>(DRAFT_SHAPE);
+      const storedDraft = schema.safeParse(await storage.read(key)).data;
       return storedDraft ?? { key, recordId: recordId ?? generateUuid(), values: {} };
     },
     gcTime: 0,

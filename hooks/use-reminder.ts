@@ -2,7 +2,11 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useAccountScope } from "@/hooks/data-provider";
 import { useServices } from "@/hooks/use-services";
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from "@/lib/reminders/reminders";
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  type ReminderSettings,
+  reminderSettingsSchema,
+} from "@/lib/reminders/reminders";
 
 const STORAGE_KEY = "reminder";
 const SETTINGS_QUERY_KEY = ["reminder", "settings"];
@@ -22,7 +26,8 @@ export function useReminder(): ReminderState | undefined {
   const { reminderScheduler } = useServices();
   const { data: storedSettings } = useQuery({
     queryKey: SETTINGS_QUERY_KEY,
-    queryFn: async () => ((await storage.read(STORAGE_KEY)) ?? null) as ReminderSettings | null,
+    queryFn: async () =>
+      reminderSettingsSchema.safeParse(await storage.read(STORAGE_KEY)).data ?? null,
     staleTime: Infinity,
   });
   const { data: hasPermission } = useQuery({

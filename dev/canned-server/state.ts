@@ -38,6 +38,7 @@ export interface CannedUser {
 export interface CannedState {
   getTime(): number;
   hasChatModel: boolean;
+  pullPageSize: number;
   identityProviders: ApiSchemas["IdentityProvider"][];
   /** The result of every transcription. */
   transcription: Omit<ApiSchemas["Transcription"], "id">;
@@ -127,6 +128,7 @@ export function createCannedState(getTime: () => number): CannedState {
   const state: CannedState = {
     getTime,
     hasChatModel: false,
+    pullPageSize: 500,
     identityProviders: [],
     transcription: { text: "What is a defect", errorCode: null },
     usersByEmail: new Map(),

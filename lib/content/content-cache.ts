@@ -5,6 +5,7 @@ import { ApiError, isConnectionError } from "@/lib/api/api-error";
 import { fetchCatalog, fetchDocument } from "@/lib/content/content-api";
 import { getDocumentKey, getImagePaths, isDocumentKind } from "@/lib/content/document-kinds";
 import { downloadImage } from "@/lib/content/image-loader";
+import { catalogSchema, documentSchema, type Downloads, downloadsSchema } from "@/lib/content/stored-content";
 import type {
   Catalog,
   ContentDocument,
@@ -21,9 +22,6 @@ import { createBackgroundJob } from "@/lib/time/background-job";
 const CATALOG_KEY = "catalog";
 const DOWNLOADS_KEY = "downloads";
 const DOWNLOAD_CONCURRENCY = 4;
-
-/** The documents that are stored with all of their images, by document key. */
-export type Downloads = Record<string, { version: string; imagePaths: string[] }>;
 
 export interface ContentState {
   catalog: Catalog | null;
@@ -52,8 +50,8 @@ interface ContentCacheOptions {
 export async function openContentCache(options: ContentCacheOptions): Promise<ContentCache> {
   const { services, api, storage, getPlan } = options;
   const initialState: ContentState = {
-    catalog: ((await storage.read(CATALOG_KEY)) as Catalog | undefined) ?? null,
-    downloads: ((await storage.read(DOWNLOADS_KEY)) as Downloads | undefined) ?? {},
+    catalog: catalogSchema.safeParse(await storage.read(CATALOG_KEY)).data ?? null,
+    downloads: downloadsSchema.safeParse(await storage.read(DOWNLOADS_KEY)).data ?? {},
     isRefreshing: false,
     error: null,
   };
@@ -62,8 +60,8 @@ export async function openContentCache(options: ContentCacheOptions): Promise<Co
   let hasRemovedUnusedImages = false;
   let isStopped = false;
 
-  function readDocument(key: string): Promise<ContentDocument | undefined> {
-    return storage.read(key) as Promise<ContentDocument | undefined>;
+  async function readDocument(key: string): Promise<ContentDocument | undefined> {
+    return documentSchema.safeParse(await storage.read(key)).data;
   }
 
   function saveDownloads(downloads: Downloads): Promise<void> {

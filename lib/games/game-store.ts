@@ -1,3 +1,4 @@
+import { z } from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { type ApiClient, getResponseData } from "@/lib/api/api-client";
@@ -9,6 +10,7 @@ import { GAME_TYPES, type GameType } from "@/lib/games/schedule";
 import type { GamePool } from "@/lib/games/terms";
 import type { Services } from "@/lib/services/services";
 import type { AccountStorage } from "@/lib/storage/account-storage";
+import { createPartialSchema } from "@/lib/storage/partial-schema";
 import { buildActivityEdits } from "@/lib/streak/activity";
 import type { RecordStore } from "@/lib/sync/record-store";
 import { createBackgroundJob } from "@/lib/time/background-job";
@@ -17,10 +19,14 @@ import { getLocalDate } from "@/lib/time/local-date";
 const POOLS_KEY = "gamePools";
 const getGameKey = (type: GameType) => `game/${type}`;
 
-interface PoolDownload {
-  catalogVersion: string;
-  pools: GamePool[];
-}
+const poolDownloadSchema = z.object({
+  catalogVersion: z.string(),
+  pools: z.array(z.custom<GamePool>()),
+});
+const savedGameSchema = createPartialSchema<DatedGame>({
+  date: z.string(),
+  game: z.object({ type: z.enum(GAME_TYPES) }),
+});
 
 export interface GameState {
   /** Null until the first download. */
@@ -49,9 +55,12 @@ interface GameStoreOptions {
 
 export async function openGameStore(options: GameStoreOptions): Promise<GameStore> {
   const { services, api, storage, records, content } = options;
-  let download = (await storage.read(POOLS_KEY)) as PoolDownload | undefined;
+  let download = poolDownloadSchema.safeParse(await storage.read(POOLS_KEY)).data;
   const savedEntries = await Promise.all(
-    GAME_TYPES.map(async (type) => [type, await storage.read(getGameKey(type))]),
+    GAME_TYPES.map(async (type) => [
+      type,
+      savedGameSchema.safeParse(await storage.read(getGameKey(type))).data,
+    ]),
   );
   const state = createStore<GameState>(() => ({
     pools: download?.pools ?? null,

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { z } from "zod/mini";
 
 import { i18n } from "@/lib/i18n";
 import { CARDS_URL } from "@/lib/links/deep-links";
@@ -10,11 +11,13 @@ const REMINDER_DAY_COUNT = 14;
 
 export const TIME_FORMAT = "HH:mm";
 
-export interface ReminderSettings {
-  isEnabled: boolean;
+export const reminderSettingsSchema = z.object({
+  isEnabled: z.boolean(),
   /** The local time as `HH:mm`. */
-  time: string;
-}
+  time: z.string(),
+});
+
+export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = { isEnabled: false, time: "19:00" };
 

@@ -68,15 +68,16 @@ export function createSessionManager(services: Services): SessionManager {
     state.setState({ status: "signedOut", endReason, lastEmail, scope: null });
     await scope.close();
 
+    // The token stays until the data is gone, so that an interrupted erasure repeats on next launch.
+    if (endReason === "accountDeleted") await scope.erase();
     const isSynced =
       scope.records.state.getState().changes.length === 0 && !(await hasDrafts(scope.storage));
-    const shouldErase = endReason === "accountDeleted" || (endReason === "signedOut" && isSynced);
     await Promise.all([
       tokenStore.clear(),
       lastEmail
         ? storage.setItem(LAST_EMAIL_KEY, lastEmail)
         : storage.multiRemove([LAST_EMAIL_KEY]),
-      shouldErase && scope.erase(),
+      endReason === "signedOut" && isSynced && scope.erase(),
       services.sharing.removeSharedFiles(),
     ]);
   }

@@ -17,7 +17,10 @@ export interface AccountStorage {
   remove(keys: string[]): Promise<void>;
   /** Waits for earlier writes and refuses later ones, such as that of a late response. */
   close(): Promise<void>;
-  /** Closes the storage and removes all of the account's keys. */
+  /**
+   * Closes the storage and removes all of the account's keys. Keys without a slash go first: they
+   * hold the sync cursor and the list of downloads, which must not outlive what they describe.
+   */
   erase(): Promise<void>;
 }
 
@@ -51,6 +54,10 @@ export function createAccountStorage(storage: KeyValueStorage, accountId: string
     }).catch(throwStorageError);
   }
 
+  async function removeKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) await storage.multiRemove(keys);
+  }
+
   function close(): Promise<void> {
     return enqueue(async () => {
       isClosed = true;
@@ -72,7 +79,9 @@ export function createAccountStorage(storage: KeyValueStorage, accountId: string
     async erase() {
       await close();
       const keys = await listKeys("");
-      if (keys.length > 0) await storage.multiRemove(keys);
+      const isNested = (key: string) => key.includes("/", accountPrefix.length);
+      await removeKeys(keys.filter((key) => !isNested(key)));
+      await removeKeys(keys.filter(isNested));
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { KeyValueStorage, Services } from "@/lib/services/services";
 
 const FORMAT_VERSION_KEY = "formatVersion";
+const VERSION_PATTERN = /^[1-9]\d*$/;
 
 /** Converts the stored data to the next format. It runs again if the app is killed halfway. */
 export type StorageMigration = (storage: KeyValueStorage) => Promise<void>;
@@ -23,8 +24,14 @@ export async function prepareStorage(
     return;
   }
 
+  // A corrupt version would refuse every launch. The data is most likely in the current format.
+  if (!VERSION_PATTERN.test(storedText)) {
+    await storage.setItem(FORMAT_VERSION_KEY, String(currentVersion));
+    return;
+  }
+
   let version = Number(storedText);
-  if (!(version >= 1 && version <= currentVersion)) {
+  if (version > currentVersion) {
     throw new Error(`formatVersion must be between 1 and ${currentVersion}, got ${storedText}`);
   }
   for (const migrate of migrations.slice(version - 1)) {

@@ -32,3 +32,10 @@ export function createMemoryTokenStore(initialValue: string | null = null): Toke
     clear: async () => void (value = null),
   };
 }
+
+/** Replaces the value of the key that ends with `keySuffix`. */
+export function corruptValue(storage: MemoryStorage, keySuffix: string, text: string): void {
+  const key = [...storage.values.keys()].find((storedKey) => storedKey.endsWith(keySuffix));
+  if (key === undefined) throw new Error(`No stored key ends with ${keySuffix}`);
+  storage.values.set(key, text);
+}

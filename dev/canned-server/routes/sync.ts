@@ -18,7 +18,6 @@ import type { ApiSchemas } from "@/lib/api/api-client";
 import { ApiError } from "@/lib/api/api-error";
 import { getLocalDate } from "@/lib/time/local-date";
 
-const PAGE_SIZE = 500;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 type SyncChange = ApiSchemas["SyncChange"];
@@ -95,8 +94,8 @@ export const SYNC_ROUTES = [
     const newRecords = [...user.records.values()]
       .filter((record) => isReset || record.version > cursorVersion)
       .sort((first, second) => first.version - second.version);
-    const records = newRecords.slice(0, PAGE_SIZE);
-    const hasMore = newRecords.length > PAGE_SIZE;
+    const records = newRecords.slice(0, state.pullPageSize);
+    const hasMore = newRecords.length > state.pullPageSize;
     const cursor = String(hasMore ? records.at(-1)?.version : user.version);
     return { records, cursor, hasMore, isReset, serverTime: getTimestamp(state) };
   }),

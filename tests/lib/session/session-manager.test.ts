@@ -124,6 +124,18 @@ test("a deleted account is erased from the device", async () => {
   expect(getAccountKeys()).toEqual([]);
 });
 
+test("an interrupted erasure of a deleted account is completed on the next launch", async () => {
+  services.server.getLoginUser("free").isDeleted = true;
+  jest.spyOn(services.storage, "multiRemove").mockRejectedValue(new Error("Killed"));
+  services.enterForeground();
+  await jest.advanceTimersByTimeAsync(0);
+  jest.restoreAllMocks();
+
+  await launchApp();
+
+  expect(getAccountKeys()).toEqual([]);
+});
+
 test("signing out revokes the token", async () => {
   await session.signOut();
   await jest.advanceTimersByTimeAsync(0);
