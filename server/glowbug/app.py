@@ -64,6 +64,8 @@ def create_api() -> FastAPI:
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": ErrorBody, "description": "Any other error."}},
         openapi_url=None,
+        # FastAPI's OpenTelemetry records hold exception messages, which can quote a learner.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, {"/v1/transcriptions": MAX_RECORDING_MEGABYTES})
