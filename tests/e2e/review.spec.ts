@@ -37,6 +37,7 @@ test("acceptance 9: a note written offline appears on the other device", async (
   const lesson = await fetchLesson(account, LESSON_ID);
   const otherDevice = await openDevice({ account });
   await getButton(otherDevice.page, "Notes").click();
+  await expect(otherDevice.page.getByText("No notes yet")).toBeVisible();
   await waitForDownload(device.page, lesson);
   await device.goOffline();
   await openLesson(device.page, lesson);

@@ -1,4 +1,4 @@
-import type { BrowserContext, Clock, Page, WebSocketRoute } from "@playwright/test";
+import type { BrowserContext, Clock, Page, Route, WebSocketRoute } from "@playwright/test";
 
 import { getApiUrl, getAppUrl } from "@/tests/e2e/support/environment";
 
@@ -23,6 +23,16 @@ async function proxyWebSockets(context: BrowserContext, isOnline: () => boolean)
   return { closeAll: () => Promise.all(sockets.splice(0).map((socket) => socket.close())) };
 }
 
+/**
+ * A phone has the bundle and its fonts installed, so they load offline. Other requests fail here
+ * too, because offline emulation is set per page and is applied again after each navigation.
+ */
+async function handleOfflineRequest(route: Route): Promise<void> {
+  const isAppFile = route.request().url().startsWith(`${getAppUrl()}/`);
+  if (isAppFile) await route.fulfill({ response: await route.fetch() });
+  else await route.abort("internetdisconnected");
+}
+
 /** Opens the app in `context`, which holds one device's storage. */
 export async function launchDevice(context: BrowserContext): Promise<Device> {
   let isOnline = true;
@@ -30,12 +40,7 @@ export async function launchDevice(context: BrowserContext): Promise<Device> {
   await context.addInitScript((apiPort) => {
     Object.assign(globalThis, { process: { env: { EXPO_PUBLIC_API_PORT: apiPort } } });
   }, new URL(getApiUrl()).port);
-  // A phone has the bundle and its fonts installed, so they must load offline too.
-  await context.route(`${getAppUrl()}/**`, async (route) => {
-    if (isOnline) await route.fallback();
-    else await route.fulfill({ response: await route.fetch() });
-  });
-  // Chromium treats a page loaded that way as public and would block its requests to loopback.
+  // Chromium treats a page served by a route as public and would block its requests to loopback.
   await context.grantPermissions(["local-network-access"]);
 
   const page = await context.newPage();
@@ -46,11 +51,13 @@ export async function launchDevice(context: BrowserContext): Promise<Device> {
     clock: context.clock,
     async goOffline() {
       isOnline = false;
+      await context.route("**", handleOfflineRequest);
       await context.setOffline(true);
       await webSockets.closeAll();
     },
     async goOnline() {
       isOnline = true;
+      await context.unroute("**", handleOfflineRequest);
       await context.setOffline(false);
     },
     async restartApp() {
