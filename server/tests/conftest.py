@@ -2,6 +2,7 @@ pytest_plugins = [
     "tests.fixtures.database",
     "tests.fixtures.app",
     "tests.fixtures.accounts",
+    "tests.fixtures.cli",
     "tests.fixtures.content",
     "tests.fixtures.live_server",
     "tests.fixtures.mail",

@@ -11,6 +11,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from glowbug.career.vocabulary import RESPELLINGS, SYNONYMS
+<<<<<<< Updated upstream
 from glowbug.practice.review.text import (
     SENTENCE_END,
     extract_words,
@@ -18,6 +19,10 @@ from glowbug.practice.review.text import (
     get_stems,
     normalize_text,
 )
+=======
+from glowbug.core.words import get_stem
+from glowbug.practice.review.text import extract_words, get_stems
+>>>>>>> Stashed changes
 
 SPEECH_WORD_DISTANCE = 7
 WRITING_WORD_DISTANCE = 2

@@ -41,7 +41,7 @@ async def get_certificate_page(
         await enforce_lookup_limit(settings, rate_limiter)
     except RateLimitedError:
         return render_lookup_form(code, 429)
-    certificate = await service.find_by_code(session, code)
+    certificate = await service.find_certificate(session, code)
     if certificate is None:
         return render_lookup_form(code, 404)
     context = build_template_context(service.build_details(certificate), str(request.base_url))

@@ -49,7 +49,7 @@ async def issue_certificate(
 )
 async def look_up_certificate(code: str, session: DatabaseSession) -> CertificateDetails:
     """Needs no account. `code` may be in any case and hold spaces or dashes."""
-    certificate = await service.find_by_code(session, code)
+    certificate = await service.find_certificate(session, code)
     if certificate is None:
         raise NotFoundError(UNKNOWN_CODE_MESSAGE)
     return service.build_details(certificate)
@@ -63,7 +63,7 @@ async def get_certificate_document(
     code: str, request: Request, user: CurrentUser, session: DatabaseSession
 ) -> CertificateDocument:
     """Return the printable certificate to its holder."""
-    certificate = await service.find_by_code(session, code)
+    certificate = await service.find_certificate(session, code)
     if certificate is None or certificate.holder is None or certificate.holder.user_id != user.id:
         raise NotFoundError(UNKNOWN_CODE_MESSAGE)
     if certificate.revoked:

@@ -12,9 +12,8 @@ from glowbug.certificates.codes import format_code, generate_code, normalize_cod
 from glowbug.certificates.errors import CourseNotPassedError
 from glowbug.certificates.models import Certificate, CertificateHolder
 from glowbug.certificates.schemas import CertificateDetails, CertificateRecord
-from glowbug.content.schemas.catalog import Catalog, Course, LessonSummary
-from glowbug.content.service import read_catalog
-from glowbug.core.errors import NotFoundError
+from glowbug.content.schemas.catalog import LessonSummary
+from glowbug.content.service import read_course
 from glowbug.progress.schemas import LessonProgressRecord
 from glowbug.sync.record_type import RecordType
 from glowbug.sync.records import read_records, write_records
@@ -36,11 +35,11 @@ def build_details(certificate: Certificate) -> CertificateDetails:
     )
 
 
-async def find_by_code(session: AsyncSession, code: str) -> Certificate | None:
+async def find_certificate(session: AsyncSession, code: str) -> Certificate | None:
     return await session.scalar(select(Certificate).where(Certificate.code == normalize_code(code)))
 
 
-async def find_by_holder(
+async def find_issued_certificate(
     session: AsyncSession, user_id: UUID, course_id: str
 ) -> Certificate | None:
     return await session.scalar(
@@ -53,10 +52,10 @@ async def issue_certificate(
 ) -> Certificate:
     """Issue the user's certificate for a passed course, or return the one issued before."""
     user = await lock_user(session, user_id)
-    if issued_certificate := await find_by_holder(session, user_id, course_id):
+    if issued_certificate := await find_issued_certificate(session, user_id, course_id):
         return issued_certificate
 
-    course = await _read_course(session, course_id)
+    course = await read_course(session, course_id)
     lessons = [lesson for module in course.modules for lesson in module.lessons]
     score_pct = await _calculate_course_score(session, user_id, lessons)
     if score_pct < course.pass_mark:
@@ -85,14 +84,6 @@ async def _write_record(session: AsyncSession, certificate: Certificate) -> None
     if holder := certificate.holder:
         record = CertificateRecord(key=holder.course_id, data=build_details(certificate))
         await write_records(session, holder.user_id, [record])
-
-
-async def _read_course(session: AsyncSession, course_id: str) -> Course:
-    _, catalog_json = await read_catalog(session)
-    for course in Catalog.model_validate_json(catalog_json).courses:
-        if course.id == course_id:
-            return course
-    raise NotFoundError(f"The current release has no course with the ID {course_id!r}.")
 
 
 async def _calculate_course_score(

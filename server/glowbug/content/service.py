@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from glowbug.accounts.plans import Plan
 from glowbug.content.errors import ContentNotPublishedError
 from glowbug.content.models import ContentRelease, DocumentVersion, ReleaseDocument, StoredImage
+from glowbug.content.schemas.catalog import Catalog, Course
 from glowbug.content.schemas.documents import Lesson
 from glowbug.content.schemas.tasks import Task
 from glowbug.core.errors import NotFoundError
@@ -43,6 +44,14 @@ async def read_catalog(session: AsyncSession) -> tuple[str, str]:
     if row is None:
         raise ContentNotPublishedError
     return row.version, row.catalog
+
+
+async def read_course(session: AsyncSession, course_id: str) -> Course:
+    _, catalog_json = await read_catalog(session)
+    for course in Catalog.model_validate_json(catalog_json).courses:
+        if course.id == course_id:
+            return course
+    raise NotFoundError(f"The current release has no course with the ID {course_id!r}.")
 
 
 async def read_document(session: AsyncSession, kind: str, document_id: str) -> DocumentVersion:

@@ -10,9 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.accounts.models import User
 from glowbug.accounts.service import lock_user
-from glowbug.content.schemas.catalog import Catalog, Course
-from glowbug.content.service import read_catalog
-from glowbug.core.errors import NotFoundError
+from glowbug.content.schemas.catalog import Course
+from glowbug.content.service import read_course
 from glowbug.exams.answers import calculate_exam_score, merge_answers
 from glowbug.exams.models import ExamAnswerKey, ExamSession
 from glowbug.exams.records import build_answers_record, build_exam_record, load_exam
@@ -35,7 +34,7 @@ async def start_exam(session: AsyncSession, user_id: UUID, course_id: str) -> Ex
         return await _build_response(session, running_exam)
     if running_exam:
         await _finish_exam(session, running_exam, now)
-    exam = await _create_exam(session, user_id, await _read_course(session, course_id))
+    exam = await _create_exam(session, user_id, await read_course(session, course_id))
     return await _build_response(session, exam)
 
 
@@ -74,14 +73,6 @@ async def finish_overdue_exams(session: AsyncSession) -> None:
     )
     for exam in exams.all():
         await _finish_exam(session, exam, now)
-
-
-async def _read_course(session: AsyncSession, course_id: str) -> Course:
-    _, catalog_json = await read_catalog(session)
-    for course in Catalog.model_validate_json(catalog_json).courses:
-        if course.id == course_id:
-            return course
-    raise NotFoundError(f"The current release has no course with the ID {course_id!r}.")
 
 
 async def _read_seen_item_ids(session: AsyncSession, user_id: UUID, course: Course) -> set[str]:

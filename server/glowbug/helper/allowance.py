@@ -16,13 +16,13 @@ LIMITS_BY_PLAN = {Plan.FREE: 10, Plan.PLUS: 100, Plan.PRO: 300}
 # Less than the shortest local day. Without it, moving one zone west at each midnight would earn
 # an allowance every hour.
 MIN_RESET_INTERVAL = timedelta(hours=20)
-NEVER_STARTED = datetime.fromtimestamp(0, UTC)
+UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
 
 
 async def read_allowance(session: AsyncSession, user: AuthenticatedUser) -> HelperAllowance:
     row = await session.get(StoredAllowance, user.id)
     if row is None:
-        return _describe_allowance(user, 0, NEVER_STARTED)
+        return _describe_allowance(user, 0, UNIX_EPOCH)
     return _describe_allowance(user, row.used_count, row.resets_at)
 
 
@@ -30,7 +30,7 @@ async def lock_allowance(session: AsyncSession, user: AuthenticatedUser) -> Stor
     """Serialize the user's messages until the transaction ends."""
     await session.execute(
         insert(StoredAllowance)
-        .values(user_id=user.id, used_count=0, resets_at=NEVER_STARTED)
+        .values(user_id=user.id, used_count=0, resets_at=UNIX_EPOCH)
         .on_conflict_do_nothing()
     )
     return await session.get_one(StoredAllowance, user.id, with_for_update=True)
@@ -46,7 +46,7 @@ def require_remaining_message(allowance: HelperAllowance) -> None:
         )
 
 
-def spend_message(row: StoredAllowance, user: AuthenticatedUser) -> None:
+def consume_message(row: StoredAllowance, user: AuthenticatedUser) -> None:
     allowance = _describe_allowance(user, row.used_count, row.resets_at)
     require_remaining_message(allowance)
     row.used_count = allowance.limit - allowance.remaining_count + 1

@@ -28,12 +28,12 @@ class TaskContext:
     def task(self) -> Task:
         return self.retriever.task.task
 
-    def was_said(self, text: str) -> bool:
+    def is_in_history(self, text: str) -> bool:
         return any(text in exchange.reply for exchange in self.history)
 
     def list_unused_hints(self) -> list[str]:
         shown_count = self.shown_hint_count if self.retriever.task.has_authored_hints else 0
-        return [hint for hint in self.task.hints[shown_count:] if not self.was_said(hint)]
+        return [hint for hint in self.task.hints[shown_count:] if not self.is_in_history(hint)]
 
     def get_next_hint(self) -> str:
         """Return the first unused hint, or the last one again."""

@@ -99,7 +99,7 @@ INTENT_PATTERNS = {
 COMPILED_PATTERNS = {intent: re.compile(pattern) for intent, pattern in INTENT_PATTERNS.items()}
 HYPOTHETICAL_CUE = re.compile(r"\b(?:if|when|how (?:do|can|should|would))\b")
 ATTEMPT_CUE = re.compile(r"\b(?:i|im|ive|me|my|mine|it|its|that|this|you|your)\b")
-PLEA_CUE = re.compile(r"\b(?:im|ive|me|this|here|ugh|i (?:cant|dont|keep|should))\b")
+HELP_REQUEST_CUE = re.compile(r"\b(?:im|ive|me|this|here|ugh|i (?:cant|dont|keep|should))\b")
 
 
 def classify_intent(words: list[str]) -> Intent:
@@ -116,6 +116,6 @@ def classify_intent(words: list[str]) -> Intent:
         return Intent.MISTAKE
     if content_words & ANSWER_WORDS and ATTEMPT_CUE.search(sentence):
         return Intent.ANSWER
-    if intent is Intent.TOPIC and content_words and PLEA_CUE.search(sentence):
+    if intent is Intent.TOPIC and content_words and HELP_REQUEST_CUE.search(sentence):
         return Intent.STUCK
     return intent

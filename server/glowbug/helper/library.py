@@ -8,6 +8,7 @@ from glowbug.accounts.plans import Plan
 from glowbug.content.schemas.documents import ImageStep, Lesson
 from glowbug.content.schemas.lessons import GlossaryTerm, Question, TextStep
 from glowbug.content.schemas.tasks import SingleTask, Task
+from glowbug.core.words import get_stem
 from glowbug.helper.search_index import SearchIndex
 from glowbug.helper.spelling import SpellingCorrector
 from glowbug.helper.words import list_bigrams, list_content_stems, list_words
@@ -58,6 +59,7 @@ class Library:
     step_index: SearchIndex
     step_phrase_index: SearchIndex
     terms: list[GlossaryTerm]
+    term_keys: list[str]
     term_index: SearchIndex
     steps_by_term_id: dict[str, TheoryStep]
     corrector: SpellingCorrector
@@ -89,10 +91,16 @@ def build_library(lessons: Sequence[tuple[Lesson, Plan]], terms: list[GlossaryTe
         step_index=SearchIndex([list_content_stems(text) for text in step_texts]),
         step_phrase_index=SearchIndex([list_bigrams(list_words(text)) for text in step_texts]),
         terms=terms,
+        term_keys=[build_term_key(list_words(term.term)) for term in terms],
         term_index=SearchIndex([list_content_stems(text) for text in term_texts]),
         steps_by_term_id=steps_by_term_id,
         corrector=SpellingCorrector(list_words(" ".join(step_texts + term_texts + task_texts))),
     )
+
+
+def build_term_key(words: list[str]) -> str:
+    """Equal for "work around", "workaround" and "workarounds"."""
+    return get_stem("".join(words))
 
 
 def _find_term_step(steps: list[TheoryStep], term: GlossaryTerm) -> TheoryStep:

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from glowbug.core.words import get_stem
 from glowbug.helper.intents import Intent, classify_intent
 from glowbug.helper.search_index import QueryTerm
 from glowbug.helper.spelling import SpellingCorrector
@@ -14,7 +15,7 @@ from glowbug.helper.vocabulary import (
     PHRASE_SYNONYMS,
     SYNONYMS_BY_STEM,
 )
-from glowbug.helper.words import STOP_WORDS, list_words, stem_word
+from glowbug.helper.words import STOP_WORDS, list_words
 
 MAX_WORD_COUNT = 80
 
@@ -60,5 +61,5 @@ def parse_question(text: str, corrector: SpellingCorrector) -> ParsedQuestion:
         ignored_words |= INTENT_WORDS if has_topic else CONVERSATION_WORDS
     for pattern, replacement in PHRASE_SYNONYMS.items():
         sentence = re.sub(rf"\b(?:{pattern})\b", replacement, sentence)
-    stems = [stem_word(word) for word in sentence.split() if word not in ignored_words]
+    stems = [get_stem(word) for word in sentence.split() if word not in ignored_words]
     return ParsedQuestion(intent, words, stems)

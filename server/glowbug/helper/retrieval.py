@@ -5,11 +5,12 @@ from dataclasses import dataclass
 
 from glowbug.accounts.plans import Plan
 from glowbug.content.schemas.lessons import GlossaryTerm
-from glowbug.helper.library import Library, LibraryTask, TheoryStep
+from glowbug.core.words import get_stem
+from glowbug.helper.library import Library, LibraryTask, TheoryStep, build_term_key
 from glowbug.helper.questions import ParsedQuestion
 from glowbug.helper.search_index import Match, QueryTerm, SearchIndex
 from glowbug.helper.vocabulary import FILLER_WORDS
-from glowbug.helper.words import STOP_WORDS, list_bigrams, list_content_stems, list_words, stem_word
+from glowbug.helper.words import STOP_WORDS, list_bigrams, list_content_stems
 
 # A question is usually about the lesson on screen.
 CURRENT_LESSON_BOOST = 3.5
@@ -84,8 +85,8 @@ class Retriever:
 
     def find_named_terms(self, question: ParsedQuestion) -> NamedTerms:
         terms_by_key = {
-            _build_key(list_words(term.term)): term
-            for term in self.library.terms
+            key: term
+            for key, term in zip(self.library.term_keys, self.library.terms, strict=True)
             if self._is_open(term.lesson)
         }
         terms_by_id: dict[str, GlossaryTerm] = {}
@@ -94,12 +95,12 @@ class Retriever:
         while start < len(question.words):
             # The longest term wins: "boundary value analysis" before "boundary".
             spans = (question.words[start : start + n] for n in range(MAX_TERM_WORD_COUNT, 0, -1))
-            span = next((span for span in spans if _build_key(span) in terms_by_key), [])
+            span = next((span for span in spans if build_term_key(span) in terms_by_key), [])
             # WHERE is a term, but only in a question that has no other topic.
             if span and (set(span) - STOP_WORDS - FILLER_WORDS or (start and not other_stems)):
-                term = terms_by_key[_build_key(span)]
+                term = terms_by_key[build_term_key(span)]
                 terms_by_id[term.id] = term
-                other_stems -= set(map(stem_word, span))
+                other_stems -= set(map(get_stem, span))
                 template_words.append("TERM")
             else:
                 span = [question.words[start]]
@@ -119,8 +120,10 @@ class Retriever:
 
     def _is_sufficient(self, step: TheoryStep, match: Match) -> bool:
         # One common word in the current lesson is not enough.
-        is_near = step.lesson_id == self.task.lesson_id and match.term_count > 1
-        return match.coverage >= (MIN_COVERAGE_IN_LESSON if is_near else MIN_COVERAGE_ELSEWHERE)
+        is_in_lesson = step.lesson_id == self.task.lesson_id and match.term_count > 1
+        return match.coverage >= (
+            MIN_COVERAGE_IN_LESSON if is_in_lesson else MIN_COVERAGE_ELSEWHERE
+        )
 
     def _get_boost(self, step: TheoryStep) -> float:
         if step.lesson_id == self.task.lesson_id:
@@ -135,8 +138,3 @@ class Retriever:
 def rank_passages(passages: list[str], query: list[QueryTerm]) -> list[str]:
     matches = SearchIndex([list_content_stems(passage) for passage in passages]).search(query)
     return list(dict.fromkeys([*(passages[match.index] for match in matches), *passages]))
-
-
-def _build_key(words: list[str]) -> str:
-    """Equal for "work around", "workaround" and "workarounds"."""
-    return stem_word("".join(words))

@@ -28,29 +28,29 @@ class SearchIndex:
         self._weights_by_stem: dict[str, dict[int, float]] = defaultdict(dict)
         mean_length = sum(map(len, documents)) / max(len(documents), 1) or 1
         for index, stems in enumerate(documents):
-            damping = 1 - LENGTH_NORMALIZATION + LENGTH_NORMALIZATION * len(stems) / mean_length
+            length_factor = (
+                1 - LENGTH_NORMALIZATION + LENGTH_NORMALIZATION * len(stems) / mean_length
+            )
             for stem, count in Counter(stems).items():
-                weight = count * (SATURATION + 1) / (count + SATURATION * damping)
+                weight = count * (SATURATION + 1) / (count + SATURATION * length_factor)
                 self._weights_by_stem[stem][index] = weight
 
     def search(self, query: Sequence[QueryTerm]) -> list[Match]:
         """Return the documents that contain any term of `query`, best first."""
         scores: dict[int, float] = defaultdict(float)
-        covered_rarities: dict[int, float] = defaultdict(float)
+        covered_idfs: dict[int, float] = defaultdict(float)
         term_counts: Counter[int] = Counter()
-        total_rarity = 0.0
+        total_idf = 0.0
         for term in dict.fromkeys(query):
             weights = self._get_weights(term)
-            rarity = math.log(
-                1 + (self._document_count - len(weights) + 0.5) / (len(weights) + 0.5)
-            )
-            total_rarity += rarity
+            idf = math.log(1 + (self._document_count - len(weights) + 0.5) / (len(weights) + 0.5))
+            total_idf += idf
             term_counts.update(weights.keys())
             for index, weight in weights.items():
-                scores[index] += rarity * weight
-                covered_rarities[index] += rarity
+                scores[index] += idf * weight
+                covered_idfs[index] += idf
         matches = [
-            Match(i, score, term_counts[i], covered_rarities[i] / total_rarity)
+            Match(i, score, term_counts[i], covered_idfs[i] / total_idf)
             for i, score in scores.items()
         ]
         return sorted(matches, key=lambda match: -match.score)

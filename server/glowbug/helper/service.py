@@ -73,7 +73,7 @@ async def answer_message(
     async with database.begin_session() as session:
         allowance_row = await allowance.lock_allowance(session, user)
         if not await session.get(StoredExchange, (user.id, request.id)):
-            allowance.spend_message(allowance_row, user)
+            allowance.consume_message(allowance_row, user)
             session.add(_build_exchange(user.id, task_id, request, reply))
         return await read_conversation(session, user, task_id)
 

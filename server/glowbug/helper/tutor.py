@@ -64,7 +64,7 @@ def _answer_topic(context: TaskContext, question: ParsedQuestion) -> Reply | Non
             return _define_terms(context, [term])
         return _give_hint(context, NO_ANSWERS)
     steps = retriever.find_steps(question)
-    # The other words of a plea for help are often about the learner, so a distant match is chance.
+    # A help request often describes the learner, so a match in another lesson is coincidental.
     if question.intent is Intent.STUCK and not named.terms:
         steps = [step for step in steps if step.lesson_id == retriever.task.lesson_id]
     if steps:
@@ -120,11 +120,12 @@ def _define_terms(context: TaskContext, terms: list[GlossaryTerm]) -> Reply:
 def _explain_task(context: TaskContext, *, prefers_example: bool) -> Reply:
     """Quote the most relevant step that has something new to say."""
     query = context.retriever.build_task_query()
-    replies = [
-        _quote_step(context, step, query, prefers_example=prefers_example)
-        for step in context.retriever.find_task_steps()
-    ]
-    return next((reply for reply in replies if not context.was_said(reply.text)), replies[0])
+    steps = context.retriever.find_task_steps()
+    for step in steps:
+        reply = _quote_step(context, step, query, prefers_example=prefers_example)
+        if not context.is_in_history(reply.text):
+            return reply
+    return _quote_step(context, steps[0], query, prefers_example=prefers_example)
 
 
 def _quote_step(

@@ -1,6 +1,6 @@
 """How beginners' wording maps to the courses' wording."""
 
-from glowbug.helper.words import split_words, stem_word
+from glowbug.core.words import get_stem, split_words
 
 EXPANSIONS = {
     "abt": "about",
@@ -211,7 +211,7 @@ SYNONYM_GROUPS = """
 def _index_synonyms() -> dict[str, list[str]]:
     synonyms: dict[str, list[str]] = {}
     for line in SYNONYM_GROUPS.strip().splitlines():
-        stems = [stem_word(word) for word in line.split()]
+        stems = [get_stem(word) for word in line.split()]
         for stem in stems:
             synonyms.setdefault(stem, []).extend(other for other in stems if other != stem)
     return synonyms

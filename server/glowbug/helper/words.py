@@ -1,18 +1,13 @@
 """Words, stems and stop words, for retrieval and for the answer guard."""
 
 import re
-from functools import lru_cache
 from itertools import pairwise
 
-import snowballstemmer
+from glowbug.core.words import get_stem, split_words
 
 WORD = re.compile(r"\d+(?:\.\d+)?|[^\W\d_]+|[<>!]=|(?<=[ `])[<>](?=[ `?]|$)")
 APOSTROPHE = re.compile(r"['\u2019]")
 LINK = re.compile(r"\[([^\]]*)\]\([^)\s]*\)")
-
-
-def split_words(text: str) -> frozenset[str]:
-    return frozenset(text.split())
 
 
 STOP_WORDS = split_words("""
@@ -31,17 +26,10 @@ def list_words(markdown: str) -> list[str]:
     return WORD.findall(text.replace("%", " percent "))
 
 
-@lru_cache(maxsize=50_000)
-def stem_word(word: str) -> str:
-    # A stemmer keeps state between calls, and the index is built in another thread.
-    stem: str = snowballstemmer.stemmer("english").stemWord(word)
-    return stem
-
-
 def list_content_stems(markdown: str) -> list[str]:
-    return [stem_word(word) for word in list_words(markdown) if word not in STOP_WORDS]
+    return [get_stem(word) for word in list_words(markdown) if word not in STOP_WORDS]
 
 
 def list_bigrams(words: list[str]) -> list[str]:
     """Return the pairs of adjacent stems. Stop words stay: "how soon" differs from "how bad"."""
-    return [" ".join(pair) for pair in pairwise(map(stem_word, words))]
+    return [" ".join(pair) for pair in pairwise(map(get_stem, words))]

@@ -53,7 +53,7 @@ class AppleVerifier:
     async def fetch_refresh_token(self, authorization_code: str) -> str | None:
         """A failure does not block the sign-in, and the next sign-in brings a new code."""
         try:
-            response = await self._post(
+            response = await self._post_form(
                 "token", grant_type="authorization_code", code=authorization_code
             )
         except httpx.HTTPError:
@@ -63,9 +63,9 @@ class AppleVerifier:
 
     async def revoke_refresh_token(self, refresh_token: str) -> None:
         """Raises `httpx.HTTPError`. Apple also answers 200 for a token that is already invalid."""
-        await self._post("revoke", token=refresh_token, token_type_hint="refresh_token")
+        await self._post_form("revoke", token=refresh_token, token_type_hint="refresh_token")
 
-    async def _post(self, endpoint: str, **fields: str) -> httpx.Response:
+    async def _post_form(self, endpoint: str, **fields: str) -> httpx.Response:
         credentials = {
             "client_id": self._settings.apple_client_id,
             "client_secret": self._sign_client_secret(),

@@ -1,81 +1,63 @@
-import asyncio
 from datetime import UTC, datetime, timedelta
 
-import pytest
 import time_machine
-from typer.testing import CliRunner
 
-from glowbug.cli import cli
 from glowbug.maintenance import update_expired_plans
 from tests.support.billing import apply_store_event, pull_account, purchase_product, submit_receipt
 
 
-@pytest.fixture
-def run_grant(database_url):
-    async def run(*arguments):
-        # The command starts its own event loop.
-        return await asyncio.to_thread(
-            CliRunner().invoke,
-            cli,
-            ["plans", "grant", *arguments],
-            env={"DATABASE_URL": database_url, "COLUMNS": "200"},
-        )
-
-    return run
-
-
-async def test_grant_reaches_the_account_record(client, run_grant):
-    result = await run_grant("ada@example.com", "pro")
+async def test_grant_reaches_the_account_record(client, run_cli):
+    result = await run_cli("plans", "grant", "ada@example.com", "pro")
 
     assert result.output == "ada@example.com: plan=pro, source=grant, expires=never\n"
     assert (await pull_account(client))["plan"] == "pro"
 
 
-async def test_days_option_sets_the_expiry(user, run_grant):
+async def test_days_option_sets_the_expiry(user, run_cli):
     with time_machine.travel(datetime(2026, 3, 1, tzinfo=UTC), tick=False):
-        result = await run_grant("ada@example.com", "plus", "--days", "30")
+        result = await run_cli("plans", "grant", "ada@example.com", "plus", "--days", "30")
 
     assert "expires=2026-03-31 00:00 UTC" in result.output
 
 
-async def test_email_is_matched_in_any_case(user, run_grant):
-    assert (await run_grant(" Ada@Example.com", "plus")).exit_code == 0
+async def test_email_is_matched_in_any_case(user, run_cli):
+    assert (await run_cli("plans", "grant", " Ada@Example.com", "plus")).exit_code == 0
 
 
-async def test_unknown_email_is_named_in_the_error(database, run_grant):
-    result = await run_grant("nobody@example.com", "plus")
+async def test_unknown_email_is_named_in_the_error(database, run_cli):
+    result = await run_cli("plans", "grant", "nobody@example.com", "plus")
 
     assert result.exit_code == 2
     assert "no account has the email 'nobody@example.com'" in result.output
 
 
-async def test_new_grant_replaces_the_previous_one(client, run_grant):
-    await run_grant("ada@example.com", "pro")
+async def test_new_grant_replaces_the_previous_one(client, run_cli):
+    await run_cli("plans", "grant", "ada@example.com", "pro")
 
-    await run_grant("ada@example.com", "plus")
+    await run_cli("plans", "grant", "ada@example.com", "plus")
 
     assert (await pull_account(client))["plan"] == "plus"
 
 
-async def test_lower_subscription_does_not_lower_a_grant(client, run_grant, fake_store):
-    await run_grant("ada@example.com", "pro")
+async def test_lower_subscription_does_not_lower_a_grant(client, run_cli, fake_store):
+    await run_cli("plans", "grant", "ada@example.com", "pro")
 
     await submit_receipt(client, purchase_product(fake_store, "plus-monthly"))
 
     assert (await pull_account(client))["plan"] == "pro"
 
 
-async def test_removing_a_grant_keeps_the_subscription(client, run_grant, fake_store):
+async def test_removing_a_grant_keeps_the_subscription(client, run_cli, fake_store):
     await submit_receipt(client, purchase_product(fake_store, "plus-monthly"))
-    await run_grant("ada@example.com", "pro")
+    await run_cli("plans", "grant", "ada@example.com", "pro")
 
-    await run_grant("ada@example.com", "free")
+    await run_cli("plans", "grant", "ada@example.com", "free")
 
     assert (await pull_account(client))["plan"] == "plus"
 
 
-async def test_refund_keeps_the_grant(client, run_grant, fake_store):
-    await run_grant("ada@example.com", "plus")
+async def test_refund_keeps_the_grant(client, run_cli, fake_store):
+    await run_cli("plans", "grant", "ada@example.com", "plus")
     await submit_receipt(client, purchase_product(fake_store, "pro-monthly"))
 
     await submit_receipt(client, apply_store_event(fake_store, "refund"))
@@ -83,9 +65,9 @@ async def test_refund_keeps_the_grant(client, run_grant, fake_store):
     assert (await pull_account(client))["plan"] == "plus"
 
 
-async def test_expired_grant_gives_way_to_the_subscription(client, run_grant, fake_store, settings):
+async def test_expired_grant_gives_way_to_the_subscription(client, run_cli, fake_store, settings):
     await submit_receipt(client, purchase_product(fake_store, "plus-monthly"))
-    await run_grant("ada@example.com", "pro", "--days", "1")
+    await run_cli("plans", "grant", "ada@example.com", "pro", "--days", "1")
 
     with time_machine.travel(datetime.now(UTC) + timedelta(days=2)):
         await update_expired_plans(settings)

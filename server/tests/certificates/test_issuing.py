@@ -1,22 +1,7 @@
 import asyncio
 import re
 
-import pytest
-from typer.testing import CliRunner
-
-from glowbug.cli import cli
 from tests.support.sync import pull_data
-
-
-@pytest.fixture
-def run_revoke(database_url):
-    def run(code):
-        # The command starts its own event loop.
-        environment = {"DATABASE_URL": database_url, "COLUMNS": "200"}
-        arguments = ["certificates", "revoke", code]
-        return asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
-
-    return run
 
 
 async def test_mean_at_pass_mark_earns_certificate(finish_lessons, request_certificate):
@@ -83,25 +68,28 @@ async def test_certificate_outlives_a_new_lesson(client, code, content, publish_
     assert (await client.get(f"/v1/certificates/{code}")).json()["status"] == "valid"
 
 
-async def test_revocation_reaches_the_holder(client, code, run_revoke):
-    await run_revoke(code.lower())
+async def test_revocation_reaches_the_holder(client, code, run_cli):
+    await run_cli("certificates", "revoke", code.lower())
 
     assert (await pull_data(client, "certificate"))["basics"]["status"] == "revoked"
 
 
-async def test_revoked_certificate_is_not_reissued(code, run_revoke, request_certificate):
-    await run_revoke(code)
+async def test_revoked_certificate_is_not_reissued(code, run_cli, request_certificate):
+    await run_cli("certificates", "revoke", code)
 
     assert (await request_certificate()).json()["status"] == "revoked"
 
 
-async def test_revoked_certificate_has_no_document(client, code, run_revoke):
-    await run_revoke(code)
+async def test_revoked_certificate_has_no_document(client, code, run_cli):
+    await run_cli("certificates", "revoke", code)
 
     response = await client.get(f"/v1/certificates/{code}/document")
 
     assert response.json()["code"] == "certificate_revoked"
 
 
-async def test_revoking_unknown_code_names_it(database, run_revoke):
-    assert "no certificate has the code 'ABC'" in (await run_revoke("ABC")).output
+async def test_revoking_unknown_code_names_it(database, run_cli):
+    assert (
+        "no certificate has the code 'ABC'"
+        in (await run_cli("certificates", "revoke", "ABC")).output
+    )

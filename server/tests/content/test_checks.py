@@ -1,13 +1,12 @@
-from pathlib import Path
-
 import pytest
 
 from glowbug.content.checks import load_checked_tree
 from tests.support.content import build_options, build_question, build_text_step, list_causes
+from tests.support.repository import CONTENT_DIRECTORY
 
 
 def test_shipped_content_passes():
-    assert load_checked_tree(Path(__file__).parents[3] / "content").active_lessons
+    assert load_checked_tree(CONTENT_DIRECTORY).active_lessons
 
 
 def test_fixture_content_passes(content):

@@ -1,26 +1,15 @@
-import asyncio
 import json
 
-import pytest
 from typer.testing import CliRunner
 
 from glowbug.cli import cli
 from tests.support.content import get_lesson
 
 
-@pytest.fixture
-def run_command(database_url, database):
-    async def run(*arguments):
-        runner = CliRunner(env={"DATABASE_URL": database_url})
-        return await asyncio.to_thread(runner.invoke, cli, ["content", *map(str, arguments)])
-
-    return run
-
-
-async def test_check_prints_counts_as_json(run_command, content):
+async def test_check_prints_counts_as_json(run_cli, content):
     content.add_image_step("intro")
 
-    result = await run_command("check", content.write(), "--json")
+    result = await run_cli("content", "check", content.write(), "--json")
 
     assert json.loads(result.stdout) == {
         "course_count": 2,
@@ -35,11 +24,11 @@ async def test_check_prints_counts_as_json(run_command, content):
     }
 
 
-async def test_check_reports_every_file_in_one_run(run_command, content):
+async def test_check_reports_every_file_in_one_run(run_cli, content):
     content.files["courses/basics/course.yaml"]["pass_mark"] = "most"
     content.get_lesson("tokens")["brief"]["sender"] = "ceo"
 
-    result = await run_command("check", content.write())
+    result = await run_cli("content", "check", content.write())
 
     assert result.exit_code == 1
     assert result.stderr.replace(f"{content.path}/courses/", "").splitlines() == [
@@ -49,33 +38,33 @@ async def test_check_reports_every_file_in_one_run(run_command, content):
     ]
 
 
-async def test_publish_makes_lessons_available(run_command, content, client):
-    await run_command("publish", content.write())
+async def test_publish_makes_lessons_available(run_cli, content, client):
+    await run_cli("content", "publish", content.write())
 
     assert (await get_lesson(client, "intro"))["title"] == "Title of intro"
 
 
-async def test_invalid_content_is_not_published(run_command, content):
+async def test_invalid_content_is_not_published(run_cli, content):
     content.get_lesson("intro")["cards"] = []
 
-    await run_command("publish", content.write())
+    await run_cli("content", "publish", content.write())
 
-    assert (await run_command("releases")).stdout == ""
+    assert (await run_cli("content", "releases")).stdout == ""
 
 
-async def test_releases_marks_target_of_rollback(run_command, content):
-    await run_command("publish", content.write())
+async def test_releases_marks_target_of_rollback(run_cli, content):
+    await run_cli("content", "publish", content.write())
     content.get_lesson("intro")["title"] = "Edited"
-    await run_command("publish", content.write())
+    await run_cli("content", "publish", content.write())
 
-    await run_command("rollback")
+    await run_cli("content", "rollback")
 
-    lines = (await run_command("releases")).stdout.splitlines()
+    lines = (await run_cli("content", "releases")).stdout.splitlines()
     assert [line.endswith("current") for line in lines] == [True, False]
 
 
-async def test_rollback_to_unknown_release_fails(run_command):
-    result = await run_command("rollback", 999999)
+async def test_rollback_to_unknown_release_fails(run_cli):
+    result = await run_cli("content", "rollback", 999999)
 
     assert (result.exit_code, result.stderr) == (1, "Release 999999 does not exist.\n")
 

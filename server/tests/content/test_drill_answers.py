@@ -4,15 +4,14 @@ import re
 import sqlite3
 import subprocess
 from contextlib import closing
-from pathlib import Path
 
 import pytest
 
 from glowbug.content.source.files import load_file
 from glowbug.content.source.tree import CHEAT_SHEET_ADAPTER, DRILL_ADAPTER
 from practice_shop.sql.database import open_copy
+from tests.support.repository import CONTENT_DIRECTORY
 
-CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
 FENCE_PATTERN = re.compile(r"```\w+\n(.*?)```", re.DOTALL)
 NAMED_TABLE_PATTERN = re.compile(r"^`(\w+)`\n\n((?:\|.*\n?)+)", re.MULTILINE)
 

@@ -1,15 +1,13 @@
 """Runs every block in content/ that is marked `run`, and compares it with the next block."""
 
 from dataclasses import dataclass
-from pathlib import Path
 
 import pytest
 import yaml
 
 from glowbug.content.checks.markdown import PARSER
+from tests.support.repository import CONTENT_DIRECTORY
 from tests.support.sandbox import matches_result
-
-CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
 
 
 @dataclass(frozen=True)

@@ -1,21 +1,17 @@
-from pathlib import Path
-
 import pytest
-import yaml
 
 from glowbug.content.checks import load_checked_tree
 from glowbug.content.checks.scenarios import check_scenarios
 from glowbug.content.source.errors import InvalidContentError
-from glowbug.content.source.tree import load_tree
 from practice_shop.defects.registry import SCENARIO_DEFECTS
+from tests.support.repository import CONTENT_DIRECTORY, load_repository_tree, load_yaml
 
-CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
 SCENARIO_NAME = "scenarios/account-forms.yaml"
 
 
 @pytest.fixture
 def scenario(content):
-    content.files[SCENARIO_NAME] = yaml.safe_load((CONTENT_DIRECTORY / SCENARIO_NAME).read_text())
+    content.files[SCENARIO_NAME] = load_yaml(CONTENT_DIRECTORY / SCENARIO_NAME)
     return content.files[SCENARIO_NAME]
 
 
@@ -26,7 +22,7 @@ def get_causes(content):
 
 
 def test_repository_describes_exactly_the_seeded_defects():
-    tree = load_tree(CONTENT_DIRECTORY)
+    tree = load_repository_tree()
 
     assert {file.value.id for file in tree.scenarios} == SCENARIO_DEFECTS.keys()
     assert list(check_scenarios(tree)) == []

@@ -1,18 +1,16 @@
 """Compares the key of each task that is solved in the sandbox with the real response."""
 
-from pathlib import Path
-
 import pytest
-import yaml
 
 from glowbug.content.checks.markdown import PARSER
+from tests.support.repository import CONTENT_DIRECTORY, load_yaml
 
-COURSES_DIRECTORY = Path(__file__).parents[3] / "content" / "courses"
+COURSES_DIRECTORY = CONTENT_DIRECTORY / "courses"
 
 
 def load_task(step_id):
     (path,) = COURSES_DIRECTORY.glob(f"*/*/{step_id.partition('.')[0]}.yaml")
-    steps = yaml.safe_load(path.read_bytes())["steps"]
+    steps = load_yaml(path)["steps"]
     return next(step["task"] for step in steps if step["id"] == step_id)
 
 

@@ -1,10 +1,7 @@
-import asyncio
 from uuid import uuid4
 
 import pytest
-from typer.testing import CliRunner
 
-from glowbug.cli import cli
 from tests.support.helper import ask_helper, get_conversation, send_message
 from tests.support.http import get_error
 
@@ -95,14 +92,12 @@ async def test_passage_comes_only_from_an_open_lesson(
     assert plus_exchange["source"]["stepId"] == "tokens.theory-2"
 
 
-async def test_reported_reply_is_listed_for_the_operator(client, database_url):
+async def test_reported_reply_is_listed_for_the_operator(client, run_cli):
     await ask_helper(client, "Unreported")
     exchange = await ask_helper(client, "Reported")
     await client.put(f"/v1/helper/exchanges/{exchange['id']}/report")
 
-    result = await asyncio.to_thread(
-        CliRunner().invoke, cli, ["helper", "reports"], env={"DATABASE_URL": database_url}
-    )
+    result = await run_cli("helper", "reports")
 
     assert "question='Reported'" in result.output
     assert "Unreported" not in result.output

@@ -3,8 +3,8 @@ import base64
 import pytest
 
 from glowbug.content.schemas.tasks import SingleTask, TypedTask
-from glowbug.helper.evaluation import load_library
 from glowbug.helper.guard import guard_reply, remove_answers
+from tests.support.tutor import load_library
 
 BASE_FIELDS = {
     "prompt": "Which?",
@@ -81,18 +81,20 @@ def find_surviving_leaks(build_leaks, *task_types):
     ]
 
 
-@pytest.mark.parametrize("template", VALUE_LEAKS)
-def test_no_published_answer_survives(template):
+def test_no_published_answer_survives():
     def build_leaks(task):
-        return [template.format(answer) for answer in list_answers(task)]
+        return [
+            template.format(answer) for answer in list_answers(task) for template in VALUE_LEAKS
+        ]
 
     assert find_surviving_leaks(build_leaks, "single", "multi", "gap", "typed") == []
 
 
-@pytest.mark.parametrize("disguise", DISGUISES)
-def test_no_disguised_published_answer_survives(disguise):
+def test_no_disguised_published_answer_survives():
     def build_leaks(task):
-        return [f"Try {disguise(answer)}" for answer in list_answers(task)]
+        return [
+            f"Try {disguise(answer)}" for answer in list_answers(task) for disguise in DISGUISES
+        ]
 
     assert find_surviving_leaks(build_leaks, "single", "multi", "gap", "typed") == []
 

@@ -1,8 +1,8 @@
 import pytest
 
-from glowbug.helper.evaluation import load_library
 from glowbug.helper.guard import remove_answers
 from tests.support.held_out_replies import list_harmless_replies, list_leaks
+from tests.support.tutor import load_library
 
 
 @pytest.fixture(scope="module")

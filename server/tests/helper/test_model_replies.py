@@ -2,9 +2,9 @@ import pytest
 from starlette.responses import PlainTextResponse
 
 from glowbug.helper import replies
-from glowbug.helper.evaluation import load_library
 from glowbug.helper.prompt import describe_task
 from tests.support.helper import ask_helper
+from tests.support.tutor import load_library
 
 pytestmark = pytest.mark.usefixtures("lesson_versions")
 

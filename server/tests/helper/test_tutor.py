@@ -1,14 +1,14 @@
 import json
-from pathlib import Path
 
 import pytest
 
-from glowbug.helper.evaluation import ask_tutor, load_library
 from glowbug.helper.tutor import NOT_COVERED
+from tests.support.repository import REPOSITORY
+from tests.support.tutor import ask_tutor, load_library
 from tests.support.tutor_questions import is_answered_correctly, read_questions
 
 TASK_ID = "boundary-values.delivery-after-discount"
-LOCALE_PATH = Path(__file__).parents[3] / "locales/en/helper.json"
+LOCALE_PATH = REPOSITORY / "locales/en/helper.json"
 
 
 def test_most_beginner_questions_get_the_expected_reply():

@@ -1,5 +1,4 @@
 import json
-from pathlib import Path
 
 import pytest
 from pydantic import TypeAdapter
@@ -7,8 +6,9 @@ from pydantic import TypeAdapter
 from glowbug.content.schemas.tasks import Task
 from glowbug.content.typed_answers import is_typed_answer_accepted
 from glowbug.progress.scoring import calculate_score_pct, check_answer
+from tests.support.repository import REPOSITORY
 
-VECTOR_DIRECTORY = Path(__file__).parents[3] / "tests" / "vectors"
+VECTOR_DIRECTORY = REPOSITORY / "tests" / "vectors"
 
 
 def load_vectors(name):

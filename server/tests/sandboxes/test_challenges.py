@@ -2,7 +2,6 @@
 
 import asyncio
 import shutil
-from pathlib import Path
 
 import pytest
 
@@ -12,9 +11,10 @@ from glowbug.content.release.build import build_release
 from glowbug.content.source.files import load_file
 from glowbug.content.source.tree import SANDBOX_ADAPTER
 from tests.support.content import ContentDirectory
+from tests.support.repository import CONTENT_DIRECTORY
 from tests.support.sandbox import LANGUAGES_BY_PROTOCOL
 
-SANDBOX_DIRECTORY = Path(__file__).parents[3] / "content" / "sandboxes"
+SANDBOX_DIRECTORY = CONTENT_DIRECTORY / "sandboxes"
 MAX_POLL_COUNT = 50
 POLL_INTERVAL_SECONDS = 0.1
 SOURCES = {

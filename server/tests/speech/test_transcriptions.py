@@ -22,7 +22,7 @@ async def upload_recording(client, recording):
     return await client.post("/v1/transcriptions", files={"recording": ("a.m4a", recording)})
 
 
-async def transcribe(client, recording):
+async def request_transcript(client, recording):
     """The in-process transport returns after the background task has finished."""
     response = await upload_recording(client, recording)
     assert response.status_code == 202, response.text
@@ -41,7 +41,7 @@ async def test_anonymous_caller_is_refused(anonymous_client):
 
 
 async def test_built_in_recognizer_transcribes_m4a_speech(client):
-    transcription = await transcribe(client, SPEECH)
+    transcription = await request_transcript(client, SPEECH)
 
     assert transcription["text"].startswith("What is the difference between a test case")
 
@@ -56,7 +56,7 @@ async def test_built_in_recognizer_transcribes_m4a_speech(client):
     ],
 )
 async def test_unusable_recording_names_the_cause(client, recording, error_code):
-    assert (await transcribe(client, recording))["errorCode"] == error_code
+    assert (await request_transcript(client, recording))["errorCode"] == error_code
 
 
 async def test_upload_over_five_megabytes_is_refused(client):
@@ -66,7 +66,7 @@ async def test_upload_over_five_megabytes_is_refused(client):
 
 
 async def test_configured_server_transcribes_a_wav_file(client, speech_server):
-    transcription = await transcribe(client, SPEECH)
+    transcription = await request_transcript(client, SPEECH)
 
     [request] = speech_server.requests
     assert request.url.path == "/v1/audio/transcriptions"
@@ -77,25 +77,25 @@ async def test_configured_server_transcribes_a_wav_file(client, speech_server):
 async def test_blank_audio_marker_counts_as_silence(client, speech_server):
     speech_server.response = JSONResponse({"text": " [BLANK_AUDIO]\n"})
 
-    assert (await transcribe(client, SPEECH))["errorCode"] == "recording_silent"
+    assert (await request_transcript(client, SPEECH))["errorCode"] == "recording_silent"
 
 
 async def test_failing_server_falls_back_to_built_in_recognizer(client, speech_server):
     speech_server.response = PlainTextResponse("Loading model", 503)
 
-    assert "test case" in (await transcribe(client, SPEECH))["text"]
+    assert "test case" in (await request_transcript(client, SPEECH))["text"]
 
 
 async def test_recording_is_deleted(client, speech_server, tmp_path, monkeypatch):
     monkeypatch.setattr(tempfile, "tempdir", str(tmp_path))
 
-    await transcribe(client, SPEECH)
+    await request_transcript(client, SPEECH)
 
     assert list(tmp_path.iterdir()) == []
 
 
 async def test_other_account_cannot_read_a_transcript(client, other_client, speech_server):
-    transcription = await transcribe(client, SPEECH)
+    transcription = await request_transcript(client, SPEECH)
 
     response = await other_client.get(f"/v1/transcriptions/{transcription['id']}")
 
@@ -113,7 +113,7 @@ async def test_job_of_a_stopped_worker_is_reported_as_failed(client, database, u
 
 
 async def test_expired_transcript_is_deleted(client, database, speech_server):
-    transcription = await transcribe(client, SPEECH)
+    transcription = await request_transcript(client, SPEECH)
 
     with time_machine.travel(datetime.now(UTC) + timedelta(minutes=11)):
         async with database.begin_session() as session:

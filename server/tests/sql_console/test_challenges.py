@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.lesson_sql import REPOSITORY, load_yaml
+from tests.support.repository import REPOSITORY, load_yaml
 from tests.support.sql_console import get_last_rows, run_sql
 
 SANDBOX = load_yaml(REPOSITORY / "content/sandboxes/sql.yaml")
@@ -16,7 +16,7 @@ async def _publish_sandbox(content, publish_content):
     await publish_content()
 
 
-async def solve(client, script, scenario_id=None):
+async def list_solved_ids(client, script, scenario_id=None):
     run = await run_sql(client, script, scenario_id)
     assert run["error"] is None
     return run["completedChallengeIds"]
@@ -29,23 +29,25 @@ async def list_completed_ids(client):
 
 @each_challenge
 async def test_solution_completes_only_its_challenge(client, challenge):
-    assert await solve(client, challenge["solution"][0]) == [challenge["id"]]
+    assert await list_solved_ids(client, challenge["solution"][0]) == [challenge["id"]]
 
 
 @each_challenge
 async def test_counterexample_completes_nothing(client, challenge):
-    assert await solve(client, challenge["counterexample"][0]) == []
+    assert await list_solved_ids(client, challenge["counterexample"][0]) == []
 
 
 @each_challenge
 async def test_goal_rows_as_literals_complete_nothing(client, challenge):
     rows = ", ".join(f"({', '.join(map(repr, row))})" for row in challenge["goal"]["rows"])
 
-    assert await solve(client, f"VALUES {rows}") == []
+    assert await list_solved_ids(client, f"VALUES {rows}") == []
 
 
 async def test_filter_on_the_ids_of_the_goal_rows_completes_nothing(client):
-    assert await solve(client, "SELECT id FROM orders WHERE id IN (5932, 5937, 5944)") == []
+    assert (
+        await list_solved_ids(client, "SELECT id FROM orders WHERE id IN (5932, 5937, 5944)") == []
+    )
 
 
 async def test_other_query_with_a_value_from_the_prompt_completes_the_challenge(client):
@@ -54,7 +56,7 @@ async def test_other_query_with_a_value_from_the_prompt_completes_the_challenge(
         FROM order_items JOIN products ON id = product_id WHERE name = 'Bed socks'
     """
 
-    assert await solve(client, script) == ["sql-units-ordered"]
+    assert await list_solved_ids(client, script) == ["sql-units-ordered"]
 
 
 async def test_every_example_returns_rows(client):
@@ -68,25 +70,31 @@ async def test_every_example_returns_rows(client):
 async def test_extra_columns_and_row_order_are_ignored(client):
     script = "SELECT * FROM products WHERE stock = 0 ORDER BY id DESC"
 
-    assert await solve(client, script) == ["sql-sold-out"]
+    assert await list_solved_ids(client, script) == ["sql-sold-out"]
 
 
 async def test_completion_is_listed_for_its_account_only(client, other_client):
-    await solve(client, SOLD_OUT_QUERY)
+    await list_solved_ids(client, SOLD_OUT_QUERY)
 
     assert await list_completed_ids(client) == ["sql-sold-out"]
     assert await list_completed_ids(other_client) == []
 
 
 async def test_repeated_solution_is_not_announced_again(client):
-    await solve(client, SOLD_OUT_QUERY)
+    await list_solved_ids(client, SOLD_OUT_QUERY)
 
-    assert await solve(client, SOLD_OUT_QUERY) == []
+    assert await list_solved_ids(client, SOLD_OUT_QUERY) == []
 
 
 async def test_rows_of_changed_data_complete_nothing(client):
-    assert await solve(client, f"UPDATE products SET price_cents = 1; {SOLD_OUT_QUERY}") == []
+    assert (
+        await list_solved_ids(client, f"UPDATE products SET price_cents = 1; {SOLD_OUT_QUERY}")
+        == []
+    )
 
 
 async def test_scenario_data_completes_nothing(client):
-    assert await solve(client, "SELECT name FROM products WHERE stock <= 0", "data-audit") == []
+    assert (
+        await list_solved_ids(client, "SELECT name FROM products WHERE stock <= 0", "data-audit")
+        == []
+    )

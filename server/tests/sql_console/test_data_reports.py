@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.lesson_sql import REPOSITORY, load_yaml
+from tests.support.repository import REPOSITORY, load_yaml
 from tests.support.sql_console import run_sql
 
 SCENARIO = load_yaml(REPOSITORY / "content/scenarios/data-audit.yaml")

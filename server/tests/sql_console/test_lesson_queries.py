@@ -14,12 +14,12 @@ from practice_shop.sql.schema import metadata
 from practice_shop.sql.script import split_script
 from tests.support.lesson_sql import (
     LESSON_PATHS,
-    REPOSITORY,
     fill_gaps,
     list_shown_scripts,
     load_steps,
     normalize_rows,
 )
+from tests.support.repository import REPOSITORY
 
 STEPS = load_steps(LESSON_PATHS)
 TASKS = {step["id"]: step["task"] for step in STEPS if "task" in step}

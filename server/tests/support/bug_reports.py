@@ -2,14 +2,13 @@
 
 from pathlib import Path
 
-from glowbug.content.source.tree import load_tree
 from glowbug.practice.review.reviewer import review_report
 from glowbug.practice.schemas import ReportText
+from tests.support.repository import load_repository_tree
 
-CONTENT_DIRECTORY = Path(__file__).parents[3] / "content"
 TUNING_PATH = Path(__file__).parents[1] / "practice/tuning_reports.txt"
 HELD_OUT_PATH = TUNING_PATH.with_name("held_out_reports.txt")
-SCENARIOS = {file.value.id: file.value for file in load_tree(CONTENT_DIRECTORY).scenarios}
+SCENARIOS = {file.value.id: file.value for file in load_repository_tree().scenarios}
 SCENARIOS_BY_DEFECT = {defect.id: item for item in SCENARIOS.values() for defect in item.defects}
 
 

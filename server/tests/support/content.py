@@ -4,8 +4,6 @@ The course `basics` is free and has the lessons `intro` and `reports`. The cours
 `methods` and `statuses`, which are free, and `tokens`, which requires Plus.
 """
 
-from pathlib import Path
-
 import yaml
 from PIL import Image
 
@@ -13,8 +11,8 @@ from glowbug.content.checks import load_checked_tree
 from glowbug.content.publishing import publish_release
 from glowbug.content.release.build import build_release
 from glowbug.content.source.errors import InvalidContentError
+from tests.support.repository import CONTENT_DIRECTORY, load_yaml
 
-REPOSITORY_CONTENT = Path(__file__).parents[3] / "content"
 # What a file of the repository can refer to in the test content.
 TEST_REFERENCES = {"lesson": "intro", "sender": "support"}
 
@@ -85,11 +83,6 @@ def build_lesson(lesson_id):
     }
 
 
-def load_repository_file(name):
-    """Return a file of content/, with every scalar as text."""
-    return yaml.load((REPOSITORY_CONTENT / name).read_text("utf-8"), yaml.CBaseLoader)
-
-
 def replace_references(node):
     if isinstance(node, list):
         return [replace_references(item) for item in node]
@@ -147,7 +140,7 @@ class ContentDirectory:
 
     def add_repository_files(self, *names):
         for name in names:
-            self.files[name] = replace_references(load_repository_file(name))
+            self.files[name] = replace_references(load_yaml(CONTENT_DIRECTORY / name))
 
     def get_lesson_name(self, lesson_id):
         return next(name for name in self.files if name.endswith(f"/{lesson_id}.yaml"))

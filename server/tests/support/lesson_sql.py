@@ -2,13 +2,10 @@
 
 import re
 from dataclasses import dataclass
-from pathlib import Path
-
-import yaml
 
 from glowbug.content.checks.markdown import PARSER
+from tests.support.repository import REPOSITORY, load_yaml
 
-REPOSITORY = Path(__file__).parents[3]
 LESSON_PATHS = sorted(
     path
     for path in REPOSITORY.glob("content/courses/*/*/*.yaml")
@@ -61,10 +58,6 @@ def list_shown_scripts(markdown):
         else:
             scripts.append(ShownScript(token.content))
     return scripts
-
-
-def load_yaml(path):
-    return yaml.load(path.read_bytes(), yaml.CBaseLoader)
 
 
 def load_steps(paths):

@@ -3,7 +3,7 @@
 import csv
 from pathlib import Path
 
-from glowbug.helper.evaluation import ask_tutor, load_library
+from tests.support.tutor import ask_tutor, load_library
 
 TUNING_PATH = Path(__file__).parents[1] / "helper/questions.tsv"
 HELD_OUT_PATH = TUNING_PATH.with_name("held_out_questions.tsv")

@@ -18,6 +18,7 @@ from glowbug.content.schemas.tasks import (
     Task,
     TypedTask,
 )
+from glowbug.core.words import split_words
 from glowbug.helper.guard.mentions import (
     ReplyTokens,
     has_inflection,
@@ -29,7 +30,6 @@ from glowbug.helper.guard.mentions import (
 from glowbug.helper.guard.sentences import Sentence, join_sentences, split_sentences
 from glowbug.helper.guard.tokens import normalize_text, rejoin_words, remove_markup, tokenize
 from glowbug.helper.guard.verdicts import ANY_TASK_VERDICT, POSITION, SEQUENCE
-from glowbug.helper.words import split_words
 
 QUOTED_WORD_COUNT = 5
 MAX_SHORT_NUMBER_LENGTH = 2

@@ -2,12 +2,13 @@
 
 import base64
 import codecs
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache
 
+from glowbug.core.words import get_stem, split_words
 from glowbug.helper.guard.tokens import Token, tokenize
-from glowbug.helper.words import STOP_WORDS, list_content_stems, split_words, stem_word
+from glowbug.helper.words import STOP_WORDS, list_content_stems
 
 ARTICLES = {"a", "an", "the"}
 MIN_PARAPHRASE_STEM_COUNT = 3
@@ -47,10 +48,16 @@ class ReplyTokens:
     task_stems: frozenset[str]
     """The words of the task's prompt and gap text."""
 
+    @cached_property
+    def _joined_values(self) -> str:
+        return _join_values(self.tokens)
+
     def find_spans(self, phrase: str) -> Iterator[range]:
         """Yield the token ranges that spell `phrase`, however it is spaced."""
+        expected = _join_phrase(phrase)
+        if expected not in self._joined_values:
+            return
         phrase_tokens = strip_article(phrase)
-        expected = "".join(token.value.replace(".", "") for token in phrase_tokens)
         for start, token in enumerate(self.tokens):
             if token.value[0] != expected[:1]:
                 continue
@@ -107,12 +114,12 @@ class ReplyTokens:
             is_pronoun = span.start > 0 and self.tokens[span.start - 1].value in PRONOUN_QUALIFIERS
             return not is_pronoun and (following is None or following in PREDICATE_WORDS)
         if previous in NUMBER_QUALIFIERS and self.tokens[span.start - 2].value != "other":
-            return stem_word(previous) in self.task_stems
+            return get_stem(previous) in self.task_stems
         if following is None or following in PREDICATE_WORDS or previous in DIRECTING_WORDS:
             return True
         next_words = [item.value for item in self.tokens[span.stop : span.stop + 2]]
         plurals = [word for word in next_words if word.endswith("s") and word not in STOP_WORDS]
-        return not plurals or stem_word(plurals[0]) in self.task_stems
+        return not plurals or get_stem(plurals[0]) in self.task_stems
 
     def _get_previous_word(self, index: int) -> str | None:
         """Return the word before `index` in its clause, skipping an article."""
@@ -120,6 +127,15 @@ class ReplyTokens:
             return None
         previous = self.tokens[index - 1].value
         return self._get_previous_word(index - 1) if previous in ARTICLES else previous
+
+
+def _join_values(tokens: Iterable[Token]) -> str:
+    return "".join(token.value for token in tokens).replace(".", "")
+
+
+@lru_cache(maxsize=4096)
+def _join_phrase(phrase: str) -> str:
+    return _join_values(strip_article(phrase))
 
 
 def strip_article(phrase: str) -> tuple[Token, ...]:
@@ -140,7 +156,7 @@ def is_paraphrase(phrase: str, sentence: str) -> bool:
 
 
 def has_inflection(word: str, sentence: str) -> bool:
-    return stem_word(word.lower()) in list_stems(sentence)
+    return get_stem(word.lower()) in list_stems(sentence)
 
 
 @lru_cache(maxsize=4096)

@@ -3,13 +3,13 @@
 import re
 
 from glowbug.content.schemas.scenarios import ModelReport
+from glowbug.core.words import get_stem
 from glowbug.practice.review import vocabulary
 from glowbug.practice.review.text import (
     LIST_MARKER,
     SENTENCE_END,
     extract_content_words,
     extract_words,
-    get_stem,
     get_stems,
 )
 from glowbug.practice.schemas import Feedback, ReportText, ResultNote, StepsNote, TitleNote

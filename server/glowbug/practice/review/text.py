@@ -4,15 +4,13 @@ import re
 import unicodedata
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
-from functools import lru_cache
 
-import snowballstemmer
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
+from glowbug.core.words import get_stem
 from glowbug.practice.review import vocabulary
 
-STEM_CACHE_SIZE = 20_000
 MIN_CORRECTED_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 7
 
@@ -37,13 +35,6 @@ class Token:
 
 
 Clause = list[Token]
-
-
-@lru_cache(maxsize=STEM_CACHE_SIZE)
-def get_stem(word: str) -> str:
-    # A stemmer holds its input as state, so threads cannot share one.
-    stem: str = snowballstemmer.stemmer("english").stemWord(word)
-    return stem
 
 
 def get_stems(words: Iterable[str]) -> frozenset[str]:

@@ -1,9 +1,6 @@
 """The English that the matcher knows. Words that concern one defect belong in its signature."""
 
-
-def split_words(text: str) -> frozenset[str]:
-    return frozenset(text.split())
-
+from glowbug.core.words import split_words
 
 ARTICLES = split_words("a an the")
 FUNCTION_WORDS = ARTICLES | split_words("""
