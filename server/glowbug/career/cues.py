@@ -11,18 +11,13 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from glowbug.career.vocabulary import RESPELLINGS, SYNONYMS
-<<<<<<< Updated upstream
+from glowbug.core.words import get_stem
 from glowbug.practice.review.text import (
     SENTENCE_END,
     extract_words,
-    get_stem,
     get_stems,
     normalize_text,
 )
-=======
-from glowbug.core.words import get_stem
-from glowbug.practice.review.text import extract_words, get_stems
->>>>>>> Stashed changes
 
 SPEECH_WORD_DISTANCE = 7
 WRITING_WORD_DISTANCE = 2

@@ -1,10 +1,7 @@
 """The English that all cues share. Words that concern one question belong in its cues."""
 
-<<<<<<< Updated upstream
-from glowbug.practice.review.vocabulary import FUNCTION_WORDS, split_words
-=======
 from glowbug.core.words import split_words
->>>>>>> Stashed changes
+from glowbug.practice.review.vocabulary import FUNCTION_WORDS
 
 # Words that only a sentence needs. "and", "not" and "before" also occur in a list of terms.
 GRAMMAR_WORDS = split_words("""
