@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useLessonProgress, useProgressActions } from "@/hooks/use-progress";
+import { useAccountScope } from "@/hooks/data-provider";
+import { useProgressActions } from "@/hooks/use-progress";
+import { useRecordSelector } from "@/hooks/use-records";
 import { useSaveQueue } from "@/hooks/use-save-queue";
 import { useToday } from "@/hooks/use-today";
 import type { Lesson, Step } from "@/lib/content/types";
@@ -44,10 +46,18 @@ export interface LessonSession {
 /** One visit to a lesson. Its position is local state, so a sync never moves the learner. */
 export function useLessonSession(options: LessonSessionOptions): LessonSession {
   const { lesson, initialStepId, practiceTaskIds, onFinish } = options;
-  const progress = useLessonProgress(lesson.id);
+  const { records } = useAccountScope();
   const actions = useProgressActions();
   const today = useToday();
-  const { status, enqueueSave, retrySaves } = useSaveQueue();
+  // Read once, so that a stored answer does not render the lesson a second time.
+  const [progress] = useState(() => records.state.getState().records.lessonProgress[lesson.id]);
+  const canRetake = useRecordSelector(({ lessonProgress }) =>
+    canRetakeLesson(lessonProgress[lesson.id], today),
+  );
+  const bestScorePct = useRecordSelector(
+    ({ lessonProgress }) => lessonProgress[lesson.id]?.scorePct ?? 0,
+  );
+  const { hasFailed, enqueueSave, retrySaves } = useSaveQueue();
 
   const steps = lesson.steps.filter(
     (step) => isTheoryStep(step) || (practiceTaskIds?.includes(step.id) ?? true),
@@ -57,7 +67,7 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
 
   const [seed] = useState(today);
   const [isScored, setIsScored] = useState(!progress?.finishedOn);
-  const [isFinishing, setIsFinishing] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
   const [stepIndex, setStepIndex] = useState(() => {
     if (practiceTaskIds) return firstTaskIndex;
     if (!isScored) return Math.max(initialIndex, firstTaskIndex - 1);
@@ -73,12 +83,12 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
 
   const finishSession = useEffectEvent(onFinish);
   useEffect(() => {
-    if (isFinishing && status === "saved") finishSession();
-  }, [isFinishing, status]);
+    if (isFinished) finishSession();
+  }, [isFinished]);
 
   function openStep(index: number, isSaved = isScored): void {
     const step = steps[index];
-    if (!step) return setIsFinishing(true);
+    if (!step) return enqueueSave(async () => setIsFinished(true));
     setStepIndex(index);
     setFocusedStepId(step.id);
     if (isSaved) enqueueSave(() => actions.saveStep(lesson, step.id));
@@ -100,10 +110,10 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     position: stepIndex + 1 - uncountedStepCount,
     total: steps.length - uncountedStepCount,
     isScored,
-    canRetake: canRetakeLesson(progress, today),
-    bestScorePct: progress?.scorePct ?? 0,
+    canRetake,
+    bestScorePct,
     seed,
-    hasSaveFailed: status === "failed",
+    hasSaveFailed: hasFailed,
     advance: () => openStep(nextIndex),
     skipToTasks: () => openStep(firstTaskIndex),
     startRetake,

@@ -11,6 +11,12 @@ export function useNotes(): Note[] {
   return useMemo(() => listNotes(notesById), [notesById]);
 }
 
+/** The notes on one step, most recently edited first. */
+export function useStepNotes(stepId: string): Note[] {
+  const notesById = useRecords("note");
+  return useMemo(() => listNotes(notesById, stepId), [notesById, stepId]);
+}
+
 export function useNoteActions(): NoteActions {
   return useAccountScope().notes;
 }

@@ -6,7 +6,8 @@ import { StorageError } from "@/lib/storage/storage-error";
 type Save = () => Promise<unknown>;
 
 export interface SaveQueue {
-  status: "saved" | "saving" | "failed";
+  /** Whether a save failed and waits for `retrySaves` or for the next save. */
+  hasFailed: boolean;
   enqueueSave: (save: Save) => void;
   retrySaves: () => void;
 }
@@ -16,27 +17,26 @@ export function useSaveQueue(): SaveQueue {
   const { reportError } = useServices();
   const savesRef = useRef<Save[]>([]);
   const isRunningRef = useRef(false);
-  const [status, setStatus] = useState<SaveQueue["status"]>("saved");
+  const [hasFailed, setHasFailed] = useState(false);
 
   async function runSaves(): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setStatus((previous) => (previous === "failed" ? previous : "saving"));
     try {
       for (let save = savesRef.current[0]; save; save = savesRef.current[0]) {
         await save();
         savesRef.current.shift();
       }
-      setStatus("saved");
+      setHasFailed(false);
     } catch (error) {
       if (!(error instanceof StorageError)) reportError(error);
-      setStatus("failed");
+      setHasFailed(true);
     }
     isRunningRef.current = false;
   }
 
   return {
-    status,
+    hasFailed,
     enqueueSave: (save) => {
       savesRef.current.push(save);
       void runSaves();

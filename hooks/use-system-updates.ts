@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useMemo } from "react";
+import { useDeferredValue, useEffect, useEffectEvent, useMemo } from "react";
 
 import { useActiveCards } from "@/hooks/use-cards";
 import { useCatalog } from "@/hooks/use-catalog";
@@ -22,7 +22,7 @@ function useSendOnChange<Value>(value: Value | undefined, send: (value: Value) =
   const sendValue = useEffectEvent(() => {
     if (value !== undefined) send(value).catch(services.reportError);
   });
-  const valueJson = JSON.stringify(value);
+  const valueJson = useMemo(() => JSON.stringify(value), [value]);
   useEffect(() => {
     sendValue();
     return services.subscribeToForeground(() => sendValue());
@@ -33,25 +33,26 @@ function useSendOnChange<Value>(value: Value | undefined, send: (value: Value) =
 export function useSystemUpdates(): void {
   const services = useServices();
   const queryClient = useQueryClient();
-  const catalog = useCatalog();
-  const progressByLessonId = useAllLessonProgress();
+  const catalogResult = useCatalog();
+  const catalog = catalogResult.status === "ready" ? catalogResult.catalog : undefined;
   const plan = usePlan();
-  const activityDates = useActivityDates();
-  const cards = useActiveCards();
   const today = useToday();
   const settings = useReminder()?.settings;
+  // Deferred, so that an answer's feedback is painted before 30 days of texts are rebuilt.
+  const progressByLessonId = useDeferredValue(useAllLessonProgress());
+  const activityDates = useDeferredValue(useActivityDates());
+  const cards = useDeferredValue(useActiveCards());
 
-  const days = useMemo(
-    () => forecastDays(activityDates, cards, today),
-    [activityDates, cards, today],
-  );
-  const lesson =
-    catalog.status === "ready"
-      ? buildWidgetLesson(catalog.catalog, progressByLessonId, plan)
-      : undefined;
-  const snapshot = lesson && buildWidgetSnapshot(lesson, days);
-  const reminders =
-    lesson && settings && (settings.isEnabled ? buildReminders(settings.time, lesson, days) : []);
+  const { snapshot, reminders } = useMemo(() => {
+    if (!catalog) return {};
+    const days = forecastDays(activityDates, cards, today);
+    const lesson = buildWidgetLesson(catalog, progressByLessonId, plan);
+    return {
+      snapshot: buildWidgetSnapshot(lesson, days),
+      reminders:
+        settings && (settings.isEnabled ? buildReminders(settings.time, lesson, days) : []),
+    };
+  }, [catalog, progressByLessonId, plan, activityDates, cards, today, settings]);
 
   useSendOnChange(snapshot, services.widgetPublisher.publish);
   useSendOnChange(reminders, services.reminderScheduler.replaceAll);

@@ -53,7 +53,7 @@ function Round({ drill, contentVersion, seed, onRestart }: RoundProps) {
   return (
     <Screen>
       <LessonHeader position={Math.min(index + 1, taskCount)} total={taskCount} />
-      {saves.status === "failed" && <SaveFailure onRetry={saves.retrySaves} />}
+      {saves.hasFailed && <SaveFailure onRetry={saves.retrySaves} />}
       {round.status === "playing" ? (
         <TaskPlayer
           key={index}

@@ -49,7 +49,7 @@ function ItemPlayer({ item, isLast, onCheck, onNext }: ItemPlayerProps) {
 function Quiz({ items }: { items: QuizItem[] }) {
   const { t } = useTranslation("review");
   const { review } = useAccountScope();
-  const { status, enqueueSave, retrySaves } = useSaveQueue();
+  const { hasFailed, enqueueSave, retrySaves } = useSaveQueue();
   const [itemIndex, setItemIndex] = useState(0);
   const [firstResults, setFirstResults] = useState<Record<string, boolean>>({});
   const item = items[itemIndex];
@@ -63,7 +63,7 @@ function Quiz({ items }: { items: QuizItem[] }) {
   return (
     <Screen>
       <LessonHeader position={Math.min(itemIndex + 1, items.length)} total={items.length} />
-      {status === "failed" && <SaveFailure onRetry={retrySaves} />}
+      {hasFailed && <SaveFailure onRetry={retrySaves} />}
       {item ? (
         <ItemPlayer
           key={item.id}

@@ -64,7 +64,7 @@ export function GamePlayer({ initialGame }: { initialGame: DatedGame }) {
           )
         }
       />
-      {saves.status === "failed" && <SaveFailure onRetry={saves.retrySaves} />}
+      {saves.hasFailed && <SaveFailure onRetry={saves.retrySaves} />}
       {isResultShown ? (
         <GameResultView result={createResult({ date, game })} />
       ) : (

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,7 +8,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Lesson } from "@/lib/content/types";
 
-export function BriefCard({ brief }: { brief: Lesson["brief"] }) {
+export const BriefCard = memo(function BriefCard({ brief }: { brief: Lesson["brief"] }) {
   const { t } = useTranslation("lesson");
   const { time, sender, message } = brief;
   return (
@@ -33,4 +34,4 @@ export function BriefCard({ brief }: { brief: Lesson["brief"] }) {
       </View>
     </GradientCard>
   );
-}
+});

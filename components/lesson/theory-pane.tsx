@@ -3,10 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View, type LayoutChangeEvent } from "react-native";
 
 import { BriefCard } from "@/components/lesson/brief-card";
-import { LessonImage } from "@/components/lesson/lesson-image";
 import { TheoryActions } from "@/components/lesson/theory-actions";
-import { Markdown } from "@/components/markdown/markdown";
-import { NoteButton } from "@/components/notes/note-button";
+import { TheoryStepView } from "@/components/lesson/theory-step-view";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
@@ -66,16 +64,7 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
             className={index === 0 ? "gap-3" : "gap-3 border-t border-border pt-5"}
             onLayout={(event) => handleStepLayout(step, event)}
           >
-            <View className="flex-row items-start">
-              <Text variant="heading" className="flex-1">
-                {step.title}
-              </Text>
-              <View className="-my-2.5 -mr-2.5">
-                <NoteButton lessonId={lesson.id} stepId={step.id} stepTitle={step.title} />
-              </View>
-            </View>
-            <Markdown isRunnable>{step.body}</Markdown>
-            {step.kind === "image" && <LessonImage image={step.image} />}
+            <TheoryStepView lessonId={lesson.id} step={step} />
           </View>
         ))}
         {isSkipOffered && hasUnopenedTheory && (

@@ -2,6 +2,7 @@ import { Fragment, type ReactNode } from "react";
 import { Text as NativeText } from "react-native";
 import MarkdownDisplay, { type ASTNode, type RenderRules } from "react-native-markdown-display";
 
+import { createRenderer } from "@/components/markdown/create-renderer";
 import { TermLink } from "@/components/markdown/term-link";
 import { Text, type TextProps } from "@/components/ui/text";
 import { inlineParser } from "@/lib/markdown/parsers";
@@ -42,18 +43,18 @@ export function createMarkRules(codeClassName: string): RenderRules {
   };
 }
 
-const RULES: RenderRules = {
+const RENDERER = createRenderer({
   ...createMarkRules("bg-link/12"),
   body: renderChildren,
   textgroup: renderChildren,
   paragraph: (node, children) => renderChildren(node, [node.index > 0 && "\n\n", ...children]),
-};
+});
 
 /** One `Text` with bold, code and glossary terms: for prompts, options and explanations. */
 export function InlineMarkdown({ children, ...props }: TextProps & { children: string }) {
   return (
     <Text {...props}>
-      <MarkdownDisplay markdownit={inlineParser} rules={RULES}>
+      <MarkdownDisplay markdownit={inlineParser} renderer={RENDERER}>
         {children}
       </MarkdownDisplay>
     </Text>

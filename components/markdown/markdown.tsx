@@ -3,6 +3,7 @@ import { View } from "react-native";
 import MarkdownDisplay, { type ASTNode, type RenderRules } from "react-native-markdown-display";
 
 import { CodeBlock } from "@/components/markdown/code-block";
+import { createRenderer } from "@/components/markdown/create-renderer";
 import { createMarkRules, renderChildren } from "@/components/markdown/inline-markdown";
 import { isFailingNode, Table, TableCell, TableRow } from "@/components/markdown/table";
 import { RunnableBlock } from "@/components/sandbox/runnable-block";
@@ -87,7 +88,8 @@ const RULES: RenderRules = {
   td: renderCell,
 };
 
-const RUNNABLE_RULES: RenderRules = {
+const RENDERER = createRenderer(RULES);
+const RUNNABLE_RENDERER = createRenderer({
   ...RULES,
   fence: (node, _children, ancestors) => (
     <RunnableBlock
@@ -96,7 +98,7 @@ const RUNNABLE_RULES: RenderRules = {
       precedingFences={listPrecedingFences(ancestors.at(-1) ?? node, node)}
     />
   ),
-};
+});
 
 interface MarkdownProps {
   children: string;
@@ -107,7 +109,7 @@ interface MarkdownProps {
 /** Paragraphs, lists, quotes, tables and highlighted code. */
 export function Markdown({ children, isRunnable = false }: MarkdownProps) {
   return (
-    <MarkdownDisplay markdownit={blockParser} rules={isRunnable ? RUNNABLE_RULES : RULES}>
+    <MarkdownDisplay markdownit={blockParser} renderer={isRunnable ? RUNNABLE_RENDERER : RENDERER}>
       {children}
     </MarkdownDisplay>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { NoteSheet } from "@/components/notes/note-sheet";
 import { IconButton } from "@/components/ui/icon-button";
-import { useNoteActions, useNotes } from "@/hooks/use-notes";
+import { useNoteActions, useStepNotes } from "@/hooks/use-notes";
 import type { NoteDraft } from "@/lib/notes/note-actions";
 import type { StepReference } from "@/lib/notes/notes";
 
@@ -11,7 +11,7 @@ import type { StepReference } from "@/lib/notes/notes";
 export function NoteButton({ stepTitle, ...step }: StepReference & { stepTitle: string }) {
   const { t } = useTranslation("notes");
   const actions = useNoteActions();
-  const notes = useNotes().filter((note) => note.stepId === step.stepId);
+  const notes = useStepNotes(step.stepId);
   const [drafts, setDrafts] = useState<NoteDraft[]>();
   const hasNote = notes.length > 0;
   return (

@@ -7,12 +7,13 @@ export type NoteData = ApiSchemas["Note"];
 export type Note = NoteData & { id: string };
 export type StepReference = Pick<NoteData, "lessonId" | "stepId">;
 
-/** The notes that are not deleted, most recently edited first. */
-export function listNotes(notesById: Record<string, NoteData>): Note[] {
+/** The notes that are not deleted, most recently edited first. `stepId` limits them to one step. */
+export function listNotes(notesById: Record<string, NoteData>, stepId?: string): Note[] {
   return Object.entries(notesById)
-    .map(([id, data]) => ({ ...data, id }))
-    .filter((note) => !note.deleted)
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
+    .filter(([, data]) => !data.deleted && (stepId === undefined || data.stepId === stepId))
+    .map(([id, data]) => ({ note: { ...data, id }, time: Date.parse(data.updatedAt) }))
+    .sort((first, second) => second.time - first.time)
+    .map(({ note }) => note);
 }
 
 /** A pending edit keeps the `version` that it was based on. */

@@ -30,8 +30,8 @@ export function createAccountStorage(storage: KeyValueStorage, accountId: string
   let isClosed = false;
 
   async function listKeys(keyPrefix: string): Promise<string[]> {
-    const keys = await storage.getAllKeys();
-    return keys.filter((key) => key.startsWith(accountPrefix + keyPrefix));
+    const fullPrefix = accountPrefix + keyPrefix;
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(fullPrefix));
   }
 
   async function readAll(keyPrefix: string): Promise<StorageEntry[]> {

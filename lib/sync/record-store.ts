@@ -87,6 +87,7 @@ export async function openRecordStore(
   services: Pick<Services, "generateUuid" | "reportError">,
 ): Promise<RecordStore> {
   const storedRecords = new Map<string, StoredRecord>();
+  const changesByKey = new Map<string, Change>();
   const enqueue = createSerialQueue();
   const state = createStore<RecordState>(() => ({
     records: Object.fromEntries(RECORD_TYPE_NAMES.map((type) => [type, {}])) as RecordsByType,
@@ -100,14 +101,16 @@ export async function openRecordStore(
 
   function publish(updates: StoredRecord[]): void {
     for (const record of updates) {
-      if (isEmpty(record)) storedRecords.delete(getStorageKey(record));
-      else storedRecords.set(getStorageKey(record), record);
+      const { type, key, pending } = record;
+      const storageKey = getStorageKey(record);
+      if (isEmpty(record)) storedRecords.delete(storageKey);
+      else storedRecords.set(storageKey, record);
+      if (pending) changesByKey.set(storageKey, { type, key, ...pending });
+      else changesByKey.delete(storageKey);
     }
-    const changes: Change[] = [];
-    storedRecords.forEach(({ type, key, pending }) => {
-      if (pending) changes.push({ type, key, ...pending });
-    });
-    changes.sort((first, second) => first.sequence - second.sequence);
+    const changes = [...changesByKey.values()].sort(
+      (first, second) => first.sequence - second.sequence,
+    );
     state.setState({ records: applyToRecords(state.getState().records, updates), changes });
   }
 
