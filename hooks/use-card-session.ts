@@ -6,11 +6,11 @@ import { useRecords } from "@/hooks/use-records";
 import { type CardSchedule, type Grade, NEW_CARD } from "@/lib/cards/schedule";
 import type { Card } from "@/lib/content/types";
 
-export type SessionCard = Card & { topic: string };
+export type CardWithTopic = Card & { topic: string };
 
 export interface CardSession {
   /** Undefined after the last card. */
-  card: SessionCard | undefined;
+  card: CardWithTopic | undefined;
   /** The current card's schedule before its review. */
   schedule: CardSchedule;
   /** One per reviewed card. A card that was studied before its due date has no grade. */
@@ -27,7 +27,7 @@ interface Review {
   previousSchedule: CardSchedule;
 }
 
-export function useCardSession(cards: SessionCard[]): CardSession {
+export function useCardSession(cards: CardWithTopic[]): CardSession {
   const actions = useAccountScope().cards;
   const states = useRecords("cardState");
   const [reviews, setReviews] = useState<Review[]>([]);

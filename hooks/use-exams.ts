@@ -23,7 +23,11 @@ export function useExams(): ListedExam[] {
   const result = useCatalog();
   const courses = result.status === "ready" ? result.catalog.courses : [];
   return Object.entries(useRecords("exam"))
-    .map(([id, exam]) => ({ ...exam, id, course: courses.find((c) => c.id === exam.courseId) }))
+    .map(([id, exam]) => ({
+      ...exam,
+      id,
+      course: courses.find((course) => course.id === exam.courseId),
+    }))
     .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
 }
 

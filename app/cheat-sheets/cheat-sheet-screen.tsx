@@ -30,7 +30,7 @@ export function CheatSheetScreen({ route }: ScreenProps<"CheatSheet">) {
           {sheet.sections.map(({ title, body, snippets }) => (
             <View key={title} className="gap-3 border-t border-border pt-5">
               <Text variant="subheading">{title}</Text>
-              {body && <Markdown>{body}</Markdown>}
+              {body ? <Markdown>{body}</Markdown> : null}
               {snippets.map((snippet) => (
                 <CopyableSnippet key={snippet.label} snippet={snippet} />
               ))}

@@ -1,43 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RoundSummary } from "@/components/drills/round-summary";
 import { LessonHeader } from "@/components/lesson/lesson-header";
 import { SaveFailure } from "@/components/lesson/save-failure";
 import { PlusGate } from "@/components/paywall/plus-gate";
 import { ReportProblemButton } from "@/components/review/report-problem-button";
-import { SessionSummary } from "@/components/review/session-summary";
 import { TaskPlayer } from "@/components/tasks/task-player";
-import { Badge } from "@/components/ui/badge";
 import { Screen } from "@/components/ui/screen";
-import { useDrillRound } from "@/hooks/use-drill-round";
+import { type DrillAttempt, useDrillRound } from "@/hooks/use-drill-round";
 import { useServices } from "@/hooks/use-services";
 import type { Drill } from "@/lib/content/types";
-import { describeScore } from "@/lib/drills/describe-score";
-import { type DrillScore, isNewBest } from "@/lib/drills/scores";
 import type { ScreenProps } from "@/lib/navigation/routes";
-
-interface RoundSummaryProps {
-  score: DrillScore;
-  previousBest: DrillScore | undefined;
-  onRestart: () => void;
-}
-
-function RoundSummary({ score, previousBest, onRestart }: RoundSummaryProps) {
-  const { t } = useTranslation("drills");
-  const isBest = isNewBest(score, previousBest);
-  const message = previousBest
-    ? t(isBest ? "previousBest" : "currentBest", { score: describeScore(t, previousBest) })
-    : t("firstRound");
-  return (
-    <SessionSummary
-      title={describeScore(t, score)}
-      message={message}
-      secondaryAction={{ label: t("restart"), icon: "refresh", onPress: onRestart }}
-    >
-      {isBest && previousBest && <Badge tone="success" icon="trophy" label={t("newBest")} />}
-    </SessionSummary>
-  );
-}
+import type { AnsweredItem } from "@/lib/review/answered-item";
 
 interface RoundProps {
   drill: Drill;
@@ -50,6 +25,21 @@ function Round({ drill, contentVersion, seed, onRestart }: RoundProps) {
   const { t } = useTranslation("lesson");
   const round = useDrillRound(drill, seed);
   const { index, taskCount, saves } = round;
+
+  function buildAnsweredItem({ task, answer }: DrillAttempt): AnsweredItem {
+    const { itemId } = task;
+    return {
+      taskId: itemId,
+      task,
+      seed: task.seed,
+      answer,
+      isFlagged: false,
+      itemId,
+      contentVersion,
+      lessonId: drill.lesson,
+    };
+  }
+
   return (
     <Screen>
       <LessonHeader position={Math.min(index + 1, taskCount)} total={taskCount} />
@@ -58,7 +48,7 @@ function Round({ drill, contentVersion, seed, onRestart }: RoundProps) {
         <TaskPlayer
           key={index}
           task={round.task}
-          seed={`${seed}/${index}`}
+          seed={round.task.seed}
           nextAction={{
             label: t(index === taskCount - 1 ? "finish" : "continue"),
             onPress: round.advance,
@@ -69,7 +59,12 @@ function Round({ drill, contentVersion, seed, onRestart }: RoundProps) {
           onCheck={round.recordAnswer}
         />
       ) : (
-        <RoundSummary score={round.score} previousBest={round.previousBest} onRestart={onRestart} />
+        <RoundSummary
+          score={round.score}
+          previousBest={round.previousBest}
+          items={round.firstAttempts.map(buildAnsweredItem)}
+          onRestart={onRestart}
+        />
       )}
     </Screen>
   );

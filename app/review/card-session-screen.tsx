@@ -8,19 +8,19 @@ import { LessonsGate } from "@/components/review/lessons-gate";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
-import { type SessionCard, useCardSession } from "@/hooks/use-card-session";
+import { type CardWithTopic, useCardSession } from "@/hooks/use-card-session";
 import { describeError } from "@/lib/api/describe-error";
 import type { CardReference } from "@/lib/cards/due-cards";
 import type { Lesson } from "@/lib/content/types";
 import type { ScreenProps } from "@/lib/navigation/routes";
 
 /** Leaves out any card that the lesson's version on the device does not have. */
-function resolveCards(references: CardReference[], lessons: Lesson[]): SessionCard[] {
+function resolveCards(references: CardReference[], lessons: Lesson[]): CardWithTopic[] {
   const cards = lessons.flatMap(({ topic, cards }) => cards.map((card) => ({ ...card, topic })));
   return references.flatMap(({ cardId }) => cards.find(({ id }) => id === cardId) ?? []);
 }
 
-function CardSessionView({ cards }: { cards: SessionCard[] }) {
+function CardSessionView({ cards }: { cards: CardWithTopic[] }) {
   const { t } = useTranslation("cards");
   const { card, schedule, grades, error, reviewCard, undoReview } = useCardSession(cards);
   return (

@@ -43,7 +43,7 @@ function MistakeSection({ title, mistakes }: { title: string; mistakes: Mistake[
                 <IconTile icon="moon" color="slate" />
               )
             }
-            onPress={() => navigation.navigate("Quiz", { items })}
+            onPress={() => navigation.navigate("QuestionSession", { items })}
           />
         ))}
       </RowGroup>
@@ -85,7 +85,7 @@ export function MistakesScreen({ navigation }: ScreenProps<"Mistakes">) {
         <ActionBar>
           <Button
             label={t("mistakes.start", { count: batch.length })}
-            onPress={() => navigation.navigate("Quiz", { items: batch })}
+            onPress={() => navigation.navigate("QuestionSession", { items: batch })}
           />
         </ActionBar>
       )}

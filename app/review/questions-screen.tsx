@@ -23,15 +23,17 @@ export function QuestionsScreen({ navigation }: ScreenProps<"Questions">) {
     };
   }
 
-  function startQuiz({ id, questionIds }: LessonSummary): void {
-    navigation.navigate("Quiz", { items: questionIds.map((itemId) => ({ lessonId: id, itemId })) });
+  function startSession({ id, questionIds }: LessonSummary): void {
+    navigation.navigate("QuestionSession", {
+      items: questionIds.map((itemId) => ({ lessonId: id, itemId })),
+    });
   }
 
   return (
     <LessonPicker
       title={t("questions.title")}
       describeLesson={describeQuestions}
-      onSelect={startQuiz}
+      onSelect={startSession}
     />
   );
 }

@@ -9,7 +9,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
-import type { SessionCard } from "@/hooks/use-card-session";
+import type { CardWithTopic } from "@/hooks/use-card-session";
 import { useToday } from "@/hooks/use-today";
 import { type CardSchedule, type Grade, isCardDue } from "@/lib/cards/schedule";
 import { playHaptic } from "@/lib/haptics";
@@ -17,7 +17,7 @@ import { playHaptic } from "@/lib/haptics";
 const MIN_CARD_HEIGHT_RATIO = 0.55;
 
 interface CardReviewProps {
-  card: SessionCard;
+  card: CardWithTopic;
   schedule: CardSchedule;
   onReview: (grade?: Grade) => void;
 }

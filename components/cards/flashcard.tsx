@@ -8,11 +8,11 @@ import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
 import { DURATION_MS } from "@/constants/durations";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { SessionCard } from "@/hooks/use-card-session";
+import type { CardWithTopic } from "@/hooks/use-card-session";
 import { stripMarkdown } from "@/lib/markdown/parsers";
 
 interface FlashcardProps {
-  card: SessionCard;
+  card: CardWithTopic;
   isFlipped: boolean;
   onFlip: () => void;
 }

@@ -14,10 +14,11 @@ import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Skeleton } from "@/components/ui/skeleton";
 import { type ListedExam, useExamResult, useExams } from "@/hooks/use-exams";
 import { listAnsweredQuestions } from "@/lib/exams/breakdown";
+import { convertToAnsweredItem } from "@/lib/exams/questions";
 
 /** An exam that is finished, or out of time and not yet scored. */
 export function ExamOutcome({ exam }: { exam: ListedExam }) {
-  const { t } = useTranslation("exams");
+  const { t } = useTranslation(["exams", "review"]);
   const navigation = useNavigation();
   const { data: result, error, refetch } = useExamResult(exam.id);
   const questions = result && listAnsweredQuestions(result);
@@ -52,8 +53,12 @@ export function ExamOutcome({ exam }: { exam: ListedExam }) {
       {questions && (
         <ActionBar>
           <Button
-            label={t("review.open")}
-            onPress={() => navigation.navigate("ExamReview", { examId: exam.id, questions })}
+            label={t("review:answers.open")}
+            onPress={() =>
+              navigation.navigate("AnswerReview", {
+                items: questions.map((question) => convertToAnsweredItem(exam.id, question)),
+              })
+            }
           />
         </ActionBar>
       )}

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Countdown } from "@/components/exams/countdown";
-import { type GridCell, QuestionGrid } from "@/components/exams/question-grid";
-import { QuestionNavigation } from "@/components/exams/question-navigation";
-import { QuestionView } from "@/components/exams/question-view";
 import { SubmitDialog } from "@/components/exams/submit-dialog";
+import { type GridCell, QuestionGrid } from "@/components/review/question-grid";
+import { QuestionNavigation } from "@/components/review/question-navigation";
+import { QuestionView } from "@/components/review/question-view";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
@@ -25,14 +25,8 @@ import { useRecord } from "@/hooks/use-records";
 import { describeError } from "@/lib/api/describe-error";
 import { countAnswers, NO_ANSWERS } from "@/lib/exams/answers";
 import type { AnswerEdit } from "@/lib/exams/exam-actions";
-import type { ExamAnswer, UnmarkedQuestion } from "@/lib/exams/types";
-import { convertQuestionToTask } from "@/lib/review/quiz-items";
-import type { Task } from "@/lib/tasks/types";
-
-function convertToUnmarkedTask(question: UnmarkedQuestion): Task {
-  const options = question.options.map((item) => ({ ...item, correct: false, explanation: "" }));
-  return convertQuestionToTask({ ...question, options });
-}
+import { convertToUnmarkedTask, getQuestionSeed } from "@/lib/exams/questions";
+import type { ExamAnswer } from "@/lib/exams/types";
 
 function buildGridCell(answer: ExamAnswer | undefined): GridCell {
   return {
@@ -43,7 +37,7 @@ function buildGridCell(answer: ExamAnswer | undefined): GridCell {
 
 /** A running exam. It opens at the first unanswered question. */
 export function ExamPlayer({ exam }: { exam: ListedExam }) {
-  const { t } = useTranslation("exams");
+  const { t } = useTranslation(["exams", "review"]);
   const { exams } = useAccountScope();
   const isOnline = useIsOnline();
   const answers = useRecord("examAnswers", exam.id) ?? NO_ANSWERS;
@@ -56,7 +50,7 @@ export function ExamPlayer({ exam }: { exam: ListedExam }) {
       exams.saveAnswer(exam.id, questionId, edit),
   });
   const total = exam.questions.length;
-  const title = t("position", { position: index + 1, total });
+  const title = t("review:position", { position: index + 1, total });
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useAnnouncement(title);
 
@@ -90,10 +84,9 @@ export function ExamPlayer({ exam }: { exam: ListedExam }) {
         )}
       </View>
       <QuestionView
-        examId={exam.id}
-        questionId={question.id}
+        seed={getQuestionSeed(exam.id, question.id)}
         task={convertToUnmarkedTask(question)}
-        chosenOptionId={optionId}
+        answer={optionId ? [optionId] : []}
         accessory={
           <IconButton
             icon={isFlagged ? "flag" : "flag-outline"}
@@ -102,7 +95,7 @@ export function ExamPlayer({ exam }: { exam: ListedExam }) {
             onPress={() => save.mutate({ questionId: question.id, isFlagged: !isFlagged })}
           />
         }
-        onChoose={(chosenId) => save.mutate({ questionId: question.id, optionId: chosenId })}
+        onChange={([chosenId]) => save.mutate({ questionId: question.id, optionId: chosenId })}
       />
       <QuestionNavigation
         index={index}

@@ -5,23 +5,19 @@ import Animated from "react-native-reanimated";
 
 import { AskHelperButton } from "@/components/helper/ask-helper-button";
 import { TaskHelper } from "@/components/helper/task-helper";
+import { ResultBar } from "@/components/review/result-bar";
 import { TaskInput } from "@/components/tasks/task-input";
 import { TaskPrompt } from "@/components/tasks/task-prompt";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, type ButtonProps } from "@/components/ui/button";
-import { Icon } from "@/components/ui/icon";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
-import { Text } from "@/components/ui/text";
-import { TONE_STYLES } from "@/components/ui/tones";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useShake } from "@/hooks/use-shake";
 import type { Question } from "@/lib/content/types";
 import { playHaptic } from "@/lib/haptics";
-import { convertQuestionToTask } from "@/lib/review/quiz-items";
+import { convertQuestionToTask } from "@/lib/review/session-items";
 import { checkAnswer } from "@/lib/tasks/check-answer";
 import { markEveryOption } from "@/lib/tasks/marks";
 import type { Answer } from "@/lib/tasks/types";
-import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const SCROLL_MARGIN = 16;
 
@@ -32,24 +28,6 @@ interface QuestionPlayerProps {
   /** Icon buttons, shown above the prompt. */
   accessory?: ReactNode;
   onCheck: (isCorrect: boolean) => void;
-}
-
-function ResultBar({ isCorrect, children }: { isCorrect: boolean; children: ReactNode }) {
-  const { t } = useTranslation("tasks");
-  const tone = TONE_STYLES[isCorrect ? "success" : "error"];
-  const title = t(isCorrect ? "result.correct" : "result.incorrect");
-  useAnnouncement(title);
-  return (
-    <ActionBar className={mergeClasses("rounded-t-hero pt-4", tone.backgroundClass)}>
-      <View role="alert" className="flex-row items-center gap-2 pb-1">
-        <Icon name={tone.icon} size={22} color={tone.color} />
-        <Text variant="subheading" className={mergeClasses("flex-1", tone.textClass)}>
-          {title}
-        </Text>
-      </View>
-      {children}
-    </ActionBar>
-  );
 }
 
 /** One test question, which takes a single answer. Give each question its own `key`. */
@@ -126,7 +104,12 @@ export function QuestionPlayer({
         </Animated.View>
       </ScreenScroll>
       {isChecked ? (
-        <ResultBar isCorrect={isCorrect}>{actions}</ResultBar>
+        <ResultBar
+          tone={isCorrect ? "success" : "error"}
+          title={t(isCorrect ? "result.correct" : "result.incorrect")}
+        >
+          {actions}
+        </ResultBar>
       ) : (
         <ActionBar>{actions}</ActionBar>
       )}

@@ -25,6 +25,7 @@ sections:
       | `-v` | Keeps lines that do not match |
       | `-c` | Counts matching lines |
       | `-n` | Adds line numbers |
+      | `-B 3` | Adds 3 lines before each match |
       | `-C 3` | Adds 3 lines on each side |
       | `-r` | Searches a whole directory |
     snippets:

@@ -4,6 +4,7 @@ description: Find the exact edge of a rule
 order: 2
 icon: resize
 color: indigo
+lesson: boundary-values
 prompt: Which value is on the edge?
 hint: Decide whether the limit itself is allowed. Then move by the smallest step that the value can take.
 items:

@@ -4,6 +4,7 @@ description: Open the right panel first
 order: 8
 icon: construct
 color: emerald
+lesson: devtools-network
 prompt: Where in DevTools do you look?
 hint: Is the question about what is drawn, what a script did, what was sent, what is stored, or the screen's size?
 choices:

@@ -4,6 +4,7 @@ description: Name the cause from a few lines
 order: 4
 icon: document-text
 color: amber
+lesson: reading-logs
 prompt: What do these lines point to?
 hint: Find the first line that goes wrong, and compare times and IDs. The last error is often only a result.
 choices:

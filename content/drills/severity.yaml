@@ -4,6 +4,7 @@ description: Judge how much harm a bug does
 order: 3
 icon: warning
 color: rose
+lesson: severity-and-priority
 prompt: How severe is this bug?
 hint: Ask what is lost, by how many people, and whether there is a way around. Ignore how soon it should be fixed.
 choices:

@@ -4,6 +4,7 @@ description: Predict grep, tail and pipes
 order: 6
 icon: terminal
 color: violet
+lesson: grep-and-pipes
 prompt: How many lines does this print?
 evidence: |
   `app.log`
@@ -50,10 +51,10 @@ items:
     explanation: grep matches part of a word, so 6001 and 6002 both count.
   - evidence: |
       ```bash
-      grep -w 600 app.log
+      grep "order paid" app.log
       ```
     answer: "0"
-    explanation: "`-w` needs the whole word, and no order is numbered 600."
+    explanation: "The quotes make one pattern, and no line has these two words side by side."
   - evidence: |
       ```bash
       grep -c order app.log
@@ -62,16 +63,16 @@ items:
     explanation: "`-c` prints one line, which holds the count 3."
   - evidence: |
       ```bash
-      grep -E 'WARN|ERROR' app.log
+      grep WARN app.log | grep ERROR
       ```
-    answer: "3"
-    explanation: Inside the quotes, `|` means “or” and is not a pipe.
+    answer: "0"
+    explanation: "The second grep sees only the WARN line, which does not say ERROR."
   - evidence: |
       ```bash
-      grep 'paid$' app.log
+      grep -v info app.log
       ```
-    answer: "2"
-    explanation: "`$` marks the end of a line. Two lines end in “paid”."
+    answer: "6"
+    explanation: "No line has “info” in small letters, so `-v` keeps all six."
   - evidence: |
       ```bash
       grep '^ERROR' app.log
@@ -80,22 +81,22 @@ items:
     explanation: "`^` marks the start of a line, and every line starts with a time."
   - evidence: |
       ```bash
-      grep '02:1[0-2]' app.log
-      ```
-    answer: "3"
-    explanation: "`[0-2]` is one character from 0 to 2: 02:10, 02:11 and 02:12."
-  - evidence: |
-      ```bash
-      grep -A 1 WARN app.log
+      grep '600. paid' app.log
       ```
     answer: "2"
-    explanation: "`-A 1` adds the one line after the match."
+    explanation: "`.` is any one character, so 6001 and 6002 both fit, and two lines go on with “paid”."
   - evidence: |
       ```bash
-      grep -C 1 timeout app.log
+      grep -B 1 WARN app.log
+      ```
+    answer: "2"
+    explanation: "`-B 1` adds the one line before the match."
+  - evidence: |
+      ```bash
+      grep -B 2 timeout app.log
       ```
     answer: "3"
-    explanation: "`-C 1` adds one line before the match and one after it."
+    explanation: "`-B 2` prints the match and the two lines before it."
   - evidence: |
       ```bash
       tail app.log
@@ -104,10 +105,10 @@ items:
     explanation: "`tail` prints the last ten lines, and the file has only six."
   - evidence: |
       ```bash
-      tail -n +3 app.log
+      tail -n 4 app.log | grep order
       ```
-    answer: "4"
-    explanation: With a plus sign, `tail` starts at line 3 and goes to the end.
+    answer: "2"
+    explanation: "grep sees only the last four lines, and two of them mention an order."
   - evidence: |
       ```bash
       grep order app.log | grep -v paid
@@ -134,16 +135,16 @@ items:
     explanation: "`>` sends the two lines to a file instead of the screen."
   - evidence: |
       ```bash
-      cut -d ' ' -f 2 app.log | uniq
+      grep ERROR app.log | tail -n 5
       ```
-    answer: "6"
-    explanation: "`uniq` merges only equal neighbors, and no level repeats on the next line."
+    answer: "2"
+    explanation: "`tail` keeps up to five lines, and grep passes it only two."
   - evidence: |
       ```bash
-      cut -d ' ' -f 2 app.log | sort -u
+      head -n 4 app.log | tail -n 1
       ```
-    answer: "3"
-    explanation: The second word is the level, and there are three different ones.
+    answer: "1"
+    explanation: "`head` keeps the first four lines, and `tail` keeps the last one of those."
   - prompt: What does this print?
     evidence: |
       ```bash
@@ -161,21 +162,21 @@ items:
   - prompt: What does this print?
     evidence: |
       ```bash
-      tail -n 1 app.log | cut -d ' ' -f 2
+      grep -v order app.log | wc -l
       ```
-    answer: INFO
-    explanation: "`tail` takes the last line, and `cut` takes its second word."
+    answer: "3"
+    explanation: "Three of the six lines do not mention an order, and `wc -l` counts them."
   - prompt: What does this print?
     evidence: |
       ```bash
-      grep -n WARN app.log | cut -d : -f 1
+      tail -n 2 app.log | grep -i -c error
       ```
     answer: "2"
-    explanation: "`-n` puts the line number and a colon first, and `cut` keeps that number."
+    explanation: "With `-i`, both of the last two lines match: “ERROR” and “error”."
   - prompt: What does this print?
     evidence: |
       ```bash
-      grep -q FATAL app.log; echo $?
+      grep -c FATAL app.log
       ```
-    answer: "1"
-    explanation: "`$?` is the last exit code. grep gives 0 for a match and 1 for none."
+    answer: "0"
+    explanation: "With `-c`, grep prints the count even when no line matches."

@@ -4,6 +4,7 @@ description: Work out what SQL returns
 order: 5
 icon: server
 color: teal
+lesson: sql-where
 prompt: How many rows does this return?
 evidence: |
   `orders`

@@ -4,6 +4,7 @@ description: Pick the code that a good API sends
 order: 1
 icon: swap-horizontal
 color: sky
+lesson: rest-status-codes
 prompt: Which status code fits best?
 hint: Start with the first digit. 2 worked, 3 points elsewhere, 4 is the caller's fault, and 5 is the server's.
 choices:

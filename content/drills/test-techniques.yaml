@@ -4,6 +4,7 @@ description: Choose the technique for the job
 order: 7
 icon: grid
 color: pink
+lesson: exploratory-testing
 prompt: Which technique fits best?
 hint: Look at the shape of the problem. Is it groups, an edge, combined rules, a history, too many setups, or the unknown?
 choices:

@@ -14,6 +14,7 @@ export const DRILL_SET: DrillSet = {
       order: 1,
       icon: "swap-horizontal",
       color: "sky",
+      lesson: "basics-1",
       prompt: "Which status code fits?",
       evidence: null,
       hint: "Whose fault is it?",

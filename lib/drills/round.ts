@@ -4,8 +4,12 @@ import type { Task } from "@/lib/tasks/types";
 
 export const ROUND_SIZE = 10;
 
-/** `itemId` names the item in a problem report, by its position in the drill. */
-export type DrillTask = Task & { itemId: string };
+export type DrillTask = Task & {
+  /** Names the item by its position in the drill, for problem reports and the helper. */
+  itemId: string;
+  /** Orders the options. */
+  seed: string;
+};
 
 function convertItemToTask(drill: Drill, item: Drill["items"][number]): Task {
   const { answer, alternatives, distractors, explanation } = item;
@@ -29,8 +33,9 @@ function convertItemToTask(drill: Drill, item: Drill["items"][number]): Task {
 export function drawRound(drill: Drill, seed: string): DrillTask[] {
   return shuffleItems(drill.items, seed)
     .slice(0, ROUND_SIZE)
-    .map((item) => ({
+    .map((item, index) => ({
       ...convertItemToTask(drill, item),
       itemId: `drill.${drill.id}.${drill.items.indexOf(item) + 1}`,
+      seed: `${seed}/${index}`,
     }));
 }

@@ -4,7 +4,7 @@ import { shuffleItems } from "@/lib/tasks/shuffle";
 const QUESTION_COUNT = 5;
 const DISTRACTOR_COUNT = 3;
 
-export interface QuizQuestion {
+export interface TermQuestion {
   term: GameTerm;
   /** What the options show. The prompt shows the other field. */
   optionField: "term" | "clue";
@@ -14,13 +14,13 @@ export interface QuizQuestion {
 
 export interface Quiz {
   type: "quiz";
-  questions: QuizQuestion[];
+  questions: TermQuestion[];
   questionIndex: number;
 }
 
 export function createQuiz(terms: GameTerm[], seed: string): Quiz {
   const distractorTerms = shuffleItems(terms.slice(QUESTION_COUNT), seed);
-  const questions = terms.slice(0, QUESTION_COUNT).map((term, index): QuizQuestion => {
+  const questions = terms.slice(0, QUESTION_COUNT).map((term, index): TermQuestion => {
     // Each question starts further along, because a distractor that was explained is no longer one.
     const distractors = Array.from(
       { length: DISTRACTOR_COUNT },

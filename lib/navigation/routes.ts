@@ -3,12 +3,12 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CardReference } from "@/lib/cards/due-cards";
 import type { CheatSheet, Drill } from "@/lib/content/types";
-import type { AnsweredQuestion } from "@/lib/exams/breakdown";
 import type { GameType } from "@/lib/games/schedule";
 import type { LockedItem } from "@/lib/plans/plan";
 import type { BugReportValues } from "@/lib/practice/form-schemas";
 import type { TestCase } from "@/lib/practice/types";
-import type { ItemReference } from "@/lib/review/quiz-items";
+import type { AnsweredItem } from "@/lib/review/answered-item";
+import type { ItemReference } from "@/lib/review/session-items";
 import type { Protocol } from "@/lib/sandbox/request";
 import type { LessonRequest } from "@/lib/sandbox/runnable-blocks";
 
@@ -41,11 +41,11 @@ export type StackRoutes = {
   CardSession: { cards: CardReference[] };
   Questions: undefined;
   Mistakes: undefined;
-  Quiz: { items: ItemReference[] };
+  QuestionSession: { items: ItemReference[] };
   Glossary: undefined;
   Exams: undefined;
   Exam: { examId: string };
-  ExamReview: { examId: string; questions: AnsweredQuestion[] };
+  AnswerReview: { items: AnsweredItem[] };
   Drills: undefined;
   Drill: { drill: Drill; contentVersion: string };
   CheatSheets: undefined;

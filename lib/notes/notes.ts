@@ -17,6 +17,6 @@ export function listNotes(notesById: Record<string, NoteData>, stepId?: string):
 }
 
 /** A pending edit keeps the `version` that it was based on. */
-export function toNoteChangeData({ version, ...content }: NoteData): ApiSchemas["NoteEdit"] {
+export function convertToNoteEdit({ version, ...content }: NoteData): ApiSchemas["NoteEdit"] {
   return { ...content, baseVersion: version };
 }

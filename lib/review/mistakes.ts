@@ -1,5 +1,5 @@
 import type { LessonSummary } from "@/lib/content/types";
-import type { ItemReference } from "@/lib/review/quiz-items";
+import type { ItemReference } from "@/lib/review/session-items";
 import {
   createReviewResult,
   isMistake,

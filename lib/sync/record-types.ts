@@ -1,7 +1,7 @@
 import type { ApiSchemas } from "@/lib/api/api-client";
 import { selectBestScore } from "@/lib/drills/scores";
 import { mergeExamAnswers } from "@/lib/exams/answers";
-import { toNoteChangeData } from "@/lib/notes/notes";
+import { convertToNoteEdit } from "@/lib/notes/notes";
 import { mergeLessonProgress, toProgressChangeData } from "@/lib/progress/lesson-progress";
 import { mergeReviewResults } from "@/lib/review/review-results";
 import type { Change, StoredRecord } from "@/lib/sync/stored-record";
@@ -48,7 +48,7 @@ const RECORD_TYPES: { [Type in RecordType]: RecordTypeDefinition<Type> } = {
     merge: mergeLessonProgress,
     toChangeData: toProgressChangeData,
   },
-  note: { isEditable: true, toChangeData: toNoteChangeData },
+  note: { isEditable: true, toChangeData: convertToNoteEdit },
   problemReport: { isEditable: true },
   reviewResult: { isEditable: true, merge: mergeReviewResults },
   taskSummary: { isEditable: false },

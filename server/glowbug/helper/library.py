@@ -6,22 +6,18 @@ from dataclasses import dataclass
 
 from glowbug.accounts.plans import Plan
 from glowbug.content.schemas.documents import ImageStep, Lesson
-from glowbug.content.schemas.lessons import GlossaryTerm, Question, TextStep
-from glowbug.content.schemas.tasks import SingleTask, Task
+from glowbug.content.schemas.drills import Drill
+from glowbug.content.schemas.lessons import GlossaryTerm, TextStep
+from glowbug.content.schemas.tasks import Task
 from glowbug.core.words import get_stem
 from glowbug.helper.search_index import SearchIndex
 from glowbug.helper.spelling import SpellingCorrector
+from glowbug.helper.task_conversion import convert_drill_item, convert_question
 from glowbug.helper.words import list_bigrams, list_content_stems, list_words
 
 TITLE_WEIGHT = 2
 # Blank lines outside a code block.
 BLOCK = re.compile(r"```.*?```|\S.*?(?=\n\n|\Z)", re.S)
-# Test questions have no authored hints.
-QUESTION_HINTS = [
-    "Say in your own words what the question asks, before you look at the options.",
-    "Try each option against every detail in the question, and drop any that breaks one.",
-    "Find the rule in the lesson that this question applies, and use it on these facts.",
-]
 
 
 @dataclass(frozen=True)
@@ -54,6 +50,8 @@ class TheoryStep:
 @dataclass(frozen=True)
 class Library:
     tasks_by_id: dict[str, LibraryTask]
+    drill_tasks_by_id: dict[str, LibraryTask]
+    course_ids_by_lesson_id: dict[str, str]
     plans_by_lesson_id: dict[str, Plan]
     steps: list[TheoryStep]
     step_index: SearchIndex
@@ -65,7 +63,9 @@ class Library:
     corrector: SpellingCorrector
 
 
-def build_library(lessons: Sequence[tuple[Lesson, Plan]], terms: list[GlossaryTerm]) -> Library:
+def build_library(
+    lessons: Sequence[tuple[Lesson, Plan]], terms: list[GlossaryTerm], drills: list[Drill]
+) -> Library:
     steps: list[TheoryStep] = []
     step_texts: list[str] = []
     steps_by_term_id: dict[str, TheoryStep] = {}
@@ -84,8 +84,11 @@ def build_library(lessons: Sequence[tuple[Lesson, Plan]], terms: list[GlossaryTe
 
     term_texts = [f"{term.term} {term.definition} {term.clue or ''}" for term in terms]
     task_texts = [f"{item.task.prompt} {item.task.evidence or ''}" for item in tasks_by_id.values()]
+    course_ids_by_lesson_id = {lesson.id: lesson.course_id for lesson, _ in lessons}
     return Library(
         tasks_by_id=tasks_by_id,
+        drill_tasks_by_id=_build_drill_tasks(drills, course_ids_by_lesson_id),
+        course_ids_by_lesson_id=course_ids_by_lesson_id,
         plans_by_lesson_id={lesson.id: plan for lesson, plan in lessons},
         steps=steps,
         step_index=SearchIndex([list_content_stems(text) for text in step_texts]),
@@ -133,18 +136,22 @@ def _build_tasks(lesson: Lesson) -> dict[str, LibraryTask]:
         for task_id, task in lesson.tasks_by_id.items()
     } | {
         question.id: LibraryTask(
-            _convert_question(question), lesson.id, lesson.course_id, has_authored_hints=False
+            convert_question(question), lesson.id, lesson.course_id, has_authored_hints=False
         )
         for question in lesson.questions
     }
 
 
-def _convert_question(question: Question) -> Task:
-    return SingleTask(
-        type="single",
-        prompt=question.prompt,
-        evidence=question.evidence,
-        options=question.options,
-        hints=QUESTION_HINTS,
-        explanation=next(option.explanation for option in question.options if option.correct),
-    )
+def _build_drill_tasks(
+    drills: list[Drill], course_ids_by_lesson_id: dict[str, str]
+) -> dict[str, LibraryTask]:
+    return {
+        f"drill.{drill.id}.{position}": LibraryTask(
+            convert_drill_item(drill, item),
+            drill.lesson,
+            course_ids_by_lesson_id[drill.lesson],
+            has_authored_hints=False,
+        )
+        for drill in drills
+        for position, item in enumerate(drill.items, start=1)
+    }

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.content.errors import ContentNotPublishedError
 from glowbug.content.models import ContentRelease, DocumentVersion, ReleaseDocument
-from glowbug.content.schemas.documents import Glossary, Lesson
+from glowbug.content.schemas.documents import DrillSet, Glossary, Lesson
 from glowbug.helper.library import Library, build_library
 
 
@@ -28,7 +28,7 @@ class LibraryCache:
                     select(DocumentVersion)
                     .join(ReleaseDocument)
                     .where(ReleaseDocument.release_id == release_id)
-                    .where(ReleaseDocument.kind.in_(["lesson", "glossary"]))
+                    .where(ReleaseDocument.kind.in_(["lesson", "glossary", "drillSet"]))
                     .order_by(ReleaseDocument.id)
                 )
                 library = await asyncio.to_thread(_index_documents, list(documents))
@@ -43,4 +43,5 @@ def _index_documents(documents: list[DocumentVersion]) -> Library:
         if document.kind == "lesson"
     ]
     [glossary] = [Glossary.model_validate_json(d.body) for d in documents if d.kind == "glossary"]
-    return build_library(lessons, glossary.terms)
+    [drill_set] = [DrillSet.model_validate_json(d.body) for d in documents if d.kind == "drillSet"]
+    return build_library(lessons, glossary.terms, drill_set.drills)

@@ -61,7 +61,11 @@ async def send_helper_message(
     settings: AppSettings,
     request: Request,
 ) -> HelperConversation:
-    """Ask about a lesson's task or test question. The conversation comes back with the reply."""
+    """Ask about a task, a test question, a drill item or a question of a finished exam.
+
+    A drill item is `drill.<drill ID>.<position>`, and an exam question is
+    `exam.<exam ID>.<question ID>`. The conversation comes back with the reply.
+    """
     await rate_limiter.enforce(
         RateLimit("helper", MAX_MESSAGES_PER_MINUTE, timedelta(minutes=1), subject=str(user.id))
     )

@@ -12,7 +12,6 @@ from glowbug.core.errors import NotFoundError
 from glowbug.core.settings import Settings
 from glowbug.helper import allowance
 from glowbug.helper.context import Exchange, Reply, TaskContext
-from glowbug.helper.library import Library
 from glowbug.helper.library_cache import LibraryCache
 from glowbug.helper.models import StoredExchange
 from glowbug.helper.replies import write_reply
@@ -23,6 +22,7 @@ from glowbug.helper.schemas import (
     HelperMessageRequest,
     HelperSource,
 )
+from glowbug.helper.task_lookup import load_task
 from glowbug.language_model.service import get_permitted_model
 from glowbug.progress.models import StoredAttempt
 
@@ -57,10 +57,11 @@ async def answer_message(
         conversation = await read_conversation(session, user, task_id)
         if await session.get(StoredExchange, (user.id, request.id)):
             return await read_conversation(session, user, task_id)
-        retriever = _create_retriever(await libraries.get_current(session), user, task_id)
+        library = await libraries.get_current(session)
+        task = await load_task(session, library, user, task_id)
         allowance.require_remaining_message(conversation.allowance)
         context = TaskContext(
-            retriever,
+            Retriever(library, task, user.effective_plan),
             attempt=request.attempt or await _read_latest_attempt(session, user.id, task_id),
             shown_hint_count=request.shown_hint_count,
             history=[Exchange(item.question, item.reply) for item in conversation.exchanges],
@@ -83,14 +84,6 @@ async def report_reply(session: AsyncSession, user_id: UUID, exchange_id: UUID) 
     if row is None:
         raise NotFoundError(f"No helper exchange has the ID {exchange_id}.")
     row.reported_at = row.reported_at or datetime.now(UTC)
-
-
-def _create_retriever(library: Library, user: AuthenticatedUser, task_id: str) -> Retriever:
-    task = library.tasks_by_id.get(task_id)
-    if task is None:
-        raise NotFoundError(f"No lesson task or test question has the ID {task_id!r}.")
-    user.require_plan(library.plans_by_lesson_id[task.lesson_id])
-    return Retriever(library, task, user.effective_plan)
 
 
 async def _read_latest_attempt(

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.content import list_causes
+from tests.support.content import LISTING, list_causes
 from tests.support.progress import list_error_codes
 from tests.support.sync import build_change, push_changes
 
@@ -10,23 +10,11 @@ DOCUMENT_PATHS = [
     "/v1/content/documents/drillSet/drills",
     "/v1/content/documents/cheatSheetSet/cheat-sheets",
 ]
-LISTING = {"title": "Title", "description": "About it", "order": 1, "icon": "bug", "color": "sky"}
 
 
 @pytest.fixture
 def drill(content):
-    content.files["drills/codes.yaml"] = {
-        **LISTING,
-        "id": "codes",
-        "prompt": "Which code?",
-        "hint": "Whose fault is it?",
-        "choices": [{"id": code, "text": code, "meaning": "A code."} for code in ("200", "404")],
-        "items": [
-            {"evidence": f"Case {number}", "answer": "404", "explanation": "It is missing."}
-            for number in range(25)
-        ],
-    }
-    return content.files["drills/codes.yaml"]
+    return content.add_drill("codes", "intro")
 
 
 @pytest.fixture
@@ -109,3 +97,9 @@ async def test_problem_report_on_a_drill_item_is_accepted(client, drill, publish
     response = await push_changes(client, [build_change("problemReport", str(uuid4()), data)])
 
     assert list_error_codes(response) == [None]
+
+
+def test_drill_names_a_published_lesson(content, drill):
+    drill["lesson"] = "missing"
+
+    assert list_causes(content) == ["lesson 'missing' does not exist or is retired"]

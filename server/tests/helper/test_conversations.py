@@ -16,7 +16,7 @@ async def test_task_of_a_locked_lesson_is_refused(client):
     assert get_error(await send_message(client, task_id="tokens.gap")) == (403, "plan_required")
 
 
-async def test_exam_question_has_no_helper(plus_client):
+async def test_exam_only_question_has_no_helper_outside_an_exam(plus_client):
     response = await send_message(plus_client, task_id="tokens.exam-expiry")
 
     assert get_error(response) == (404, "not_found")

@@ -25,6 +25,7 @@ CORRECT_ANSWERS = {
     "gap": ["paid"],
     "typed": ["404"],
 }
+LISTING = {"title": "Title", "description": "About it", "order": 1, "icon": "bug", "color": "sky"}
 
 
 def build_options():
@@ -126,6 +127,24 @@ class ContentDirectory:
     def add_term(self, term_id, lesson_id, **fields):
         term = {"id": term_id, "term": term_id, "definition": "A flaw.", "lesson": lesson_id}
         self.files["glossary/basics-module.yaml"].append({**term, **fields})
+
+    def add_drill(self, drill_id, lesson_id):
+        drill = self.files[f"drills/{drill_id}.yaml"] = {
+            **LISTING,
+            "id": drill_id,
+            "lesson": lesson_id,
+            "prompt": "Which code?",
+            "hint": "Whose fault is it?",
+            "choices": [
+                {"id": "200", "text": "200", "meaning": "That reports a success."},
+                {"id": "404", "text": "404", "meaning": "That reports a missing resource."},
+            ],
+            "items": [
+                {"evidence": f"Case {number}", "answer": "404", "explanation": "It is missing."}
+                for number in range(25)
+            ],
+        }
+        return drill
 
     def add_image_step(self, lesson_id):
         """Insert an image step at index 3, and return the path of its 40 x 30 image."""

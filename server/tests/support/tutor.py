@@ -17,7 +17,7 @@ from tests.support.repository import load_repository_tree
 def load_library() -> Library:
     tree = load_repository_tree()
     lessons = [(item, plan) for item, plan in build_lessons(tree) if isinstance(item, Lesson)]
-    return build_library(lessons, list(tree.terms))
+    return build_library(lessons, list(tree.terms), [file.value for file in tree.drills])
 
 
 def ask_tutor(

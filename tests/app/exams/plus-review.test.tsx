@@ -49,6 +49,23 @@ describe("mock exam", () => {
     expect(screen.getByText('About "Nine".')).toBeOnTheScreen();
   });
 
+  test("a running exam has no helper", async () => {
+    await startExam();
+
+    expect(screen.queryByLabelText("Ask helper")).toBeNull();
+  });
+
+  test("the review asks the helper about the chosen option", async () => {
+    const services = await startExam();
+    await pressLabels("Nine", "All questions", "Finish exam", "Submit", "Review answers");
+
+    await pressLabels("Ask helper", "Why is my answer wrong?");
+
+    expect(services.server.getLoginUser("plus").helperMessages).toMatchObject([
+      { taskId: expect.stringMatching(/^exam\.[\w-]+\.1$/), request: { attempt: ["within"] } },
+    ]);
+  });
+
   test("time that runs out offline gives the score on reconnection", async () => {
     const services = await startExam();
     act(() => services.setOnline(false));
@@ -93,16 +110,34 @@ describe("mock exam", () => {
   });
 });
 
-test("a drill's best counts only first attempts", async () => {
-  const services = await openReviewTab();
-  await pressLabels(/^Drills/, /^Status codes/, "200 OK", "Check", "Try again");
-
-  for (let index = 0; index < 10; index += 1) {
-    await pressLabels("404 Not Found", "Check", /^(Continue|Finish)$/);
+describe("drill", () => {
+  async function finishRoundAfterOneMistake() {
+    const services = await openReviewTab();
+    await pressLabels(/^Drills/, /^Status codes/, "200 OK", "Check", "Try again");
+    for (let index = 0; index < 10; index += 1) {
+      await pressLabels("404 Not Found", "Check", /^(Continue|Finish)$/);
+    }
+    return services.server.getLoginUser("plus");
   }
 
-  const best = getRecordData(services.server.getLoginUser("plus"), "drillBest", "status-codes");
-  expect(best?.correctCount).toBe(9);
+  test("the best counts only first attempts", async () => {
+    const user = await finishRoundAfterOneMistake();
+
+    expect(getRecordData(user, "drillBest", "status-codes")?.correctCount).toBe(9);
+  });
+
+  test("the review asks the helper about the first attempt", async () => {
+    const user = await finishRoundAfterOneMistake();
+
+    await pressLabels(/^Review answers/, "Ask helper", "Why is my answer wrong?");
+
+    expect(user.helperMessages).toMatchObject([
+      {
+        taskId: expect.stringMatching(/^drill\.status-codes\.\d+$/),
+        request: { attempt: ["200"] },
+      },
+    ]);
+  });
 });
 
 test("a cheat sheet is found by its code and copied offline", async () => {

@@ -37,6 +37,7 @@ class Drill(ContentSchema):
     order: int = Field(ge=1)
     icon: ContentId
     color: CourseColor
+    lesson: ContentId = Field(description="The lesson that teaches the skill.")
     prompt: Markdown
     evidence: Markdown | None = Field(default=None, description="Shown after each item's own.")
     hint: Markdown

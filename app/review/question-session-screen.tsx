@@ -14,11 +14,11 @@ import { useAccountScope } from "@/hooks/data-provider";
 import { useSaveQueue } from "@/hooks/use-save-queue";
 import { useServices } from "@/hooks/use-services";
 import type { ScreenProps } from "@/lib/navigation/routes";
-import { type QuizItem, resolveQuizItems } from "@/lib/review/quiz-items";
+import { type SessionItem, resolveSessionItems } from "@/lib/review/session-items";
 import { checkAnswer } from "@/lib/tasks/check-answer";
 
 interface ItemPlayerProps {
-  item: QuizItem;
+  item: SessionItem;
   isLast: boolean;
   onCheck: (isCorrect: boolean) => void;
   onNext: () => void;
@@ -34,8 +34,9 @@ function ItemPlayer({ item, isLast, onCheck, onNext }: ItemPlayerProps) {
     nextAction: { label: t(isLast ? "finish" : "continue"), onPress: onNext },
     accessory: <ReportProblemButton itemId={item.id} contentVersion={item.lesson.version} />,
   };
-  if (item.kind === "question")
+  if (item.kind === "question") {
     return <QuestionPlayer {...props} question={item.question} onCheck={onCheck} />;
+  }
   return (
     <TaskPlayer
       {...props}
@@ -46,7 +47,7 @@ function ItemPlayer({ item, isLast, onCheck, onNext }: ItemPlayerProps) {
   );
 }
 
-function Quiz({ items }: { items: QuizItem[] }) {
+function QuestionSession({ items }: { items: SessionItem[] }) {
   const { t } = useTranslation("review");
   const { review } = useAccountScope();
   const { hasFailed, enqueueSave, retrySaves } = useSaveQueue();
@@ -75,19 +76,19 @@ function Quiz({ items }: { items: QuizItem[] }) {
       ) : (
         <SessionSummary
           title={t("correctOfTotal", { correctCount, total: items.length })}
-          message={t("quiz.missed", { count: items.length - correctCount })}
+          message={t("session.missed", { count: items.length - correctCount })}
         />
       )}
     </Screen>
   );
 }
 
-export function QuizScreen({ route }: ScreenProps<"Quiz">) {
+export function QuestionSessionScreen({ route }: ScreenProps<"QuestionSession">) {
   return (
-    <LessonsGate references={route.params.items} resolveItems={resolveQuizItems}>
+    <LessonsGate references={route.params.items} resolveItems={resolveSessionItems}>
       {(items) => (
         <GlossaryProvider>
-          <Quiz items={items} />
+          <QuestionSession items={items} />
         </GlossaryProvider>
       )}
     </LessonsGate>

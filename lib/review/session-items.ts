@@ -7,13 +7,13 @@ export interface ItemReference {
   itemId: string;
 }
 
-export type QuizItem = { id: string; lesson: Lesson } & (
+export type SessionItem = { id: string; lesson: Lesson } & (
   { kind: "task"; task: Task } | { kind: "question"; question: Question }
 );
 
 /** Leaves out any item that the lesson's version on the device does not have. */
-export function resolveQuizItems(references: ItemReference[], lessons: Lesson[]): QuizItem[] {
-  return references.flatMap(({ lessonId, itemId: id }): QuizItem[] => {
+export function resolveSessionItems(references: ItemReference[], lessons: Lesson[]): SessionItem[] {
+  return references.flatMap(({ lessonId, itemId: id }): SessionItem[] => {
     const lesson = lessons.find((candidate) => candidate.id === lessonId);
     if (!lesson) return [];
     const step = lesson.steps.find((candidate) => candidate.id === id);

@@ -4,43 +4,42 @@ import { TaskInput } from "@/components/tasks/task-input";
 import { TaskPrompt } from "@/components/tasks/task-prompt";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import type { Marks } from "@/lib/tasks/marks";
-import type { Task } from "@/lib/tasks/types";
+import type { Answer, Task } from "@/lib/tasks/types";
 
 interface QuestionViewProps {
-  examId: string;
-  questionId: string;
   task: Task;
-  chosenOptionId: string | null;
-  /** Given after submission, when the options can no longer be chosen. */
+  /** Unique to the question. It orders the options. */
+  seed: string;
+  answer: Answer;
+  /** Given in a review, where the answer can no longer be changed. */
   marks?: Marks;
   accessory: ReactNode;
-  /** Shown under the options. */
+  /** Shown under the input. */
   children?: ReactNode;
-  onChoose?: (optionId: string | undefined) => void;
+  onChange?: (answer: Answer) => void;
 }
 
-/** One exam question. Its options keep their letters from the exam to its review. */
+/** One question of an exam or of a review. It has no Check button. */
 export function QuestionView({
-  examId,
-  questionId,
   task,
-  chosenOptionId,
+  seed,
+  answer,
   marks,
   accessory,
   children,
-  onChoose,
+  onChange,
 }: QuestionViewProps) {
   return (
     // The key scrolls each question to its top.
-    <ScreenScroll key={questionId} className="gap-3.5 pt-4">
+    <ScreenScroll key={seed} className="gap-3.5 pt-4">
       <TaskPrompt task={task} accessory={accessory} />
       <TaskInput
         task={task}
-        seed={`${examId}/${questionId}`}
-        answer={chosenOptionId ? [chosenOptionId] : []}
+        seed={seed}
+        answer={answer}
         marks={marks ?? new Map()}
         isReadOnly={marks !== undefined}
-        onChange={([optionId]) => onChoose?.(optionId)}
+        onChange={(nextAnswer) => onChange?.(nextAnswer)}
         onSubmit={() => {}}
       />
       {children}

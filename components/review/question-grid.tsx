@@ -29,7 +29,7 @@ interface QuestionGridProps {
 }
 
 export function QuestionGrid({ cells, onSelect }: QuestionGridProps) {
-  const { t } = useTranslation("exams");
+  const { t } = useTranslation("review");
   return (
     <View className="-m-[3px] flex-row flex-wrap">
       {cells.map(({ status, isFlagged }, index) => {
