@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PlusDocumentGate } from "@/components/review/plus-document-gate";
+import { NoMatches } from "@/components/search/no-matches";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
@@ -11,7 +12,6 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { SearchField } from "@/components/ui/search-field";
-import { StatusView } from "@/components/ui/status-view";
 import { filterSheets } from "@/lib/cheat-sheets/filter-sheets";
 import type { CheatSheet } from "@/lib/content/types";
 
@@ -30,7 +30,7 @@ function SheetList({ sheets }: { sheets: CheatSheet[] }) {
           onChange={setQuery}
         />
         {matchingSheets.length === 0 ? (
-          <StatusView isFailure icon="search" title={t("emptyTitle")} message={t("emptyMessage")} />
+          <NoMatches title={t("emptyTitle")} message={t("emptyMessage")} />
         ) : (
           <RowGroup>
             {matchingSheets.map((sheet) => (

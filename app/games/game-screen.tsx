@@ -1,4 +1,3 @@
-import dayjs from "dayjs";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -6,45 +5,17 @@ import { useStore } from "zustand";
 import { GamePlayer } from "@/components/games/game-player";
 import { GameResultView } from "@/components/games/game-result-view";
 import { PoolGate } from "@/components/games/pool-gate";
-import { ActionBar } from "@/components/ui/action-bar";
-import { Button } from "@/components/ui/button";
+import { ResumePrompt } from "@/components/games/resume-prompt";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
-import { StatusView } from "@/components/ui/status-view";
 import { useAccountScope } from "@/hooks/data-provider";
 import { useGameStatuses } from "@/hooks/use-games";
 import { useToday } from "@/hooks/use-today";
-import { countWords, createGame, type DatedGame } from "@/lib/games/game";
+import { createGame, type DatedGame } from "@/lib/games/game";
 import type { GameType } from "@/lib/games/schedule";
 import { type GamePool, selectPool } from "@/lib/games/terms";
 import type { ScreenProps } from "@/lib/navigation/routes";
-
-interface ResumePromptProps {
-  savedGame: DatedGame;
-  onResume: () => void;
-  onStartToday: () => void;
-}
-
-function ResumePrompt({ savedGame, onResume, onStartToday }: ResumePromptProps) {
-  const { t } = useTranslation("games");
-  const date = dayjs(savedGame.date).format("MMMM D");
-  return (
-    <>
-      <ScreenScroll>
-        <StatusView
-          icon="time"
-          title={t("earlierGame.title", { date })}
-          message={t("earlierGame.message", countWords(savedGame.game))}
-        />
-      </ScreenScroll>
-      <ActionBar>
-        <Button variant="secondary" label={t("earlierGame.startToday")} onPress={onStartToday} />
-        <Button label={t("earlierGame.resume")} onPress={onResume} />
-      </ActionBar>
-    </>
-  );
-}
 
 function DailyGame({ type, pool }: { type: GameType; pool: GamePool }) {
   const { t } = useTranslation("games");

@@ -31,8 +31,8 @@ export function SignedInNavigator() {
       <Stack.Screen
         name="Game"
         component={GameScreen}
-        // From iOS 26 the back swipe starts anywhere, and would take over a word search drag.
-        options={{ fullScreenGestureEnabled: false }}
+        // iOS's back swipe would take over a drag to the right in the word search.
+        options={({ route }) => ({ gestureEnabled: route.params.gameType !== "wordSearch" })}
       />
       {REVIEW_SCREENS}
       {SETTINGS_SCREENS}

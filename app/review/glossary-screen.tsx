@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { ErrorView } from "@/components/errors/error-view";
 import { InlineMarkdown } from "@/components/markdown/inline-markdown";
 import { LessonLink } from "@/components/review/lesson-link";
+import { NoMatches } from "@/components/search/no-matches";
 import { Card } from "@/components/ui/card";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -12,7 +13,6 @@ import { ScreenList } from "@/components/ui/screen-list";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { SearchField } from "@/components/ui/search-field";
 import { Skeleton } from "@/components/ui/skeleton";
-import { StatusView } from "@/components/ui/status-view";
 import { Text } from "@/components/ui/text";
 import { useGlossary } from "@/hooks/use-glossary";
 import { useLessonSummary } from "@/hooks/use-lesson-summary";
@@ -52,12 +52,7 @@ function TermList({ terms }: { terms: GlossaryTerm[] }) {
         keyExtractor={(term) => term.id}
         renderItem={({ item }) => <TermCard term={item} />}
         ListEmptyComponent={
-          <StatusView
-            isFailure
-            icon="search"
-            title={t("glossary.emptyTitle")}
-            message={t("glossary.emptyMessage")}
-          />
+          <NoMatches title={t("glossary.emptyTitle")} message={t("glossary.emptyMessage")} />
         }
       />
     </>

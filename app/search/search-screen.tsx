@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { CatalogGate } from "@/components/course/catalog-gate";
 import { ErrorView } from "@/components/errors/error-view";
+import { NoMatches } from "@/components/search/no-matches";
 import { SearchResultRow } from "@/components/search/search-result-row";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
@@ -13,9 +14,9 @@ import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { SearchField } from "@/components/ui/search-field";
 import { SectionHeader } from "@/components/ui/section-header";
 import { Skeleton } from "@/components/ui/skeleton";
-import { StatusView } from "@/components/ui/status-view";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePlan } from "@/hooks/use-plan";
 import { useSearchIndex } from "@/hooks/use-search-index";
 import type { Catalog } from "@/lib/content/types";
 import { groupResultsByCourse } from "@/lib/search/group-results";
@@ -46,13 +47,12 @@ function SearchSuggestions({ onSelect }: { onSelect: (query: string) => void }) 
 
 function ResultList({ results, catalog }: { results: SearchResult[]; catalog: Catalog }) {
   const { t } = useTranslation("search");
+  const plan = usePlan();
   useAnnouncement(t("resultCount", { count: results.length }));
   if (results.length === 0) {
-    return (
-      <StatusView isFailure icon="search" title={t("empty.title")} message={t("empty.message")} />
-    );
+    return <NoMatches title={t("empty.title")} message={t("empty.message")} />;
   }
-  return groupResultsByCourse(results, catalog).map(({ course, matches }) => (
+  return groupResultsByCourse(results, catalog, plan).map(({ course, matches }) => (
     <Fragment key={course.id}>
       <SectionHeader title={course.title} detail={t("resultCount", { count: matches.length })} />
       <RowGroup>

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { type ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Flashcard } from "@/components/cards/flashcard";
 import { GradeButtons } from "@/components/cards/grade-buttons";
@@ -26,6 +26,7 @@ interface CardReviewProps {
 export function CardReview({ card, schedule, onReview }: CardReviewProps) {
   const { t } = useTranslation("cards");
   const [isFlipped, setIsFlipped] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const { height } = useWindowDimensions();
   const isDue = isCardDue(schedule, useToday());
 
@@ -36,7 +37,12 @@ export function CardReview({ card, schedule, onReview }: CardReviewProps) {
 
   return (
     <>
-      <ScreenScroll className="justify-center">
+      <ScreenScroll
+        ref={scrollRef}
+        className="justify-center"
+        // With large text, the answer starts below the visible part of the card.
+        onContentSizeChange={() => isFlipped && scrollRef.current?.scrollToEnd()}
+      >
         <View style={{ minHeight: height * MIN_CARD_HEIGHT_RATIO }}>
           <Flashcard card={card} isFlipped={isFlipped} onFlip={flipCard} />
         </View>

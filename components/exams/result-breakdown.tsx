@@ -28,7 +28,9 @@ function ModuleBar({ score, passMark }: { score: ModuleScore; passMark: number }
         <Text variant="label" className="shrink">
           {title}
         </Text>
-        <Text variant="caption">{t("result.fraction", { correctCount, questionCount })}</Text>
+        <Text variant="caption" className="shrink-0">
+          {t("result.fraction", { correctCount, questionCount })}
+        </Text>
       </View>
       <ProgressBar
         label={title}

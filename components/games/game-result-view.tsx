@@ -21,6 +21,11 @@ import { useServices } from "@/hooks/use-services";
 import { useStreak } from "@/hooks/use-streak";
 import { formatResultSquares, type GameResult, getScore } from "@/lib/games/results";
 
+function getTitleKey(scoredFraction: number) {
+  if (scoredFraction === 1) return "result.perfect";
+  return scoredFraction >= 0.5 ? "result.finished" : "result.practice";
+}
+
 export function GameResultView({ result }: { result: GameResult }) {
   const { t } = useTranslation("games");
   const navigation = useNavigation();
@@ -28,7 +33,7 @@ export function GameResultView({ result }: { result: GameResult }) {
   const streak = useStreak();
   const nextType = useNextGameType();
   const { score, wordCount } = getScore(result);
-  const title = t(score === wordCount ? "result.perfect" : "result.finished");
+  const title = t(getTitleKey(score / wordCount));
   const scoreText = t(result.gameType === "quiz" ? "result.correct" : "result.unaided", {
     score,
     wordCount,

@@ -5,13 +5,13 @@ import { Text } from "@/components/ui/text";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const APPEARANCES = {
-  plain: { frameClass: "border-muted/30 bg-surface", textClass: "" },
-  highlighted: { frameClass: "border-primary/30 bg-primary/20", textClass: "" },
+  plain: { frameClass: "border-muted/50 bg-surface", textClass: "" },
+  highlighted: { frameClass: "border-link/60 bg-primary/20", textClass: "" },
   filled: { frameClass: "border-primary bg-primary", textClass: "text-white" },
   solved: { frameClass: "border-success/20 bg-success/12", textClass: "text-success" },
   wrong: { frameClass: "border-error bg-error/10", textClass: "text-error line-through" },
   revealed: { frameClass: "border-warning/40 bg-warning/10", textClass: "text-warning" },
-  vacant: { frameClass: "border-dashed border-muted/30 bg-transparent", textClass: "" },
+  vacant: { frameClass: "border-dashed border-muted/50 bg-transparent", textClass: "text-muted" },
 };
 
 export type TileAppearance = keyof typeof APPEARANCES;

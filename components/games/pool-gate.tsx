@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -14,6 +15,7 @@ export function PoolGate({ children }: { children?: ReactNode }) {
   const { games } = useAccountScope();
   const pools = useStore(games.state, (state) => state.pools);
   const error = useStore(games.state, (state) => state.error);
+  const retry = useMutation({ mutationFn: games.refresh });
 
   function renderState(): ReactNode {
     if (pools?.length) return children;
@@ -24,7 +26,12 @@ export function PoolGate({ children }: { children?: ReactNode }) {
     }
     if (error) {
       return (
-        <ErrorView title={t("loadFailed")} error={error} onRetry={() => void games.refresh()} />
+        <ErrorView
+          title={t("loadFailed")}
+          error={error}
+          isRetrying={retry.isPending}
+          onRetry={() => retry.mutate()}
+        />
       );
     }
     return <Skeleton heights={[150, 104, 104, 104]} />;

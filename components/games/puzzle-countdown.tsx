@@ -13,9 +13,10 @@ export function PuzzleCountdown() {
     const now = dayjs(clock.getTime());
     return now.endOf("day").diff(now, "minute") + 1;
   });
+  const hours = Math.floor(minuteCount / 60);
   return (
     <Text variant="caption" className="text-hero-muted">
-      {t("countdown", { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 })}
+      {t(hours > 0 ? "countdown.hours" : "countdown.minutes", { hours, minutes: minuteCount % 60 })}
     </Text>
   );
 }

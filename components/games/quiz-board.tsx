@@ -1,6 +1,6 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type ScrollView, View } from "react-native";
 
 import type { GameProps } from "@/components/games/game-props";
 import { OutcomeBar } from "@/components/games/outcome-bar";
@@ -17,12 +17,15 @@ import { playHaptic } from "@/lib/haptics";
 import type { Mark } from "@/lib/tasks/marks";
 
 const OPTION_LETTERS = "ABCD";
+const SCROLL_MARGIN = 8;
 
 function Question({ game, onChange, onShowResult }: GameProps<Quiz>) {
   const { t } = useTranslation("games");
   const { questions, questionIndex } = game;
   const { term, optionField, options, chosenTermId } = questions[questionIndex]!;
   const [selectedTermId, setSelectedTermId] = useState(chosenTermId);
+  const scrollRef = useRef<ScrollView>(null);
+  const optionsOffsetRef = useRef(0);
   const isLast = questionIndex === questions.length - 1;
   const isCorrect = chosenTermId === term.id;
 
@@ -39,14 +42,25 @@ function Question({ game, onChange, onShowResult }: GameProps<Quiz>) {
     onChange(answerQuestion(game, termId));
   }
 
+  // The explanations and the result bar can push the chosen option off a small screen.
+  function scrollToOption(offset: number): void {
+    scrollRef.current?.scrollTo({ y: optionsOffsetRef.current + offset - SCROLL_MARGIN });
+  }
+
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll ref={scrollRef}>
         <RoundPrompt
           overline={t(`quiz.overline.${optionField}`, { number: questionIndex + 1 })}
           text={optionField === "term" ? term.clue : t("quiz.meaningPrompt", { term: term.term })}
         />
-        <View role="radiogroup" className="gap-2.5">
+        <View
+          role="radiogroup"
+          className="gap-2.5"
+          onLayout={(event) => {
+            optionsOffsetRef.current = event.nativeEvent.layout.y;
+          }}
+        >
           {options.map((option, index) => {
             const mark = getMark(option);
             const state = getPartState(mark, option.id === selectedTermId);
@@ -59,6 +73,9 @@ function Question({ game, onChange, onShowResult }: GameProps<Quiz>) {
                 state={state}
                 mark={mark}
                 marker={<PartMarker state={state} symbol={OPTION_LETTERS.charAt(index)} />}
+                onLayout={(event) =>
+                  option.id === chosenTermId && scrollToOption(event.nativeEvent.layout.y)
+                }
                 onPress={() => setSelectedTermId(option.id)}
               />
             );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -10,6 +10,9 @@ import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { playHaptic } from "@/lib/haptics";
+
+/** Below this window height, a smaller mascot keeps the result above the actions. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface SessionSummaryProps {
   title: string;
@@ -23,13 +26,14 @@ interface SessionSummaryProps {
 export function SessionSummary({ title, message, secondaryAction, children }: SessionSummaryProps) {
   const { t } = useTranslation("review");
   const navigation = useNavigation();
+  const mascotSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 88 : 140;
   useAnnouncement(`${title}. ${message}`);
   useEffect(() => playHaptic("success"), []);
   return (
     <>
       <ScreenScroll className="items-center justify-center">
-        <View className="h-44 w-44 items-center justify-center rounded-full bg-primary/10">
-          <Mascot size={140} />
+        <View className="rounded-full bg-primary/10 p-4">
+          <Mascot size={mascotSize} />
         </View>
         <View className="max-w-[320px] gap-1.5">
           <Text variant="title" className="text-center">

@@ -77,17 +77,13 @@ export function replaceRound(game: Anagrams, round: AnagramRound): Anagrams {
   return { ...game, rounds };
 }
 
-/** Puts `tile` in the first empty slot. */
-export function addTile(round: AnagramRound, tile: number): AnagramRound {
-  const emptyIndex = round.slots.indexOf(null);
-  return {
-    ...round,
-    slots: round.slots.map((slot, index) => (index === emptyIndex ? tile : slot)),
-  };
-}
-
-export function removeTile(round: AnagramRound, tile: number): AnagramRound {
-  return { ...round, slots: round.slots.map((slot) => (slot === tile ? null : slot)) };
+/** Takes `tile` out of the answer, or else puts it in the first empty slot. */
+export function toggleTile(round: AnagramRound, tile: number): AnagramRound {
+  const isUsed = round.slots.includes(tile);
+  const slotIndex = round.slots.indexOf(isUsed ? tile : null);
+  const slots = [...round.slots];
+  slots[slotIndex] = isUsed ? null : tile;
+  return { ...round, slots };
 }
 
 export function clearSlots(round: AnagramRound): AnagramRound {

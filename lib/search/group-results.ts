@@ -1,5 +1,6 @@
 import type { Catalog, Course, LessonSummary } from "@/lib/content/types";
 import { listLessons } from "@/lib/courses/course-progress";
+import { isPlanSufficient, type Plan } from "@/lib/plans/plan";
 import type { SearchResult } from "@/lib/search/search-index";
 
 export interface ResultGroup {
@@ -7,8 +8,15 @@ export interface ResultGroup {
   matches: { result: SearchResult; lesson: LessonSummary }[];
 }
 
-/** Keeps the order of `results` within a course, and puts the course of the best result first. */
-export function groupResultsByCourse(results: SearchResult[], catalog: Catalog): ResultGroup[] {
+/**
+ * Keeps the order of `results` within a course, and puts the course of the best result first.
+ * A course whose results `plan` does not open comes last.
+ */
+export function groupResultsByCourse(
+  results: SearchResult[],
+  catalog: Catalog,
+  plan: Plan,
+): ResultGroup[] {
   const lessonsById = new Map(
     catalog.courses.flatMap((course) =>
       listLessons(course).map((lesson) => [lesson.id, { course, lesson }] as const),
@@ -22,5 +30,9 @@ export function groupResultsByCourse(results: SearchResult[], catalog: Catalog):
     group.matches.push({ result, lesson: entry.lesson });
     groups.set(entry.course, group);
   }
-  return [...groups.values()];
+  const isOpen = ({ matches }: ResultGroup) =>
+    matches.some(({ lesson }) => isPlanSufficient(plan, lesson.requiredPlan));
+  return [...groups.values()].sort(
+    (first, second) => Number(isOpen(second)) - Number(isOpen(first)),
+  );
 }

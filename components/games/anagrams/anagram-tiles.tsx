@@ -60,7 +60,7 @@ export function AnswerSlots({ round, onPressTile }: TilesProps) {
   );
 }
 
-/** A used tile leaves a gap, so that the others stay under the learner's thumb. */
+/** A used tile keeps its position, and takes its letter back like the smaller slot does. */
 export function TileRack({ round, onPressTile }: TilesProps) {
   const { t } = useTranslation("games");
   const size = useTileSize(MAX_TILES_PER_ROW, TILE_GAP, MAX_TILE_SIZE);
@@ -77,11 +77,11 @@ export function TileRack({ round, onPressTile }: TilesProps) {
         return (
           <Animated.View key={tile} layout={LinearTransition.duration(DURATION_MS.normal)}>
             <LetterTile
-              letter={isUsed ? "" : letter}
+              letter={letter}
               label={t(isUsed ? "anagrams.usedTile" : "anagrams.tile", { letter })}
               size={size}
               appearance={isUsed ? "vacant" : "filled"}
-              disabled={isUsed}
+              disabled={round.slots.slice(0, round.revealedCount).includes(tile)}
               onPress={() => onPressTile(tile)}
             />
           </Animated.View>

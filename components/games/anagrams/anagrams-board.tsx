@@ -14,16 +14,15 @@ import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
 import { useShake } from "@/hooks/use-shake";
 import {
-  addTile,
   type AnagramRound,
   type Anagrams,
   clearSlots,
   isRoundSolved,
   isRoundWrong,
-  removeTile,
   replaceRound,
   revealLetter,
   shuffleTiles,
+  toggleTile,
 } from "@/lib/games/anagrams";
 import { getWord } from "@/lib/games/terms";
 import { playHaptic } from "@/lib/haptics";
@@ -75,7 +74,7 @@ export function AnagramsBoard({ game, onChange, onShowResult }: GameProps<Anagra
           <Animated.View style={shakeStyle}>
             <AnswerSlots
               round={round}
-              onPressTile={(tile) => changeRound(removeTile(round, tile))}
+              onPressTile={(tile) => changeRound(toggleTile(round, tile))}
             />
           </Animated.View>
           {!isRoundSolved(round) && (
@@ -102,7 +101,7 @@ export function AnagramsBoard({ game, onChange, onShowResult }: GameProps<Anagra
           <TileRack
             key={roundIndex}
             round={round}
-            onPressTile={(tile) => changeRound(addTile(round, tile))}
+            onPressTile={(tile) => changeRound(toggleTile(round, tile))}
           />
           <ToolBar
             tools={[

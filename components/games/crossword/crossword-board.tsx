@@ -1,15 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 
+import { BoardLayout } from "@/components/games/board-layout";
 import { ClueBar } from "@/components/games/crossword/clue-bar";
-import { ClueSheet } from "@/components/games/crossword/clue-sheet";
+import { ClueList } from "@/components/games/crossword/clue-list";
 import { CrosswordGrid } from "@/components/games/crossword/crossword-grid";
 import { LetterKeyboard } from "@/components/games/crossword/letter-keyboard";
 import type { GameProps } from "@/components/games/game-props";
 import { OutcomeBar } from "@/components/games/outcome-bar";
 import { ToolBar } from "@/components/games/tool-bar";
 import { ActionBar } from "@/components/ui/action-bar";
+import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { Sheet } from "@/components/ui/sheet";
+import { useIsLandscape } from "@/hooks/use-is-landscape";
 import {
   checkLetters,
   type Crossword,
@@ -25,8 +29,13 @@ import {
 import { isGameFinished } from "@/lib/games/game";
 import { playHaptic } from "@/lib/haptics";
 
+/** A landscape window of this height has room for the clues above the keyboard. */
+const MIN_CLUE_LIST_HEIGHT = 600;
+
 export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Crossword>) {
   const { t } = useTranslation("games");
+  const { height } = useWindowDimensions();
+  const hasClueList = useIsLandscape() && height >= MIN_CLUE_LIST_HEIGHT;
   const [isClueSheetOpen, setIsClueSheetOpen] = useState(false);
   const [checkedLetters, setCheckedLetters] = useState<string[]>();
   const isCheckPassed = checkedLetters === game.letters && game.wrongCells.length === 0;
@@ -59,9 +68,22 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
     onChange(nextGame);
   }
 
+  function selectClue(entryIndex: number): void {
+    setIsClueSheetOpen(false);
+    onChange(selectEntry(game, entryIndex));
+  }
+
+  const cluesTool = {
+    label: t("crossword.clues"),
+    icon: "list",
+    onPress: () => setIsClueSheetOpen(true),
+  } as const;
+  const clueList = <ClueList game={game} onSelectEntry={selectClue} />;
   return (
-    <>
-      <CrosswordGrid game={game} onSelectCell={(cell) => onChange(selectCell(game, cell))} />
+    <BoardLayout
+      grid={<CrosswordGrid game={game} onSelectCell={(cell) => onChange(selectCell(game, cell))} />}
+    >
+      {hasClueList && <ScreenScroll>{clueList}</ScreenScroll>}
       {isGameFinished(game) ? (
         <OutcomeBar
           isLast
@@ -74,11 +96,7 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
           <View>
             <ToolBar
               tools={[
-                {
-                  label: t("crossword.clues"),
-                  icon: "list",
-                  onPress: () => setIsClueSheetOpen(true),
-                },
+                ...(hasClueList ? [] : [cluesTool]),
                 {
                   label: t(isCheckPassed ? "crossword.checkPassed" : "crossword.check"),
                   icon: isCheckPassed ? "checkmark-done" : "checkmark",
@@ -103,12 +121,10 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
         </ActionBar>
       )}
       {isClueSheetOpen && (
-        <ClueSheet
-          game={game}
-          onSelectEntry={(index) => onChange(selectEntry(game, index))}
-          onClose={() => setIsClueSheetOpen(false)}
-        />
+        <Sheet title={t("crossword.clues")} onClose={() => setIsClueSheetOpen(false)}>
+          {clueList}
+        </Sheet>
       )}
-    </>
+    </BoardLayout>
   );
 }

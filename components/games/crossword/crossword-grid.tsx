@@ -11,8 +11,8 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const CELL_GAP = 2;
 const MIN_CELL_PITCH = 26;
-const MAX_CELL_PITCH = 56;
-const HORIZONTAL_MARGIN = 10;
+const MAX_CELL_PITCH = 64;
+const HORIZONTAL_MARGIN = 4;
 
 interface CrosswordGridProps {
   game: Crossword;
@@ -75,13 +75,13 @@ function Cell({
 /** Fits the grid into the free space, and scrolls where large text leaves too little. */
 export function CrosswordGrid({ game, onSelectCell }: CrosswordGridProps) {
   const { width, height } = useWindowDimensions();
-  const [availableHeight, setAvailableHeight] = useState(height / 2);
+  const [availableSize, setAvailableSize] = useState({ width, height: height / 2 });
   const { columnCount, solution } = game;
   const rowCount = solution.length / columnCount;
   const pitch = Math.floor(
     Math.min(
-      (width - 2 * HORIZONTAL_MARGIN) / columnCount,
-      Math.max(availableHeight / rowCount, MIN_CELL_PITCH),
+      (availableSize.width - 2 * HORIZONTAL_MARGIN) / columnCount,
+      Math.max(availableSize.height / rowCount, MIN_CELL_PITCH),
       MAX_CELL_PITCH,
     ),
   );
@@ -89,7 +89,7 @@ export function CrosswordGrid({ game, onSelectCell }: CrosswordGridProps) {
     <ScrollView
       style={{ flex: 1 }}
       contentContainerStyle={{ flexGrow: 1, alignItems: "center", justifyContent: "center" }}
-      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setAvailableSize(event.nativeEvent.layout)}
     >
       <View style={{ width: pitch * columnCount, height: pitch * rowCount }}>
         {solution.map((letter, cell) =>

@@ -50,7 +50,8 @@ interface LetterKeyboardProps {
 export function LetterKeyboard({ onType, onDelete }: LetterKeyboardProps) {
   const { t } = useTranslation("games");
   return (
-    <View className="-mx-3.5">
+    // The negative margins give the keys the screen's width, and the grid the bar's spare height.
+    <View className="-mx-3.5 -mb-3 -mt-1.5">
       {KEY_ROWS.map((row) => (
         <View key={row} className="flex-row justify-center">
           {[...row].map((letter) => (

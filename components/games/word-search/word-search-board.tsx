@@ -1,20 +1,31 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, useWindowDimensions } from "react-native";
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { BoardLayout } from "@/components/games/board-layout";
 import type { GameProps } from "@/components/games/game-props";
 import { OutcomeBar } from "@/components/games/outcome-bar";
 import { ToolBar } from "@/components/games/tool-bar";
+import { ArrowKeys } from "@/components/games/word-search/arrow-keys";
 import { LetterGrid } from "@/components/games/word-search/letter-grid";
 import { WordList } from "@/components/games/word-search/word-list";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { useIsLandscape } from "@/hooks/use-is-landscape";
+import { useLineSelection } from "@/hooks/use-line-selection";
 import { useShake } from "@/hooks/use-shake";
 import { isGameFinished } from "@/lib/games/game";
 import { getWord } from "@/lib/games/terms";
-import { getPosition, GRID_SIZE } from "@/lib/games/word-search/grid";
+import { describeCell } from "@/lib/games/word-search/describe-cell";
+import {
+  type CellRange,
+  getAdjacentCell,
+  GRID_SIZE,
+  type Step,
+} from "@/lib/games/word-search/grid";
 import {
   findFirstOpenWord,
   listRevealedCells,
@@ -25,18 +36,31 @@ import {
 import { playHaptic } from "@/lib/haptics";
 import { stripMarkdown } from "@/lib/markdown/parsers";
 
-const HORIZONTAL_MARGIN = 20;
-const MAX_GRID_HEIGHT_RATIO = 0.46;
+// Android takes a drag from near either edge of the screen as its back gesture.
+const HORIZONTAL_MARGIN = Platform.OS === "android" ? 16 : 6;
+const MAX_CELL_SIZE = 64;
+const CENTER_CELL = Math.floor(GRID_SIZE ** 2 / 2);
+
+/** The largest size that leaves room for the word list, under the grid or beside it. */
+function useCellSize(): number {
+  const { width, height } = useWindowDimensions();
+  const gridSize = useIsLandscape()
+    ? Math.min(width * 0.5, height * 0.76)
+    : Math.min(width - 2 * HORIZONTAL_MARGIN, height * 0.54);
+  return Math.min(Math.floor(gridSize / GRID_SIZE), MAX_CELL_SIZE);
+}
 
 export function WordSearchBoard({ game, onChange, onShowResult }: GameProps<WordSearch>) {
   const { t } = useTranslation("games");
-  const { width, height } = useWindowDimensions();
+  const cellSize = useCellSize();
   const { shakeStyle, startShake } = useShake();
-  const gridSize = Math.min(width - 2 * HORIZONTAL_MARGIN, height * MAX_GRID_HEIGHT_RATIO);
+  const selection = useLineSelection(submitLine);
+  const [cursorCell, setCursorCell] = useState<number>();
   const lastTerm = game.words.find(({ term }) => term.id === game.foundTermIds.at(-1))?.term;
   const isFinished = isGameFinished(game);
+  const hasArrowKeys = cursorCell !== undefined && !isFinished;
 
-  function submitLine(start: number, end: number): void {
+  function submitLine({ start, end }: CellRange): void {
     const nextGame = selectLine(game, start, end);
     if (nextGame !== game) return onChange(nextGame);
     playHaptic("error");
@@ -44,31 +68,36 @@ export function WordSearchBoard({ game, onChange, onShowResult }: GameProps<Word
     AccessibilityInfo.announceForAccessibility(t("wordSearch.noWord"));
   }
 
+  function moveCursor(cell: number, step: Step): void {
+    const nextCell = getAdjacentCell(cell, step);
+    AccessibilityInfo.announceForAccessibility(describeCell(t, game, nextCell));
+    setCursorCell(nextCell);
+  }
+
   function revealNextLetter(): void {
     const word = findFirstOpenWord(game)!;
     const nextGame = revealLetter(game);
     const cell = listRevealedCells(nextGame, word).at(-1)!;
-    const { row, column } = getPosition(cell);
-    const position = { letter: game.letters[cell], row: row + 1, column: column + 1 };
-    AccessibilityInfo.announceForAccessibility(
-      `${word.term.term}: ${t("wordSearch.cell", position)}`,
-    );
+    AccessibilityInfo.announceForAccessibility(`${word.term.term}: ${describeCell(t, game, cell)}`);
     onChange(nextGame);
   }
 
   // The grid stays outside the scroll view, which would take over a vertical drag.
+  const grid = (
+    <Animated.View style={[{ alignSelf: "center" }, shakeStyle]}>
+      <Card className="p-0">
+        <LetterGrid
+          game={game}
+          cellSize={cellSize}
+          selection={selection}
+          cursorCell={hasArrowKeys ? cursorCell : undefined}
+        />
+      </Card>
+    </Animated.View>
+  );
   return (
-    <>
-      <Animated.View style={[{ alignSelf: "center" }, shakeStyle]}>
-        <Card className="p-1">
-          <LetterGrid
-            game={game}
-            cellSize={Math.floor(gridSize / GRID_SIZE)}
-            onSelectLine={submitLine}
-          />
-        </Card>
-      </Animated.View>
-      <ScreenScroll className="gap-2.5 pt-3">
+    <BoardLayout grid={grid}>
+      <ScreenScroll className="justify-center gap-2.5 pt-2.5">
         <WordList game={game} />
         {!lastTerm && <Notice icon="hand-left" message={t("wordSearch.instructions")} />}
         {lastTerm && !isFinished && (
@@ -88,11 +117,32 @@ export function WordSearchBoard({ game, onChange, onShowResult }: GameProps<Word
         />
       ) : (
         <ActionBar className="pt-0">
-          <ToolBar
-            tools={[{ label: t("revealLabel"), icon: "bulb-outline", onPress: revealNextLetter }]}
-          />
+          <View className="-mb-3">
+            {hasArrowKeys && (
+              <ArrowKeys
+                hasStart={selection.range !== undefined}
+                onMove={(step) => moveCursor(cursorCell, step)}
+                onSelect={() => selection.selectCell(cursorCell)}
+              />
+            )}
+            <ToolBar
+              tools={[
+                {
+                  label: t(hasArrowKeys ? "wordSearch.hideArrows" : "wordSearch.showArrows"),
+                  icon: "move",
+                  onPress: () => setCursorCell(hasArrowKeys ? undefined : CENTER_CELL),
+                },
+                {
+                  label: t("reveal"),
+                  accessibilityLabel: t("revealLabel"),
+                  icon: "bulb-outline",
+                  onPress: revealNextLetter,
+                },
+              ]}
+            />
+          </View>
         </ActionBar>
       )}
-    </>
+    </BoardLayout>
   );
 }

@@ -3,6 +3,12 @@ export const GRID_SIZE = 9;
 
 export const ALL_CELLS = Array.from({ length: GRID_SIZE ** 2 }, (_, cell) => cell);
 
+/** The cells from `start` to `end`, which lie on one row, column or diagonal. */
+export interface CellRange {
+  start: number;
+  end: number;
+}
+
 export type Step = readonly [rowStep: number, columnStep: number];
 
 /** Words read right, down, or diagonally to the right. */
@@ -29,6 +35,11 @@ export function traceLine(start: number, [rowStep, columnStep]: Step, length: nu
     cells.push(row * GRID_SIZE + column);
   }
   return cells;
+}
+
+/** The cell one `step` from `cell`, or `cell` itself at an edge. */
+export function getAdjacentCell(cell: number, step: Step): number {
+  return traceLine(cell, step, 2)[1] ?? cell;
 }
 
 /** Every row, column and diagonal, from edge to edge. */

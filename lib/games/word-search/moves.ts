@@ -26,6 +26,13 @@ export function listRevealedCells(game: WordSearch, word: HiddenWord): number[] 
   return word.cells.slice(0, game.revealedCounts[word.term.id] ?? 0);
 }
 
+/** The revealed cells of the words that are not found yet. */
+export function listOpenRevealedCells(game: WordSearch): number[] {
+  return game.words
+    .filter((word) => !isWordFound(game, word))
+    .flatMap((word) => listRevealedCells(game, word));
+}
+
 export function listWordSearchProgress(game: WordSearch): WordProgress[] {
   return game.words.map((word) => ({
     term: word.term,

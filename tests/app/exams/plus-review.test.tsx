@@ -4,6 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import { getRecordData, updateAccount } from "@/dev/canned-server/state";
 import { enterText, launchApp, pressLabels } from "@/tests/support/drive-app";
 import { flushBackgroundWork } from "@/tests/support/render-lesson";
+import { pressTexts } from "@/tests/support/task-actions";
 import { createTestServices } from "@/tests/support/test-services";
 
 // The real sheet's worklets enumerate React Native's exports, which loads native modules.
@@ -22,6 +23,11 @@ async function startExam() {
   const services = await openReviewTab();
   await pressLabels(/^Mock exam/, /^Testing basics, Not taken/, "Start exam");
   return services;
+}
+
+async function askAboutMistake() {
+  await pressTexts("Why is my answer wrong?");
+  await flushBackgroundWork();
 }
 
 test("on the free plan, a row opens the paywall with the feature's name", async () => {
@@ -59,7 +65,8 @@ describe("mock exam", () => {
     const services = await startExam();
     await pressLabels("Nine", "All questions", "Finish exam", "Submit", "Review answers");
 
-    await pressLabels("Ask helper", "Why is my answer wrong?");
+    await pressLabels("Ask helper");
+    await askAboutMistake();
 
     expect(services.server.getLoginUser("plus").helperMessages).toMatchObject([
       { taskId: expect.stringMatching(/^exam\.[\w-]+\.1$/), request: { attempt: ["within"] } },
@@ -129,7 +136,8 @@ describe("drill", () => {
   test("the review asks the helper about the first attempt", async () => {
     const user = await finishRoundAfterOneMistake();
 
-    await pressLabels(/^Review answers/, "Ask helper", "Why is my answer wrong?");
+    await pressLabels(/^Review answers/, "Ask helper");
+    await askAboutMistake();
 
     expect(user.helperMessages).toMatchObject([
       {

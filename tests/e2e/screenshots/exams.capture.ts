@@ -8,6 +8,7 @@ import {
   openReviewRow,
   selectFirstCourse,
 } from "@/tests/e2e/support/exams";
+import { failRequests, waitForFailure } from "@/tests/e2e/support/failing-requests";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { getButton } from "@/tests/e2e/support/lessons";
 import { openReviewTab, pushEdits } from "@/tests/e2e/support/review";
@@ -17,11 +18,16 @@ async function captureAfter(page: Page, text: string | RegExp, stateName: string
   await captureScreen(page, stateName);
 }
 
+async function askAboutMistake(page: Page): Promise<void> {
+  await getButton(page, "Ask helper").click();
+  await getButton(page, "Why is my answer wrong?").click();
+  await expect(page.getByText("About your try")).toBeVisible();
+}
+
 test("free plan", async ({ device: { page } }) => {
   await openReviewTab(page);
+  await page.getByRole("button", { name: /^Cheat sheets/ }).scrollIntoViewIfNeeded();
   await captureAfter(page, "Mock exam", "locked-rows");
-  await openReviewRow(page, /^Mock exam/);
-  await captureAfter(page, "“Mock exam” opens with Plus.", "paywall");
 });
 
 test.describe("Plus plan", () => {
@@ -60,6 +66,20 @@ test.describe("Plus plan", () => {
     await captureAfter(page, "Question 1 of 40", "review");
     await getButton(page, "All questions").click();
     await captureAfter(page, "All questions", "review-grid");
+    await page
+      .getByRole("button", { name: /^Question \d+ · Wrong/ })
+      .first()
+      .click();
+    await askAboutMistake(page);
+    await captureScreen(page, "review-helper");
+  });
+
+  test("start offline", async ({ account, openDevice }) => {
+    const { page, goOffline } = await openDevice({ account });
+    await selectFirstCourse(page);
+    await goOffline();
+    await getButton(page, "Start exam").click();
+    await captureAfter(page, "Needs connection", "start-offline");
   });
 
   test("time runs out offline", async ({ account, openDevice }) => {
@@ -79,26 +99,50 @@ test.describe("Plus plan", () => {
     const { page } = await openDevice({ account });
     await openReviewRow(page, /^Drills/);
     await captureAfter(page, "Best: 8 of 10 in 1:14", "drills");
-    await page.getByRole("button", { name: /^Predict the query/ }).click();
-    await captureAfter(page, "1 / 10", "drill-sql");
-    await getButton(page, "Close").click();
     await page.getByRole("button", { name: /^Reading logs/ }).click();
+    await captureAfter(page, "1 / 10", "drill-choice");
+    await getButton(page, "Close").click();
+    await page.getByRole("button", { name: /^Shell commands/ }).click();
     for (let index = 0; index < 10; index += 1) {
-      await page.getByRole("radio").first().click();
+      await page.getByRole("textbox").fill("99");
       await getButton(page, "Check").click();
       if (index === 0) await captureScreen(page, "drill-feedback");
-      const nextButton = page.getByRole("button", { name: /^(Continue|Finish)$/ });
-      await nextButton.or(getButton(page, "See solution")).waitFor();
-      if (!(await nextButton.isVisible())) await getButton(page, "See solution").click();
-      await nextButton.click();
+      await getButton(page, "See solution").click();
+      await page.getByRole("button", { name: /^(Continue|Finish)$/ }).click();
     }
     await captureAfter(page, "Another round", "drill-summary");
+    await page.getByRole("button", { name: /^Review answers/ }).click();
+    await page.getByText(/^The answer is/).scrollIntoViewIfNeeded();
+    await captureScreen(page, "drill-review");
+    await askAboutMistake(page);
+    await captureScreen(page, "drill-helper");
+  });
+
+  test("drills not downloaded", async ({ account, openDevice }) => {
+    const { page } = await openDevice({
+      account,
+      prepareContext: (context) => failRequests(context, /\/drillSet\//, "offline"),
+    });
+    await openReviewRow(page, /^Drills/);
+    await waitForFailure(page, "offline");
+    await captureScreen(page, "drills-offline");
+  });
+
+  test("lapsed plan", async ({ account, openDevice }) => {
+    const { page } = await openDevice({ account });
+    await openReviewRow(page, /^Drills/);
+    await page.getByRole("button", { name: /^Status codes/ }).waitFor();
+    await grantPlan(account.email, "free");
+    await captureAfter(page, "“Drills” opens with Plus.", "drills-locked");
   });
 
   test("cheat sheets", async ({ account, openDevice }) => {
     const { page } = await openDevice({ account });
     await openReviewRow(page, /^Cheat sheets/);
     await captureAfter(page, "Bug reports", "cheat-sheets");
+    await page.getByRole("searchbox").fill("xylophone");
+    await captureScreen(page, "cheat-sheets-empty");
+    await getButton(page, "Clear").click();
     await page.getByRole("button", { name: /^SQL and databases/ }).click();
     await getButton(page, "Copy: The five newest paid orders").click();
     await captureAfter(page, "Read rows", "cheat-sheet");

@@ -97,10 +97,14 @@ describe("anagrams", () => {
     slots: [null, null, null, null],
     revealedCount: 0,
   };
-  const addTiles = (tiles: number[]) => tiles.reduce(anagrams.addTile, EMPTY_ROUND);
+  const addTiles = (tiles: number[]) => tiles.reduce(anagrams.toggleTile, EMPTY_ROUND);
 
   test("tiles with the same letter are interchangeable", () => {
     expect(anagrams.isRoundSolved(addTiles([3, 1, 2, 0]))).toBe(true);
+  });
+
+  test("a second tap on a tile takes its letter back", () => {
+    expect(addTiles([3, 1, 3]).slots).toEqual([null, 1, null, null]);
   });
 
   test("reveal keeps the correct prefix and corrects the next slot", () => {
@@ -108,7 +112,7 @@ describe("anagrams", () => {
   });
 
   test("clear keeps revealed letters", () => {
-    const round = anagrams.addTile(anagrams.revealLetter(EMPTY_ROUND), 2);
+    const round = anagrams.toggleTile(anagrams.revealLetter(EMPTY_ROUND), 2);
 
     expect(anagrams.clearSlots(round).slots).toEqual([0, null, null, null]);
   });
