@@ -9,9 +9,10 @@ import {
   selectFirstCourse,
 } from "@/tests/e2e/support/exams";
 import { failRequests, waitForFailure } from "@/tests/e2e/support/failing-requests";
-import { expect, test } from "@/tests/e2e/support/fixtures";
+import { expect } from "@/tests/e2e/support/fixtures";
 import { getButton } from "@/tests/e2e/support/lessons";
 import { openReviewTab, pushEdits } from "@/tests/e2e/support/review";
+import { test } from "@/tests/e2e/support/without-lessons";
 
 async function captureAfter(page: Page, text: string | RegExp, stateName: string): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeInViewport();

@@ -6,7 +6,7 @@ import {
   REQUEST_FAILURES,
   waitForFailure,
 } from "@/tests/e2e/support/failing-requests";
-import { expect, test } from "@/tests/e2e/support/fixtures";
+import { expect } from "@/tests/e2e/support/fixtures";
 import {
   addTiles,
   answerQuestions,
@@ -20,6 +20,7 @@ import {
   typeLetters,
 } from "@/tests/e2e/support/games";
 import { getButton } from "@/tests/e2e/support/lessons";
+import { test } from "@/tests/e2e/support/without-lessons";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const POOLS_URL = /\/v1\/games\/pools/;
