@@ -15,9 +15,9 @@ const REVERSED_WORDS = BLOCKED_WORDS.map((word) => [...word].reverse().join(""))
 const BLOCKED_PATTERN = new RegExp(`(?=(${[...BLOCKED_WORDS, ...REVERSED_WORDS].join("|")}))`, "g");
 
 /** The start and end offset of each blocked word in `text`, read forwards or backwards. */
-export function findBlockedRanges(text: string): [start: number, end: number][] {
-  return [...text.matchAll(BLOCKED_PATTERN)].map(({ index, 1: word = "" }) => [
-    index,
-    index + word.length,
-  ]);
+export function findBlockedRanges(text: string): { start: number; end: number }[] {
+  return [...text.matchAll(BLOCKED_PATTERN)].map(({ index, 1: word = "" }) => ({
+    start: index,
+    end: index + word.length,
+  }));
 }

@@ -4,10 +4,11 @@ import {
   continueGame,
   dragWord,
   fetchGame,
+  listKeystrokes,
   openGame,
-  solveEntries,
   solveRounds,
   tapWord,
+  typeLetters,
 } from "@/tests/e2e/support/games";
 import { getButton } from "@/tests/e2e/support/lessons";
 
@@ -16,14 +17,14 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 test("the crossword is solved across an offline restart", async ({ account, device }) => {
   const { page } = device;
-  const { entries } = await fetchGame(account, "crossword");
+  const keystrokes = listKeystrokes(await fetchGame(account, "crossword"));
   await openGame(page, "Crossword");
-  await solveEntries(page, entries.slice(0, 1));
+  await typeLetters(page, ...keystrokes.slice(0, 1));
 
   await device.goOffline();
   await device.restartApp();
   await openGame(page, "Crossword");
-  await solveEntries(page, entries.slice(1));
+  await typeLetters(page, ...keystrokes.slice(1));
   await continueGame(page);
 
   await expect(page.getByText("Flawless!")).toBeVisible();

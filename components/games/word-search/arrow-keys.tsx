@@ -6,10 +6,10 @@ import { IconButton } from "@/components/ui/icon-button";
 import type { Step } from "@/lib/games/word-search/grid";
 
 const ARROWS = [
-  { direction: "left", icon: "arrow-back", step: [0, -1] },
-  { direction: "up", icon: "arrow-up", step: [-1, 0] },
-  { direction: "down", icon: "arrow-down", step: [1, 0] },
-  { direction: "right", icon: "arrow-forward", step: [0, 1] },
+  { direction: "left", icon: "arrow-back", step: { rowStep: 0, columnStep: -1 } },
+  { direction: "up", icon: "arrow-up", step: { rowStep: -1, columnStep: 0 } },
+  { direction: "down", icon: "arrow-down", step: { rowStep: 1, columnStep: 0 } },
+  { direction: "right", icon: "arrow-forward", step: { rowStep: 0, columnStep: 1 } },
 ] as const;
 
 interface ArrowKeysProps {

@@ -34,8 +34,8 @@ const CANVAS_STEPS = { across: 1, down: CANVAS_SIZE };
 type Placement = Omit<CrosswordEntry, "number">;
 type Canvas = Map<number, string>;
 
-const getRow = (cell: number) => Math.floor(cell / CANVAS_SIZE);
 const getColumn = (cell: number) => cell % CANVAS_SIZE;
+const getRow = (cell: number) => (cell - getColumn(cell)) / CANVAS_SIZE;
 
 function getBounds(cells: number[]) {
   const rows = cells.map(getRow);
@@ -77,16 +77,18 @@ function countCrossings(canvas: Canvas, word: string, start: number, direction: 
 /** The placement of `term` with the most crossings that keeps the grid within its maximum size. */
 function findPlacement(canvas: Canvas, term: GameTerm): Placement | undefined {
   const word = getWord(term);
+  const filledCells = [...canvas.keys()];
   let bestPlacement: Placement | undefined;
   let bestCrossingCount = 0;
-  for (const [cell, letter] of canvas) {
+  for (const cell of filledCells) {
+    const letter = canvas.get(cell)!;
     for (let index = word.indexOf(letter); index >= 0; index = word.indexOf(letter, index + 1)) {
       for (const direction of ["across", "down"] as const) {
         const start = cell - index * CANVAS_STEPS[direction];
         const crossingCount = countCrossings(canvas, word, start, direction);
         if (crossingCount <= bestCrossingCount) continue;
         const placement = createPlacement(term, start, direction);
-        const { rowCount, columnCount } = getBounds([...canvas.keys(), ...placement.cells]);
+        const { rowCount, columnCount } = getBounds(filledCells.concat(placement.cells));
         if (rowCount > MAX_ROW_COUNT || columnCount > MAX_COLUMN_COUNT) continue;
         bestPlacement = placement;
         bestCrossingCount = crossingCount;

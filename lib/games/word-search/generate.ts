@@ -31,8 +31,8 @@ function reverseText(text: string): string {
 
 /** Whether one word contains the other, like VALID and INVALID, which would hide it twice. */
 function areWordsNested(first: string, second: string): boolean {
-  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
-  return longer.includes(shorter) || longer.includes(reverseText(shorter));
+  if (first.length < second.length) return areWordsNested(second, first);
+  return first.includes(second) || first.includes(reverseText(second));
 }
 
 function findFreeLine(letters: string[], word: string, step: Step, startCells: number[]) {
@@ -63,27 +63,29 @@ function buildPuzzle(terms: GameTerm[], seed: string): WordSearchPuzzle {
   return { letters: letters.map((letter, cell) => letter || filler[cell]!), words };
 }
 
-/** Whether `line` holds a blocked word or a second copy of a hidden word. */
-function hasStrayWord({ letters, words }: WordSearchPuzzle, line: number[]): boolean {
-  const text = line.map((cell) => letters[cell]).join("");
-  const ranges = findBlockedRanges(text);
-  for (const word of words.map(({ term }) => getWord(term))) {
-    for (const spelling of [word, reverseText(word)]) {
-      const starts = [text.indexOf(spelling), text.lastIndexOf(spelling)];
-      for (const start of starts) if (start >= 0) ranges.push([start, start + word.length]);
+/** Whether any line holds a blocked word or a second copy of a hidden word. */
+function hasStrayWord({ letters, words }: WordSearchPuzzle): boolean {
+  const spellings = words.flatMap(({ term }) => [getWord(term), reverseText(getWord(term))]);
+  return FULL_LINES.some((line) => {
+    const text = line.map((cell) => letters[cell]).join("");
+    const ranges = findBlockedRanges(text);
+    for (const spelling of spellings.filter((candidate) => text.includes(candidate))) {
+      for (const start of [text.indexOf(spelling), text.lastIndexOf(spelling)]) {
+        ranges.push({ start, end: start + spelling.length });
+      }
     }
-  }
-  // A match within a hidden word, as in ASSERTION, is part of that word.
-  return ranges.some(([start, end]) =>
-    words.every(({ cells }) => !cells.includes(line[start]!) || !cells.includes(line[end - 1]!)),
-  );
+    // A match within a hidden word, as in ASSERTION, is part of that word.
+    return ranges.some(({ start, end }) =>
+      words.every(({ cells }) => !cells.includes(line[start]!) || !cells.includes(line[end - 1]!)),
+    );
+  });
 }
 
 export function generateWordSearch(terms: GameTerm[], seed: string): WordSearchPuzzle {
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const puzzle = buildPuzzle(terms, `${seed}/${attempt}`);
     const isComplete = puzzle.words.length === WORD_COUNT;
-    if (isComplete && !FULL_LINES.some((line) => hasStrayWord(puzzle, line))) return puzzle;
+    if (isComplete && !hasStrayWord(puzzle)) return puzzle;
   }
   throw new Error(`No word search after ${MAX_ATTEMPT_COUNT} attempts: seed=${seed}`);
 }

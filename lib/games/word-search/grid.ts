@@ -9,14 +9,17 @@ export interface CellRange {
   end: number;
 }
 
-export type Step = readonly [rowStep: number, columnStep: number];
+export interface Step {
+  rowStep: number;
+  columnStep: number;
+}
 
 /** Words read right, down, or diagonally to the right. */
 export const WORD_STEPS: Step[] = [
-  [0, 1],
-  [1, 0],
-  [1, 1],
-  [-1, 1],
+  { rowStep: 0, columnStep: 1 },
+  { rowStep: 1, columnStep: 0 },
+  { rowStep: 1, columnStep: 1 },
+  { rowStep: -1, columnStep: 1 },
 ];
 
 export function getPosition(cell: number): { row: number; column: number } {
@@ -24,11 +27,11 @@ export function getPosition(cell: number): { row: number; column: number } {
 }
 
 function isInGrid(row: number, column: number): boolean {
-  return Math.min(row, column) >= 0 && Math.max(row, column) < GRID_SIZE;
+  return row >= 0 && row < GRID_SIZE && column >= 0 && column < GRID_SIZE;
 }
 
 /** Up to `length` cells from `start`. The line ends early at an edge. */
-export function traceLine(start: number, [rowStep, columnStep]: Step, length: number): number[] {
+export function traceLine(start: number, { rowStep, columnStep }: Step, length: number): number[] {
   const cells: number[] = [];
   let { row, column } = getPosition(start);
   for (; cells.length < length && isInGrid(row, column); row += rowStep, column += columnStep) {
@@ -46,7 +49,7 @@ export function getAdjacentCell(cell: number, step: Step): number {
 export const FULL_LINES = WORD_STEPS.flatMap((step) =>
   ALL_CELLS.filter((cell) => {
     const { row, column } = getPosition(cell);
-    return !isInGrid(row - step[0], column - step[1]);
+    return !isInGrid(row - step.rowStep, column - step.columnStep);
   }).map((cell) => traceLine(cell, step, GRID_SIZE)),
 );
 
@@ -57,7 +60,8 @@ export function areCellsAligned(first: number, second: number): boolean {
 /** The last cell of a drag from `start`, snapped to the nearest of the eight directions. */
 export function snapDragEnd(start: number, rowOffset: number, columnOffset: number): number {
   const angle = Math.round(Math.atan2(rowOffset, columnOffset) / (Math.PI / 4)) * (Math.PI / 4);
-  const step: Step = [Math.round(Math.sin(angle)), Math.round(Math.cos(angle))];
-  const stepCount = Math.round(Math.hypot(rowOffset, columnOffset) / Math.hypot(...step));
+  const step = { rowStep: Math.round(Math.sin(angle)), columnStep: Math.round(Math.cos(angle)) };
+  const stepLength = Math.hypot(step.rowStep, step.columnStep);
+  const stepCount = Math.round(Math.hypot(rowOffset, columnOffset) / stepLength);
   return traceLine(start, step, stepCount + 1).at(-1) ?? start;
 }

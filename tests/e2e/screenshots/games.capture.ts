@@ -13,8 +13,8 @@ import {
   chooseOption,
   continueGame,
   fetchGame,
+  listKeystrokes,
   openGame,
-  solveEntries,
   solveRounds,
   tapWord,
   typeLetters,
@@ -27,9 +27,9 @@ const POOLS_URL = /\/v1\/games\/pools/;
 
 test("crossword", async ({ account, device }) => {
   const { page } = device;
-  const { entries } = await fetchGame(account, "crossword");
+  const keystrokes = listKeystrokes(await fetchGame(account, "crossword"));
   await openGame(page, "Crossword");
-  await solveEntries(page, entries.slice(0, 2));
+  await typeLetters(page, ...keystrokes.slice(0, 2));
   await getButton(page, "Reveal a letter").click();
   await typeLetters(page, "Z");
   await getButton(page, "Check").click();
@@ -44,9 +44,9 @@ test("crossword", async ({ account, device }) => {
 });
 
 test("solved crossword", async ({ account, device: { page } }) => {
-  const { entries } = await fetchGame(account, "crossword");
+  const keystrokes = listKeystrokes(await fetchGame(account, "crossword"));
   await openGame(page, "Crossword");
-  await solveEntries(page, entries);
+  await typeLetters(page, ...keystrokes);
   await expect(page.getByText("Crossword solved")).toBeVisible();
   await captureScreen(page, "crossword-finished");
 });

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import type { Anagrams } from "@/lib/games/anagrams";
-import type { CrosswordEntry } from "@/lib/games/crossword/generate";
-import { createGame } from "@/lib/games/game";
+import { type Crossword, typeLetter } from "@/lib/games/crossword/moves";
+import { createGame, isGameFinished } from "@/lib/games/game";
 import type { Quiz } from "@/lib/games/quiz";
 import type { GameType } from "@/lib/games/schedule";
 import { getWord } from "@/lib/games/terms";
@@ -22,13 +22,25 @@ export async function openGame(page: Page, title: string): Promise<void> {
   await page.getByRole("button", { name: new RegExp(`^${title}, `) }).click();
 }
 
-export async function typeLetters(page: Page, text: string): Promise<void> {
-  for (const letter of text) await getButton(page, letter).click();
+export async function typeLetters(page: Page, ...texts: string[]): Promise<void> {
+  for (const letter of texts.join("")) await getButton(page, letter).click();
 }
 
-/** Types the entries in clue order, which is the order that the cursor follows. */
-export async function solveEntries(page: Page, entries: CrosswordEntry[]): Promise<void> {
-  for (const { term } of entries) await typeLetters(page, getWord(term));
+/**
+ * The letters to type for each entry, in clue order, which is the order that the cursor follows.
+ * Crossings can complete the grid before the last entry is typed out, and the keyboard then closes.
+ */
+export function listKeystrokes(crossword: Crossword): string[] {
+  let game = crossword;
+  return crossword.entries.map(({ term }) => {
+    let text = "";
+    for (const letter of getWord(term)) {
+      if (isGameFinished(game)) break;
+      game = typeLetter(game, letter);
+      text += letter;
+    }
+    return text;
+  });
 }
 
 export function getGridCell(page: Page, cell: number) {

@@ -6,7 +6,7 @@ import { createGame, type Game, listWordProgress } from "@/lib/games/game";
 import type { Quiz } from "@/lib/games/quiz";
 import { GAME_TYPES } from "@/lib/games/schedule";
 import { getWord, selectPool } from "@/lib/games/terms";
-import { FULL_LINES } from "@/lib/games/word-search/grid";
+import { FULL_LINES, GRID_SIZE } from "@/lib/games/word-search/grid";
 import type { WordSearch } from "@/lib/games/word-search/moves";
 import { addDays } from "@/lib/time/local-date";
 import { readGameTerms } from "@/scripts/game-terms";
@@ -98,16 +98,19 @@ describe("crossword", () => {
 
 describe("word search", () => {
   const LINES = [...FULL_LINES, ...FULL_LINES.map((line) => [...line].reverse())];
+  // All lines in one sequence, with a cell outside the grid between each two.
+  const CELLS = LINES.flatMap((line) => [...line, GRID_SIZE ** 2]);
 
   /** The cells of each occurrence of one of `words`, in all eight directions. */
   function findOccurrences({ letters }: WordSearch, words: string[]) {
-    const pattern = new RegExp(`(?=(${words.join("|")}))`, "g");
-    return LINES.flatMap((line) => {
-      const text = line.map((cell) => letters[cell]).join("");
-      return [...text.matchAll(pattern)].map(({ index, 1: word = "" }) =>
-        line.slice(index, index + word.length),
+    const text = CELLS.map((cell) => letters[cell] ?? " ").join("");
+    return words
+      .filter((word) => text.includes(word))
+      .flatMap((word) =>
+        Array.from(text.matchAll(new RegExp(`(?=${word})`, "g")), ({ index }) =>
+          CELLS.slice(index, index + word.length),
+        ),
       );
-    });
   }
 
   test("has 9 rows, 9 columns and 34 diagonals that cover each cell 4 times", () => {
