@@ -1,6 +1,6 @@
 """Captures Scalar's API client and API reference on the REST and SOAP sandboxes.
 
-Needs what devtools.py needs, and npm's @scalar/api-reference 1.46 in any directory. From the
+Needs what browser.py and dev_server.py need, and npm's @scalar/api-reference 1.46. From the
 repository root, with no names for every image:
 
     SCALAR_SCRIPT=<package>/dist/browser/standalone.js \
@@ -9,8 +9,6 @@ repository root, with no names for every image:
 
 import os
 import re
-import shutil
-import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -18,19 +16,20 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 import yaml
-from playwright.sync_api import Browser, Page, Route, sync_playwright
+from playwright.sync_api import Browser, Page
 
-from devtools import API_ADDRESS, HOST_RULES
-from element_capture import SCALE, save_page
+from browser import SCALE, open_chromium, save_page
+from dev_server import API_ORIGIN, HOST_ARGUMENTS, forward_request, reset_shop
 
-API_ORIGIN = "https://api.moonbasket.example"
 DEFAULT_WIDTH = 470
 REFERENCE_IMAGE_NAME = "api-docs/reference"
-# Closes the empty space between request and response, and wraps long lines of a body.
+# Fits the client to the viewport, closes the space above the response, and wraps long lines.
 COMPACT_LAYOUT = """
+[role="dialog"] main > * { min-width: 0; }
 [role="dialog"] [aria-label^="Request:"] { flex: none !important; height: auto !important; }
 [role="dialog"] :has(> [aria-label^="Request:"]) { display: block !important; }
 [aria-label="Response"] .cm-content { flex-shrink: 1 !important; white-space: pre-wrap !important; }
+[aria-label="Response"] .cm-line { overflow-wrap: anywhere; }
 """
 
 
@@ -46,25 +45,6 @@ class Capture:
     has_token: bool = True
     send_count: int = 1
     width: int = DEFAULT_WIDTH
-
-
-def reset_shop() -> str:
-    """Reset the Plus login's shop and return its token."""
-    command = [".venv/bin/python", "-m", "dev.sandbox_token"]
-    return subprocess.check_output(command, cwd="server", text=True).strip()
-
-
-def forward_request(route: Route) -> None:
-    """Serve the sandbox at API_ORIGIN, the address that the lessons use."""
-    path = route.request.url.removeprefix(API_ORIGIN)
-    if path == "/":
-        route.fulfill(content_type="text/html", body='<meta charset="utf-8"><div id="app"></div>')
-        return
-    response = route.fetch(url=f"http://{API_ADDRESS}/sandbox{path}")
-    headers = {name: value.removeprefix("/sandbox") for name, value in response.headers.items()}
-    # The real date would contradict the dates on the shop's own calendar.
-    del headers["date"]
-    route.fulfill(response=response, headers=headers)
 
 
 def build_document(capture: Capture) -> dict[str, object]:
@@ -151,11 +131,7 @@ def capture_reference(browser: Browser) -> None:
 
 if __name__ == "__main__":
     captures = yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text())
-    with sync_playwright() as playwright:
-        chromium = playwright.chromium.launch(
-            executable_path=shutil.which("chromium"),
-            args=[f"--host-resolver-rules={HOST_RULES}", "--no-proxy-server"],
-        )
+    with open_chromium(*HOST_ARGUMENTS) as chromium:
         for image_name in sys.argv[1:] or [*captures, REFERENCE_IMAGE_NAME]:
             if image_name == REFERENCE_IMAGE_NAME:
                 capture_reference(chromium)

@@ -10,7 +10,6 @@ root, optionally with lesson IDs as arguments:
 import os
 import subprocess
 import sys
-import time
 from contextlib import closing
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -21,6 +20,7 @@ from PIL import Image, ImageGrab
 
 from crop_and_mark import save_screenshot
 from practice_shop.sql.database import LESSON_FAULTS_SCRIPT, open_copy
+from xdotool import run_xdotool
 
 PROJECT_TEMPLATE = """<?xml version="1.0" encoding="UTF-8"?>
 <sqlb_project>
@@ -35,13 +35,11 @@ OPTIONS = (
     "databrowser/fontsize=10",
     "databrowser/null_fg_colour=#666666",
 )
-REDRAW_SECONDS = 2
 CROP_LEFT, CROP_TOP, CROP_RIGHT = 4, 128, 782
 
 
-def run_xdotool(command: str) -> None:
-    subprocess.run(["xdotool", *command.split()], check=True, timeout=60)
-    time.sleep(REDRAW_SECONDS)
+def run_chain(chain: str) -> None:
+    run_xdotool(*chain.split())
 
 
 def capture_script(script: str, directory: Path) -> Image.Image:
@@ -54,23 +52,23 @@ def capture_script(script: str, directory: Path) -> Image.Image:
         env=os.environ | {"XDG_CONFIG_HOME": str(directory), "QT_SCALE_FACTOR": "2"},
     )
     try:
-        run_xdotool("search --sync --onlyvisible --name DB.Browser")
-        run_xdotool("search --onlyvisible --name DB.Browser windowmove 0 0 windowsize 1800 1400")
-        run_xdotool("mousemove 740 640 click 1 key ctrl+Return mousemove 1700 1390")
+        run_chain("search --sync --onlyvisible --name DB.Browser")
+        run_chain("search --onlyvisible --name DB.Browser windowmove 0 0 windowsize 1800 1400")
+        run_chain("mousemove 740 640 click 1 key ctrl+Return mousemove 1700 1390")
         if "SELECT" in script:
             # The client can stay in its running state after showing the rows. Stop ends that.
-            run_xdotool("mousemove 462 238 click 1 mousemove 1700 1390")
+            run_chain("mousemove 462 238 click 1 mousemove 1700 1390")
         else:
             # Drag the log up over the empty result grid.
-            run_xdotool("mousemove 395 1068 mousedown 1 sleep 1 mousemove 395 900 sleep 1")
-            run_xdotool("mousemove 395 690 sleep 1 mouseup 1 mousemove 1700 1390")
+            run_chain("mousemove 395 1068 mousedown 1 sleep 1 mousemove 395 900 sleep 1")
+            run_chain("mousemove 395 690 sleep 1 mouseup 1 mousemove 1700 1390")
         return ImageGrab.grab()
     finally:
         client.terminate()
         client.wait()
 
 
-def main(lesson_ids: list[str]) -> None:
+def save_scripts(lesson_ids: list[str]) -> None:
     for entry in yaml.safe_load(Path(__file__).with_suffix(".yaml").read_text(encoding="utf-8")):
         if not lesson_ids or entry["file"].partition("/")[0] in lesson_ids:
             with TemporaryDirectory() as directory:
@@ -80,4 +78,4 @@ def main(lesson_ids: list[str]) -> None:
 
 
 if __name__ == "__main__":
-    main(sys.argv[1:])
+    save_scripts(sys.argv[1:])

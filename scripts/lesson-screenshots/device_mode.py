@@ -1,13 +1,12 @@
 """Captures DevTools' device mode and element picker, which exist only in a browser window.
 
-Needs Xvfb, xdotool and what devtools.py needs. From the repository root:
+Needs Xvfb, xdotool and what browser.py and dev_server.py need. From the repository root:
 
     xvfb-run -s "-screen 0 2000x1600x24" python scripts/lesson-screenshots/device_mode.py
 """
 
 import json
 import shutil
-import subprocess
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -17,7 +16,8 @@ from PIL import ImageGrab
 from playwright.sync_api import Page, sync_playwright
 
 from crop_and_mark import Box, save_screenshot
-from devtools import HOST_RULES, create_shop_url, show_route
+from dev_server import HOST_ARGUMENTS, create_shop_url, show_route
+from xdotool import run_xdotool
 
 STARTUP_MILLISECONDS = 6000
 ELEMENT_PICKER_POSITION = ("1075", "314")
@@ -47,8 +47,7 @@ def open_device_mode(route: str, width: int, height: int) -> Iterator[Page]:
                 "--force-device-scale-factor=2",
                 "--window-position=0,0",
                 "--window-size=1000,800",
-                f"--host-resolver-rules={HOST_RULES}",
-                "--no-proxy-server",
+                *HOST_ARGUMENTS,
             ],
         ) as context:
             shop = context.pages[0]
@@ -63,16 +62,12 @@ def save_screen(shop: Page, name: str, crop: Box, marks: list[Box]) -> None:
     save_screenshot(ImageGrab.grab(), f"{name}.webp", crop, marks)
 
 
-def run_xdotool(*arguments: str) -> None:
-    subprocess.run(["xdotool", *arguments], check=True)
-
-
 if __name__ == "__main__":
     with open_device_mode("/", 320, 568) as page:
         name = "screens-and-accessibility/device-mode"
         save_screen(page, name, (0, 284, 1040, 1100), [(260, 288, 460, 340)])
     with open_device_mode("/products/104", 360, 560) as page:
-        run_xdotool("mousemove", *ELEMENT_PICKER_POSITION, "click", "1", "sleep", "1")
+        run_xdotool("mousemove", *ELEMENT_PICKER_POSITION, "click", "1")
         run_xdotool("mousemove", *HEADING_POSITION, "sleep", "1", "mousemove_relative", "4", "4")
         name = "screens-and-accessibility/contrast"
         save_screen(page, name, (140, 780, 900, 1370), [(196, 1004, 786, 1052)])

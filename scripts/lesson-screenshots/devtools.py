@@ -1,76 +1,20 @@
 """Captures Chromium's DevTools on the storefront, for the website and mobile lessons.
 
-Needs Chromium, PyPI's playwright and a development server on API_ADDRESS with the same
-DATABASE_URL. From the repository root, with no names for every capture:
+Needs what browser.py and dev_server.py need. From the repository root, with no names for every
+capture:
 
     python scripts/lesson-screenshots/devtools.py [capture_elements ...]
 
 No capture shows a defect of the scenarios that these lessons link to.
 """
 
-import json
-import os
-import shutil
-import subprocess
 import sys
-from collections.abc import Iterator
-from contextlib import contextmanager
 
-from playwright.sync_api import Browser, Page, sync_playwright
+from playwright.sync_api import Browser, Page
 
-from element_capture import SCALE, save_page
-
-API_ADDRESS = os.getenv("API_ADDRESS", "127.0.0.1:8260")
-DEBUGGING_PORT = 8261
-DEBUGGING_ORIGIN = f"http://127.0.0.1:{DEBUGGING_PORT}"
-SHOP_ORIGIN = "http://moonbasket.example"
-HOST_RULES = f"MAP moonbasket.example {API_ADDRESS}, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1"
-WIDTH = 440
-CHROMIUM_ARGUMENTS = (
-    f"--remote-debugging-port={DEBUGGING_PORT}",
-    f"--remote-allow-origins={DEBUGGING_ORIGIN}",
-    f"--host-resolver-rules={HOST_RULES}",
-    "--no-proxy-server",
-)
-DEVTOOLS_SETTINGS = {
-    "network-log-show-overview": "false",
-    "elements-panel-split-view-state": '{"horizontal": {"size": 452}}',
-}
-
-
-def create_shop_url(*scenario_ids: str) -> str:
-    command = [".venv/bin/python", "-m", "dev.open_shop", *scenario_ids]
-    return SHOP_ORIGIN + subprocess.check_output(command, cwd="server", text=True).strip()
-
-
-def show_route(shop: Page, route: str) -> None:
-    shop.goto(f"{SHOP_ORIGIN}/shop/#{route}")
-    shop.wait_for_timeout(1500)
-
-
-@contextmanager
-def open_shop(browser: Browser, route: str, *scenario_ids: str) -> Iterator[Page]:
-    with browser.new_page(viewport={"width": 390, "height": 800}) as shop:
-        shop.goto(create_shop_url(*scenario_ids))
-        shop.locator("h1").wait_for()
-        show_route(shop, route)
-        yield shop
-
-
-@contextmanager
-def open_devtools(
-    browser: Browser, shop: Page, panel: str, height: int, width: int = WIDTH
-) -> Iterator[Page]:
-    target = shop.context.new_cdp_session(shop).send("Target.getTargetInfo")["targetInfo"]
-    socket = f"127.0.0.1:{DEBUGGING_PORT}/devtools/page/{target['targetId']}"
-    with browser.new_page(
-        viewport={"width": width, "height": height}, device_scale_factor=SCALE
-    ) as devtools:
-        devtools.add_init_script(f"Object.assign(localStorage, {json.dumps(DEVTOOLS_SETTINGS)})")
-        devtools.goto(f"{DEBUGGING_ORIGIN}/devtools/devtools_app.html?ws={socket}&panel={panel}")
-        devtools.locator(f".panel.{panel}").wait_for()
-        devtools.wait_for_timeout(2000)
-        yield devtools
+from browser import SCALE, open_chromium, save_page
+from dev_server import SHOP_ORIGIN, show_route
+from devtools_window import CHROMIUM_ARGUMENTS, WIDTH, open_devtools, open_shop
 
 
 def inspect_element(devtools: Page, selector: str) -> None:
@@ -192,10 +136,7 @@ CAPTURES = (
 )
 
 if __name__ == "__main__":
-    with sync_playwright() as playwright:
-        chromium = playwright.chromium.launch(
-            executable_path=shutil.which("chromium"), args=CHROMIUM_ARGUMENTS
-        )
+    with open_chromium(*CHROMIUM_ARGUMENTS) as chromium:
         for capture in CAPTURES:
             if capture.__name__ in sys.argv or len(sys.argv) == 1:
                 capture(chromium)

@@ -1,17 +1,15 @@
 """Captures Chromium's DevTools on a connection to the WebSocket sandbox.
 
-Needs what devtools.py needs. From the repository root:
+Needs what browser.py and dev_server.py need. From the repository root:
 
     python scripts/lesson-screenshots/devtools_websocket.py
 """
 
-import shutil
+from playwright.sync_api import Browser, Page
 
-from playwright.sync_api import Browser, Page, sync_playwright
-
-from api_client import reset_shop
-from devtools import CHROMIUM_ARGUMENTS, open_devtools, open_shop
-from element_capture import save_page
+from browser import open_chromium, save_page
+from dev_server import reset_shop
+from devtools_window import CHROMIUM_ARGUMENTS, open_devtools, open_shop
 
 SOCKET_URL = "ws://moonbasket.example/sandbox/ws"
 WIDTH, HEIGHT = 680, 620
@@ -37,12 +35,19 @@ def widen_time_column(devtools: Page) -> None:
     resizers.nth(1).drag_to(length_header, target_position={"x": 55, "y": 5}, force=True)
 
 
+def mask_token(devtools: Page, token: str) -> None:
+    devtools.locator("td.data-column", has_text='"auth"').evaluate(
+        "(cell, token) => cell.textContent = cell.textContent.replace(token, '•'.repeat(16))", token
+    )
+
+
 def capture_connection(browser: Browser) -> None:
     with (
         open_shop(browser, "/") as shop,
         open_devtools(browser, shop, "network", HEIGHT, WIDTH) as devtools,
     ):
-        shop.evaluate(CONNECT_SCRIPT, [SOCKET_URL, reset_shop()])
+        token = reset_shop()
+        shop.evaluate(CONNECT_SCRIPT, [SOCKET_URL, token])
         devtools.locator("td.name-column", has_text="ws").last.click()
         devtools.get_by_role("tab", name="Headers").click()
         status = devtools.get_by_text("101 Switching Protocols")
@@ -54,18 +59,17 @@ def capture_connection(browser: Browser) -> None:
         shop.wait_for_timeout(TWO_HEARTBEATS_MILLISECONDS)
         rows = devtools.locator("tr:visible")
         heartbeats = rows.filter(has_text='"heartbeat"')
-        crop = (DETAILS_LEFT, DETAILS_TOP, WIDTH, 320)
+        crop = (DETAILS_LEFT, DETAILS_TOP, WIDTH, 308)
         marks = [heartbeats.nth(0), heartbeats.nth(1)]
+        mask_token(devtools, token)
         save_page(devtools, "websocket-heartbeats/heartbeats", marks, crop)
 
         send_message(shop, {"type": "ping", "id": 1})
         marks = [rows.filter(has_text='"ping"'), rows.filter(has_text='"pong"')]
+        mask_token(devtools, token)
         save_page(devtools, "websocket-frames/messages", marks, crop)
 
 
 if __name__ == "__main__":
-    with sync_playwright() as playwright:
-        chromium = playwright.chromium.launch(
-            executable_path=shutil.which("chromium"), args=CHROMIUM_ARGUMENTS
-        )
+    with open_chromium(*CHROMIUM_ARGUMENTS) as chromium:
         capture_connection(chromium)

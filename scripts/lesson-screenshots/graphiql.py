@@ -1,9 +1,9 @@
 """Captures GraphiQL running the queries in graphiql.yaml on the GraphQL sandbox.
 
-Needs what api_client.py needs, with npm's graphiql 3, react 18 and react-dom 18 in place of
-Scalar. From the repository root, with no names for every image:
+Needs what browser.py and dev_server.py need, and npm's graphiql 3, react 18 and react-dom 18.
+From the repository root, with no names for every image:
 
-    API_ADDRESS=<host:port> NODE_MODULES=<directory> \
+    NODE_MODULES=<directory> \
         python scripts/lesson-screenshots/graphiql.py [graphql-queries/product ...]
 """
 
@@ -15,9 +15,8 @@ from pathlib import Path
 import yaml
 from playwright.sync_api import Page
 
-from api_client import API_ORIGIN, forward_request, reset_shop
-from element_capture import save_page
-from web_tool import open_page
+from browser import open_page, save_page
+from dev_server import API_ORIGIN, forward_request, reset_shop
 
 WIDTH = 490
 SIDEBAR_WIDTH = 60

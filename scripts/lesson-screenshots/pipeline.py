@@ -1,7 +1,7 @@
 """Captures a failed pipeline and its log in Buildbot.
 
 Needs PyPI's buildbot, buildbot-www and buildbot-worker (the boxes fit version 4.3), pytest and
-ruff on PATH, and what web_tool.py needs. From the repository root:
+ruff on PATH, and what browser.py needs. From the repository root:
 
     python scripts/lesson-screenshots/pipeline.py
 """
@@ -13,8 +13,9 @@ from tempfile import TemporaryDirectory
 
 import httpx
 
+from browser import capture_page, open_page
 from crop_and_mark import save_screenshot
-from web_tool import capture_page, open_page, run_server
+from tool_server import run_server
 
 URL = "http://127.0.0.1:8243"
 CONFIGURATION = """

@@ -1,6 +1,6 @@
 """Captures Prometheus drawing the measurements of the metrics lesson.
 
-Needs Debian's prometheus (the boxes fit version 2.42) and what web_tool.py needs.
+Needs Debian's prometheus (the boxes fit version 2.42) and what browser.py needs.
 From the repository root:
 
     python scripts/lesson-screenshots/prometheus.py
@@ -13,8 +13,9 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from urllib.parse import urlencode
 
+from browser import capture_page, open_page
 from crop_and_mark import save_screenshot
-from web_tool import capture_page, open_page, run_server
+from tool_server import run_server
 
 ADDRESS = "127.0.0.1:8241"
 START = datetime(2026, 12, 10, 1, tzinfo=UTC)

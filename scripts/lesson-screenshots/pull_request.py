@@ -1,6 +1,6 @@
 """Captures a pull request in Gitea.
 
-Needs conda-forge's gitea on PATH (the boxes fit version 1.25) and what web_tool.py needs. From the
+Needs conda-forge's gitea on PATH (the boxes fit version 1.25) and what browser.py needs. From the
 repository root, as a user other than root:
 
     python scripts/lesson-screenshots/pull_request.py
@@ -14,8 +14,9 @@ from tempfile import TemporaryDirectory
 
 import httpx
 
+from browser import capture_page, open_page
 from crop_and_mark import save_screenshot
-from web_tool import capture_page, open_page, run_server
+from tool_server import run_server
 
 ADDRESS = "127.0.0.1:8242"
 CONFIGURATION = """

@@ -14,13 +14,13 @@ import os
 import shutil
 import subprocess
 import sys
-import time
 from pathlib import Path
 
 import yaml
 from PIL import Image, ImageGrab
 
 from crop_and_mark import save_screenshot
+from xdotool import run_xdotool
 
 SCRIPT_DIRECTORY = Path(__file__).parent
 HOME_DIRECTORY = Path("/home/tester")
@@ -29,18 +29,12 @@ GRPC_ADDRESS = "localhost:8241"
 COLUMNS, ROWS, BORDER = 45, 24, 18
 CELL_WIDTH, CELL_HEIGHT = 18, 36
 WIDTH = COLUMNS * CELL_WIDTH + 2 * BORDER
-COMMAND_SECONDS = 1.5
 XTERM_OPTIONS = (
     *("-geometry", f"{COLUMNS}x{ROWS}+0+0", "-b", str(BORDER), "-bw", "0"),
     *("-fa", "DejaVu Sans Mono:pixelsize=30", "-bg", "#14161F", "-fg", "#E8E8EE"),
     *("-xrm", "*color1: #FF8585", "-xrm", "*color9: #FF8585", "-xrm", "*color12: #8AB4FF"),
     *("-xrm", "*color4: #8AB4FF"),
 )
-
-
-def run_xdotool(*arguments: str) -> None:
-    subprocess.run(["xdotool", *arguments], check=True, timeout=60)
-    time.sleep(COMMAND_SECONDS)
 
 
 def capture_session(directory: str, commands: list[str]) -> Image.Image:
