@@ -9,6 +9,7 @@ from glowbug.billing.cli import plans_cli
 from glowbug.career.cli import career_cli
 from glowbug.certificates.cli import certificates_cli
 from glowbug.content.cli import cli as content_cli
+from glowbug.core.command_errors import ErrorReportingGroup
 from glowbug.core.migrations import migrate_database
 from glowbug.core.settings import DatabaseSettings
 from glowbug.helper.cli import helper_cli
@@ -16,7 +17,10 @@ from glowbug.openapi import OPENAPI_PATH, render_openapi_document
 from glowbug.problem_reports.cli import problems_cli
 
 cli = typer.Typer(
-    help="Operate a Glowbug server.", no_args_is_help=True, pretty_exceptions_enable=False
+    cls=ErrorReportingGroup,
+    help="Operate a Glowbug server.",
+    no_args_is_help=True,
+    pretty_exceptions_enable=False,
 )
 database_cli = typer.Typer(help="Manage the database.", no_args_is_help=True)
 

@@ -7,7 +7,6 @@ from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
-from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.content.checks import load_checked_tree
@@ -18,7 +17,6 @@ from glowbug.content.source.counts import count_items
 from glowbug.content.source.errors import InvalidContentError
 from glowbug.content.source.tree import SourceTree
 from glowbug.core.database import open_session
-from glowbug.core.errors import format_validation_errors
 from glowbug.core.settings import DatabaseSettings
 
 ResultT = TypeVar("ResultT")
@@ -90,21 +88,14 @@ def _load_tree(directory: Path) -> SourceTree:
 
 
 def _run_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
-    try:
-        settings = DatabaseSettings()
-    except ValidationError as error:
-        _exit_with_error(f"Set DATABASE_URL. {format_validation_errors(error.errors())}")
-
     async def run_operation() -> ResultT:
-        async with open_session(settings) as session:
+        async with open_session(DatabaseSettings()) as session:
             return await operation(session)
 
     try:
         return asyncio.run(run_operation())
     except ReleaseRefusedError as error:
         _exit_with_error(str(error))
-    except OSError as error:
-        _exit_with_error(f"Cannot reach the database at DATABASE_URL: {error}")
 
 
 def _exit_with_error(message: str) -> NoReturn:
