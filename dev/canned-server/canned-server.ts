@@ -1,13 +1,11 @@
 import { matchPath } from "@/dev/canned-server/route";
 import { ROUTES } from "@/dev/canned-server/routes";
+import { openSocket } from "@/dev/canned-server/socket";
 import { type CannedState, type CannedUser, createCannedState } from "@/dev/canned-server/state";
 import { LOGINS } from "@/dev/logins";
-import type { ApiSchemas } from "@/lib/api/api-client";
 import { ApiError } from "@/lib/api/api-error";
 import type { Plan } from "@/lib/plans/plan";
 import type { Socket, SocketHandlers } from "@/lib/services/services";
-
-const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** An in-memory API with canned content and the development logins. */
 export interface CannedServer {
@@ -57,34 +55,6 @@ async function handleRequest(state: CannedState, request: Request): Promise<Resp
     if (!(error instanceof ApiError)) throw error;
     return createJsonResponse({ code: error.code, message: error.message }, error.status ?? 400);
   }
-}
-
-function openSocket(state: CannedState, handlers: SocketHandlers): Socket {
-  let user: CannedUser | undefined;
-  let isClosed = false;
-
-  function deliverEvent(callHandler: () => void): void {
-    void Promise.resolve().then(() => isClosed || callHandler());
-  }
-
-  function announceVersion(): void {
-    deliverEvent(() => handlers.onMessage(JSON.stringify({ version: user?.version })));
-  }
-
-  deliverEvent(() => handlers.onOpen());
-  return {
-    send(text) {
-      const { token } = JSON.parse(text) as ApiSchemas["SocketAuthentication"];
-      user = state.usersByToken.get(token);
-      if (!user) return deliverEvent(() => handlers.onClose(UNAUTHORIZED_CLOSE_CODE));
-      user.versionListeners.add(announceVersion);
-      announceVersion();
-    },
-    close() {
-      isClosed = true;
-      user?.versionListeners.delete(announceVersion);
-    },
-  };
 }
 
 export function createCannedServer(getTime: () => number = () => Date.now()): CannedServer {

@@ -8,7 +8,7 @@ import type { Plan } from "@/lib/plans/plan";
 import type { Account } from "@/lib/session/credentials";
 
 type SyncRecord = ApiSchemas["SyncRecord"];
-export type SyncRecordData<Type> = Extract<SyncRecord, { type: Type }>["data"];
+type SyncRecordData<Type> = Extract<SyncRecord, { type: Type }>["data"];
 
 export interface CannedUser {
   account: Account;
@@ -75,6 +75,14 @@ export function updateAccount(user: CannedUser, fields: Partial<Account>): Accou
   user.account = { ...user.account, ...fields };
   putRecord(user, "account", "current", user.account);
   return user.account;
+}
+
+export function writeAccountRecord(
+  user: CannedUser,
+  fields: Partial<Account>,
+): ApiSchemas["AccountRecord"] {
+  const data = updateAccount(user, fields);
+  return { type: "account", key: "current", version: user.version, data };
 }
 
 export function createUser(

@@ -6,11 +6,10 @@ import {
   type CannedUser,
   createSession,
   getTimestamp,
-  updateAccount,
+  writeAccountRecord,
 } from "@/dev/canned-server/state";
 import type { ApiSchemas } from "@/lib/api/api-client";
 import { ApiError } from "@/lib/api/api-error";
-import type { Account } from "@/lib/session/credentials";
 
 /** The canned server sends no mail. This is every code that it would send. */
 export const CANNED_CODE = "12345678";
@@ -35,14 +34,6 @@ function confirmPassword(user: CannedUser, password: string | null): void {
   if (user.account.hasPassword && password !== user.password) {
     throw new ApiError("wrong_password", "The current password is incorrect.", 403);
   }
-}
-
-function writeAccountRecord(
-  user: CannedUser,
-  fields: Partial<Account>,
-): ApiSchemas["AccountRecord"] {
-  const data = updateAccount(user, fields);
-  return { type: "account", key: "current", version: user.version, data };
 }
 
 export const ACCOUNT_SETTINGS_ROUTES = [

@@ -1,6 +1,6 @@
 import type { StubReceipt } from "@/dev/billing/stub-billing";
 import { defineRoute } from "@/dev/canned-server/route";
-import { updateAccount } from "@/dev/canned-server/state";
+import { writeAccountRecord } from "@/dev/canned-server/state";
 import { ApiError } from "@/lib/api/api-error";
 import { parseJson } from "@/lib/storage/parse-json";
 
@@ -15,7 +15,7 @@ export const BILLING_ROUTES = [
     state.receiptOwners.set(body.receipt, user);
 
     const isActive = Date.parse(receipt.expiresAt) > state.getTime();
-    const account = updateAccount(
+    return writeAccountRecord(
       user,
       isActive
         ? {
@@ -26,6 +26,5 @@ export const BILLING_ROUTES = [
           }
         : { plan: "free", planExpiresAt: null, planRenews: false, planSource: null },
     );
-    return { type: "account", key: "current", data: account, version: user.version } as const;
   }),
 ];

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { requirePlan } from "@/dev/canned-server/plans";
 import { defineRoute } from "@/dev/canned-server/route";
 import { type CannedState, type CannedUser, getTimestamp } from "@/dev/canned-server/state";
 import { ApiError } from "@/lib/api/api-error";
@@ -43,18 +44,16 @@ function createCoaching(state: CannedState, user: CannedUser, quote: string): Co
   return { id: randomUUID(), status: "ready", comments, isReported: false };
 }
 
-function requirePro(user: CannedUser): CannedUser {
-  if (user.account.plan !== "pro") throw new ApiError("plan_required", "Pro is required.", 403);
-  return user;
-}
-
-function getRound(user: CannedUser, roundId = ""): InterviewRound {
-  const round = requirePro(user).interviewRounds.get(roundId);
+function getRound(state: CannedState, user: CannedUser, roundId = ""): InterviewRound {
+  const round = requirePlan(state, user, "pro").interviewRounds.get(roundId);
   if (!round) throw new ApiError("not_found", `No round has the ID ${roundId}.`, 404);
   return round;
 }
 
-function createTurn(prompt: string, answer: GradedAnswer | null = null) {
+function createTurn(
+  prompt: string,
+  answer: GradedAnswer | null = null,
+): InterviewRound["turns"][number] {
   return { topicTitle: TOPIC.title, prompt, answer, coaching: null };
 }
 
@@ -77,19 +76,19 @@ export const CAREER_ROUTES = [
       scorePct: null,
       turns: PROMPTS.map((prompt) => createTurn(prompt)),
     };
-    requirePro(authenticate()).interviewRounds.set(round.id, round);
+    requirePlan(state, authenticate(), "pro").interviewRounds.set(round.id, round);
     return round;
   }),
 
-  defineRoute("get", "/v1/career/interview/rounds/{round_id}", ({ params, authenticate }) =>
-    getRound(authenticate(), params.round_id),
+  defineRoute("get", "/v1/career/interview/rounds/{round_id}", ({ state, params, authenticate }) =>
+    getRound(state, authenticate(), params.round_id),
   ),
 
   defineRoute(
     "put",
     "/v1/career/interview/rounds/{round_id}/answers/{index}",
     ({ state, params, body, authenticate }) => {
-      const round = getRound(authenticate(), params.round_id);
+      const round = getRound(state, authenticate(), params.round_id);
       const turn = round.turns[Number(params.index)];
       if (turn && !turn.answer) {
         turn.answer = gradeAnswer(body.text);
@@ -113,7 +112,7 @@ export const CAREER_ROUTES = [
   })),
 
   defineRoute("put", "/v1/career/resume/review", ({ state, body, authenticate }) => {
-    const user = requirePro(authenticate());
+    const user = requirePlan(state, authenticate(), "pro");
     user.resumeReview = {
       id: randomUUID(),
       createdAt: getTimestamp(state),

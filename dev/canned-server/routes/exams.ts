@@ -8,7 +8,8 @@ import {
   isOverdue,
   listExamQuestions,
 } from "@/dev/canned-server/exams";
-import { defineRoute, type RouteContext } from "@/dev/canned-server/route";
+import { requirePlan } from "@/dev/canned-server/plans";
+import { defineRoute } from "@/dev/canned-server/route";
 import {
   type CannedState,
   type CannedUser,
@@ -16,16 +17,6 @@ import {
   putRecord,
 } from "@/dev/canned-server/state";
 import type { ApiSchemas } from "@/lib/api/api-client";
-import { ApiError } from "@/lib/api/api-error";
-import { getEffectivePlan } from "@/lib/plans/plan";
-
-function authenticateSubscriber({ state, authenticate }: RouteContext): CannedUser {
-  const user = authenticate();
-  if (getEffectivePlan(user.account, state.getTime(), getTimestamp(state)) === "free") {
-    throw new ApiError("plan_required", "The resource requires a higher plan.", 403);
-  }
-  return user;
-}
 
 function buildResponse(
   state: CannedState,
@@ -39,9 +30,8 @@ function buildResponse(
 
 export const EXAM_ROUTES = [
   // Unlike the real server, this starts a new exam on every call, always of 60 minutes.
-  defineRoute("post", "/v1/exams", (context) => {
-    const { state, body } = context;
-    const user = authenticateSubscriber(context);
+  defineRoute("post", "/v1/exams", ({ state, body, authenticate }) => {
+    const user = requirePlan(state, authenticate(), "plus");
     const examId = randomUUID();
     putRecord(user, "exam", examId, {
       courseId: body.courseId,
@@ -60,26 +50,21 @@ export const EXAM_ROUTES = [
     return buildResponse(state, user, examId);
   }),
 
-  defineRoute("get", "/v1/exams/{id}", (context) => {
-    const {
-      state,
-      params: { id = "" },
-    } = context;
-    const user = authenticateSubscriber(context);
+  defineRoute("get", "/v1/exams/{id}", ({ state, params: { id = "" }, authenticate }) => {
+    const user = requirePlan(state, authenticate(), "plus");
     const exam = getExam(user, id);
     if (exam.status === "running" && isOverdue(state, exam)) finishExam(state, user, id);
     return buildResponse(state, user, id);
   }),
 
-  defineRoute("post", "/v1/exams/{id}/submission", (context) => {
-    const {
-      state,
-      body,
-      params: { id = "" },
-    } = context;
-    const user = authenticateSubscriber(context);
-    applyExamAnswers(state, user, id, body);
-    finishExam(state, user, id);
-    return buildResponse(state, user, id);
-  }),
+  defineRoute(
+    "post",
+    "/v1/exams/{id}/submission",
+    ({ state, body, params: { id = "" }, authenticate }) => {
+      const user = requirePlan(state, authenticate(), "plus");
+      applyExamAnswers(state, user, id, body);
+      finishExam(state, user, id);
+      return buildResponse(state, user, id);
+    },
+  ),
 ];
