@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { PortfolioRow } from "@/components/practice/portfolio-row";
 import { Badge } from "@/components/ui/badge";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
@@ -39,6 +40,7 @@ export function CareerRows() {
       <RowGroup>
         <CareerRow feature="interview" />
         <CareerRow feature="resume" />
+        <PortfolioRow />
       </RowGroup>
     </>
   );

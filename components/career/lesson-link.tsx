@@ -3,17 +3,15 @@ import { Pressable } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useCatalog } from "@/hooks/use-catalog";
+import { useLessonLookup } from "@/hooks/use-lesson-lookup";
 import { useOpenLesson } from "@/hooks/use-open-lesson";
-import { listLessons } from "@/lib/courses/course-progress";
 
 /** Renders nothing for a lesson that the catalog no longer has. */
 export function LessonLink({ lessonId }: { lessonId: string }) {
   const { t } = useTranslation("career");
-  const result = useCatalog();
   const openLesson = useOpenLesson();
-  const lessons = result.status === "ready" ? result.catalog.courses.flatMap(listLessons) : [];
-  const lesson = lessons.find(({ id }) => id === lessonId);
+  const findLesson = useLessonLookup();
+  const lesson = findLesson(lessonId);
   if (!lesson) return null;
   return (
     <Pressable

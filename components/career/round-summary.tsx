@@ -2,13 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { CoverageBadge, useCoverageLabel } from "@/components/career/coverage-badge";
-import { LessonLink } from "@/components/career/lesson-link";
+import { LessonsToRevisit } from "@/components/career/lessons-to-revisit";
 import { ScoreCard } from "@/components/career/score-card";
 import { FailureNotice } from "@/components/errors/failure-notice";
 import { DeleteButton } from "@/components/practice/delete-button";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
@@ -19,17 +18,9 @@ import { useDeleteRound } from "@/hooks/use-interview";
 import { getScoreLevel } from "@/lib/career/score-level";
 import type { InterviewRound } from "@/lib/career/types";
 
-const MAX_LESSON_COUNT = 4;
-
 interface RoundSummaryProps {
   round: InterviewRound;
   onOpenTurn: (index: number) => void;
-}
-
-function listLessonsToRevisit({ turns }: InterviewRound): string[] {
-  const points = turns.flatMap(({ answer }) => answer?.feedback.points ?? []);
-  const missedPoints = points.filter(({ status }) => status !== "covered");
-  return [...new Set(missedPoints.map(({ lessonId }) => lessonId))].slice(0, MAX_LESSON_COUNT);
 }
 
 export function RoundSummary({ round, onOpenTurn }: RoundSummaryProps) {
@@ -38,7 +29,6 @@ export function RoundSummary({ round, onOpenTurn }: RoundSummaryProps) {
   const deletion = useDeleteRound(round.id);
   const getCoverageLabel = useCoverageLabel();
   const scorePct = round.scorePct ?? 0;
-  const lessonIds = listLessonsToRevisit(round);
   const closeRound = () => navigation.goBack();
   return (
     <Screen>
@@ -71,16 +61,7 @@ export function RoundSummary({ round, onOpenTurn }: RoundSummaryProps) {
             />
           ))}
         </RowGroup>
-        {lessonIds.length > 0 && (
-          <>
-            <SectionHeader title={t("round.revisit")} />
-            <Card className="gap-4">
-              {lessonIds.map((lessonId) => (
-                <LessonLink key={lessonId} lessonId={lessonId} />
-              ))}
-            </Card>
-          </>
-        )}
+        <LessonsToRevisit round={round} />
       </ScreenScroll>
       <ActionBar>
         <FailureNotice error={deletion.error} />

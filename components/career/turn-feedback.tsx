@@ -12,7 +12,7 @@ import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { useScreenSpeech } from "@/hooks/use-screen-speech";
 import { type Speech } from "@/hooks/use-speech";
-import type { InterviewTurn } from "@/lib/career/types";
+import type { GradedAnswer, InterviewTurn } from "@/lib/career/types";
 
 function SpokenCard({ title, text, speech }: { title: string; text: string; speech: Speech }) {
   const { t } = useTranslation("career");
@@ -27,6 +27,16 @@ function SpokenCard({ title, text, speech }: { title: string; text: string; spee
       <Text variant="detail">{text}</Text>
     </Card>
   );
+}
+
+type Point = GradedAnswer["feedback"]["points"][number];
+
+/** Points often share a lesson, so only the first uncovered one links to it. */
+function getLinkedLessonId(point: Point, points: Point[]): string | null {
+  const first = points.find(
+    (item) => item.status !== "covered" && item.lessonId === point.lessonId,
+  );
+  return point === first ? point.lessonId : null;
 }
 
 export function TurnFeedback({ turn }: { turn: InterviewTurn }) {
@@ -50,15 +60,17 @@ export function TurnFeedback({ turn }: { turn: InterviewTurn }) {
         <CoverageBadge answer={turn.answer} />
       </View>
       <RowGroup>
-        {feedback.points.map(({ text: pointText, status, lessonId }) => (
+        {feedback.points.map((point) => (
           <FindingRow
-            key={pointText}
-            tone={status === "covered" ? "success" : "warning"}
-            title={pointText}
-            statusLabel={t(`feedback.status.${status}`)}
-            lessonId={status === "covered" ? null : lessonId}
+            key={point.text}
+            tone={point.status === "covered" ? "success" : "warning"}
+            title={point.text}
+            statusLabel={t(`feedback.status.${point.status}`)}
+            lessonId={getLinkedLessonId(point, feedback.points)}
           >
-            {status === "named" && <Text variant="caption">{t("feedback.status.named")}</Text>}
+            {point.status === "named" && (
+              <Text variant="caption">{t("feedback.status.named")}</Text>
+            )}
           </FindingRow>
         ))}
       </RowGroup>

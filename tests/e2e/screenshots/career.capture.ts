@@ -1,11 +1,11 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import { grantPlan } from "@/tests/e2e/support/accounts";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { openCareerFeature, RESUME, skipQuestions } from "@/tests/e2e/support/career";
 import { test } from "@/tests/e2e/support/fixtures";
 import { getButton } from "@/tests/e2e/support/lessons";
-import { connectMicrophone } from "@/tests/e2e/support/microphone";
+import { connectMicrophone, denyMicrophone } from "@/tests/e2e/support/microphone";
 
 const ANSWER =
   "In my last job I worked in a shop for six years, and I enjoyed finding out why things went wrong. " +
@@ -54,8 +54,41 @@ test("interview", async ({ account, openDevice }) => {
   await skipQuestions(page, 4);
   await getButton(page, "See results").click();
   await captureAtText(page, "Your answers", "results");
+  await captureAtText(page, "Lessons to revisit", "results-end");
   await getButton(page, "Done").click();
   await captureAtText(page, "Your rounds", "interview");
+});
+
+test("loading and failures", async ({ account, openDevice }) => {
+  await grantPlan(account.email, "pro");
+  const { page, goOffline, goOnline } = await openDevice({
+    account,
+    prepareContext: denyMicrophone,
+  });
+  const pendingRoute = new Promise<Route>((resolve) => {
+    void page.route("**/v1/career/resume", resolve, { times: 1 });
+  });
+  await openCareerFeature(page, "Resume review");
+  await captureScreen(page, "loading");
+  await (await pendingRoute).fulfill({ status: 404, json: { code: "not_found", message: "" } });
+  await captureAtText(page, "This didn't load", "error");
+  await getButton(page, "Back").click();
+  await goOffline();
+  await openCareerFeature(page, "Interview simulator");
+  await captureAtText(page, "Glowbug can't be reached", "offline");
+
+  await goOnline();
+  await getButton(page, "Back").click();
+  await openCareerFeature(page, "Interview simulator");
+  await getButton(page, "Start an interview").click();
+  await captureAtText(page, "Your answer", "no-microphone");
+  await page.getByRole("textbox", { name: "Your answer" }).fill("logs, steps, risk, ".repeat(60));
+  await goOffline();
+  await getButton(page, "Get feedback").click();
+  await captureAtText(page, "Your answer is saved", "answer-offline");
+  await goOnline();
+  await getButton(page, "Get feedback").click();
+  await captureAtText(page, "a list of terms", "feedback-long-list");
 });
 
 test("resume", async ({ account, openDevice }) => {
@@ -68,6 +101,14 @@ test("resume", async ({ account, openDevice }) => {
   });
   await openCareerFeature(page, "Resume review");
   await getButton(page, "Review my resume").click();
+  await getButton(page, "Get my review").click();
+  await captureAtText(page, "Paste your resume first.", "resume-form-empty");
+  await page.getByRole("textbox", { name: "Resume" }).fill("Cashier");
+  await getButton(page, "Get my review").click();
+  await captureAtText(page, "20 words", "resume-form-short");
+  await getButton(page, "Close").click();
+  await captureAtText(page, "Discard this text?", "resume-discard");
+  await getButton(page, "Cancel").click();
   await page.getByRole("textbox", { name: "Resume" }).fill(RESUME);
   await page.getByRole("textbox", { name: "Job ad" }).fill("You know SQL, Jira and test cases.");
   await captureAtText(page, "Get my review", "resume-form");

@@ -13,6 +13,8 @@ import {
   QUANTITY_REPORT,
 } from "@/tests/e2e/support/practice";
 
+const LONG_TITLE = `${"The basket does something odd when I add things. ".repeat(6)}${"x".repeat(80)}`;
+
 async function captureWithText(page: Page, text: string | RegExp, stateName: string) {
   await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
   await captureScreen(page, stateName);
@@ -88,9 +90,11 @@ test("test cases", async ({ device }) => {
   const { page } = device;
   await page.getByRole("tab", { name: "Profile" }).click();
   await page.getByRole("button", { name: /^Portfolio/ }).click();
-  await captureWithText(page, "Go to Practice", "portfolio-empty");
-  await getButton(page, "Go to Practice").click();
+  await captureWithText(page, "Find a mission", "portfolio-empty");
+  await getButton(page, "Find a mission").click();
   await openLimitsScenario(page);
+  await page.getByRole("radio", { name: "Reports" }).click();
+  await captureWithText(page, "No reports yet", "reports-empty");
   await page.getByRole("radio", { name: "Test cases" }).click();
   await captureWithText(page, /^Plan before/, "test-cases-empty");
 
@@ -115,4 +119,27 @@ test("test cases", async ({ device }) => {
   await device.goOffline();
   await getButton(page, "Run it").click();
   await captureWithText(page, "Try again", "shop-offline");
+});
+
+test("offline and long text", async ({ device }) => {
+  const { page } = device;
+  await page.getByRole("tab", { name: "Practice" }).click();
+  await page.getByText("0 of 6 bugs found").first().waitFor();
+  await device.goOffline();
+  await captureWithText(page, "You can read missions", "tab-offline");
+  await openLimitsScenario(page);
+  await page.getByRole("radio", { name: "Reports" }).click();
+  await getButton(page, "Report a bug").click();
+  await fillFields(page, { ...QUANTITY_REPORT, Title: LONG_TITLE });
+  await page.getByRole("radio", { name: "Low" }).click();
+  await getButton(page, "Send report").click();
+  await captureWithText(page, "Your draft is saved on this device", "report-form-offline");
+
+  await device.goOnline();
+  await getButton(page, "Send report").click();
+  await getButton(page, "Delete report").click();
+  await captureWithText(page, "Delete this report?", "report-delete");
+  await getButton(page, "Cancel").click();
+  await getButton(page, "Close").click();
+  await captureWithText(page, "Report a bug", "reports-long");
 });

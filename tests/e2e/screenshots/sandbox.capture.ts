@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
 import { grantPlan } from "@/tests/e2e/support/accounts";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { test } from "@/tests/e2e/support/fixtures";
@@ -23,6 +24,12 @@ test("request builder", async ({ account, openDevice }) => {
   await grantPlan(account.email, "plus");
   const { page, goOffline } = await openDevice({ account });
   await openPracticeRow(page, /^API sandbox/);
+  await getButton(page, "History").click();
+  await captureScreen(page, "history-empty");
+  await closeSheet(page);
+  await getButton(page, "Examples").click();
+  await captureScreen(page, "examples");
+  await closeSheet(page);
   await loadExample(page, "Add to the basket");
   await sendRequest(page, "201 Created");
   await captureScreen(page, "rest");
@@ -51,6 +58,7 @@ test("request builder", async ({ account, openDevice }) => {
     gRPC: "0 OK",
   })) {
     await selectProtocol(page, protocol);
+    if (protocol === "WS") await captureScreen(page, "ws-request");
     await sendRequest(page, status);
     await captureScreen(page, protocol.toLowerCase());
   }
@@ -72,6 +80,8 @@ test("SQL console", async ({ device: { page } }) => {
   await getButton(page, /^SQL console/).click();
   await runScript(page, "SELECT id, name, stock, price_cents\nFROM products;", "Camp lantern");
   await captureScreen(page, "sql-rows");
+  await runScript(page, "SELECT comment, * FROM reviews;", "Show more");
+  await captureScreen(page, "sql-long");
   await getButton(page, "Tables").click();
   await getButton(page, /^orders,/).click();
   await captureScreen(page, "sql-tables");
@@ -86,14 +96,17 @@ test("SQL console", async ({ device: { page } }) => {
   await captureScreen(page, "challenge-solved");
 });
 
-test("lesson and mission", async ({ account, openDevice }) => {
+test("lesson and mission", async ({ account, openDevice, viewport }) => {
   await grantPlan(account.email, "plus");
   const { page, restartApp } = await openDevice({ account });
   await openLesson(page, await fetchLesson(account, "rest-idempotency"));
-  await openNextStep(page);
+  // Two columns show every theory step at once.
+  if (viewport!.width < TWO_COLUMN_MIN_WIDTH) await openNextStep(page);
   await getButton(page, "Try it").nth(1).scrollIntoViewIfNeeded();
   await captureScreen(page, "lesson");
   await getButton(page, "Try it").nth(1).click();
+  await captureScreen(page, "try-it-confirmation");
+  await getButton(page, "Reset and try it").click();
   await expectText(page, "Your shop was reset");
   await captureScreen(page, "try-it");
   await restartApp();

@@ -99,6 +99,8 @@
 }
 
 .product-page .product-image {
+  max-width: max(280px, 62vh);
+  margin-inline: auto;
   aspect-ratio: 5 / 4;
   object-fit: cover;
 }
