@@ -7,7 +7,7 @@ import {
   type Resolver,
   useForm,
 } from "react-hook-form";
-import type { TextInputProps } from "react-native";
+import { Keyboard, type TextInputProps } from "react-native";
 import { z } from "zod/mini";
 
 import { useAccountScope } from "@/hooks/data-provider";
@@ -69,6 +69,12 @@ export function useDraftForm<Values extends FieldValues>(
     /** Set while the latest change is not stored. */
     saveError,
     removeDraft: () => void storage.remove([key]).catch(reportError),
+    /** Closes the keyboard before `onValid`, so that a failure's notice leaves the fields in view. */
+    submitValues: (onValid: (values: Values) => void) =>
+      void form.handleSubmit((values) => {
+        Keyboard.dismiss();
+        onValid(values);
+      })(),
     /** The props of a single-line field whose return key focuses the field `name`. */
     getNextKeyProps: (name: Path<Values>): TextInputProps => ({
       returnKeyType: "next",

@@ -3,6 +3,7 @@ import { type NavigationAction, usePreventRemove } from "@react-navigation/nativ
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { ModelChoice } from "@/components/career/model-choice";
 import { FailureNotice } from "@/components/errors/failure-notice";
@@ -13,19 +14,34 @@ import { FormScreen } from "@/components/ui/form-screen";
 import { Notice } from "@/components/ui/notice";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useReviewResume } from "@/hooks/use-resume-review";
+import { ApiError } from "@/lib/api/api-error";
+import { describeError } from "@/lib/api/describe-error";
 import { resumeSchema, type ResumeValues } from "@/lib/career/form-schemas";
 import type { ScreenProps } from "@/lib/navigation/routes";
+
+function isTooShortError(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === "resume_too_short";
+}
 
 /** The resume is never written to the device's storage, so leaving the form needs confirmation. */
 export function ResumeFormScreen({ navigation }: ScreenProps<"ResumeForm">) {
   const { t } = useTranslation("career");
-  const { control, formState, handleSubmit } = useForm<ResumeValues>({
+  const { control, formState, handleSubmit, setError } = useForm<ResumeValues>({
     resolver: zodResolver(resumeSchema),
     defaultValues: { resume: "", jobAd: "" },
   });
   const review = useReviewResume();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const submitForm = handleSubmit((values) => review.mutate(values));
+
+  function showFieldError(error: Error): void {
+    if (isTooShortError(error))
+      setError("resume", { message: describeError(error) }, { shouldFocus: true });
+  }
+
+  const submitForm = handleSubmit((values) => {
+    Keyboard.dismiss();
+    review.mutate(values, { onError: showFieldError });
+  });
 
   usePreventRemove(formState.isDirty && !review.isSuccess, ({ data }) =>
     setBlockedAction(data.action),
@@ -44,7 +60,10 @@ export function ResumeFormScreen({ navigation }: ScreenProps<"ResumeForm">) {
       header={<ScreenHeader title={t("resume.form.title")} dismissal="close" />}
       actions={
         <>
-          <FailureNotice error={review.error} offlineMessage={t("resume.form.kept")} />
+          <FailureNotice
+            error={isTooShortError(review.error) ? null : review.error}
+            offlineMessage={t("resume.form.kept")}
+          />
           <Button
             label={t("resume.form.submit")}
             isLoading={review.isPending}

@@ -49,9 +49,10 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
     else navigation.replace("BugReport", { reportId: report.id });
   }
 
-  const submitForm = form.handleSubmit((values) =>
-    submitReport.mutate({ ...values, scenarioId }, { onSuccess: showReview }),
-  );
+  const submitForm = () =>
+    form.submitValues((values) =>
+      submitReport.mutate({ ...values, scenarioId }, { onSuccess: showReview }),
+    );
 
   return (
     <DraftFormScreen
@@ -62,7 +63,7 @@ function BugReportForm({ route, navigation, draft }: FormProps) {
       submission={{
         label: t(reportId ? "reportForm.resend" : "reportForm.send"),
         isLoading: submitReport.isPending,
-        onPress: () => void submitForm(),
+        onPress: submitForm,
       }}
     >
       <Text variant="caption">{t("reportForm.intro")}</Text>

@@ -28,12 +28,13 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
   const saveTestCase = useSaveTestCase(form.removeDraft);
 
   // An edited test case has not been run in its new form.
-  const submitForm = form.handleSubmit((values) =>
-    saveTestCase.mutate(
-      { ...values, id: draft.recordId, scenarioId: scenario.id, status: "not_run" },
-      { onSuccess: () => navigation.goBack() },
-    ),
-  );
+  const submitForm = () =>
+    form.submitValues((values) =>
+      saveTestCase.mutate(
+        { ...values, id: draft.recordId, scenarioId: scenario.id, status: "not_run" },
+        { onSuccess: () => navigation.goBack() },
+      ),
+    );
 
   return (
     <DraftFormScreen
@@ -44,7 +45,7 @@ function TestCaseForm({ route, navigation, scenario, draft }: FormProps) {
       submission={{
         label: t("testCase.save"),
         isLoading: saveTestCase.isPending,
-        onPress: () => void submitForm(),
+        onPress: submitForm,
       }}
     >
       <RequirementField control={control} requirements={scenario.requirements} />

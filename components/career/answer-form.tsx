@@ -49,7 +49,7 @@ function useSpokenPrompt(prompt: string): Speech {
 export function AnswerForm({ header, roundId, index, turn, draft }: AnswerFormProps) {
   const { t } = useTranslation("career");
   const form = useDraftForm(draft, zodResolver(answerSchema), { text: "" });
-  const { control, getValues, handleSubmit, setValue, saveError, removeDraft } = form;
+  const { control, getValues, setValue, submitValues, saveError, removeDraft } = form;
   const answer = useAnswerQuestion(roundId, index, removeDraft);
   const speech = useSpokenPrompt(turn.prompt);
   const voice = useVoiceInput((transcript) =>
@@ -57,7 +57,7 @@ export function AnswerForm({ header, roundId, index, turn, draft }: AnswerFormPr
   );
   const hasText = useWatch({ control, name: "text" }).trim() !== "";
   const isDictating = voice.phase === "recording" || voice.phase === "transcribing";
-  const submitAnswer = handleSubmit(({ text }) => answer.mutate(text));
+  const submitAnswer = () => submitValues(({ text }) => answer.mutate(text));
   const isMicrophoneDenied = voice.phase === "denied";
   // A denial lasts, so its notice gives way to the typed answer.
   const voiceProblem = isMicrophoneDenied && hasText ? null : voice.problem;
@@ -78,7 +78,7 @@ export function AnswerForm({ header, roundId, index, turn, draft }: AnswerFormPr
                 variant={hasText ? "primary" : "secondary"}
                 label={t(hasText ? "answer.submit" : "answer.skip")}
                 isLoading={answer.isPending}
-                onPress={() => (hasText ? void submitAnswer() : answer.mutate(""))}
+                onPress={() => (hasText ? submitAnswer() : answer.mutate(""))}
               />
             )}
             <RecordButton voice={voice} size={56} />

@@ -18,7 +18,7 @@ export function LessonLink({ lessonId }: { lessonId: string }) {
       role="link"
       aria-label={t("lessonLink", { topic: lesson.topic })}
       onPress={() => openLesson(lesson)}
-      className="-mb-2.5 -mt-1.5 min-h-11 flex-row items-center gap-1.5 self-start active:opacity-60"
+      className="-mb-2.5 -mt-1.5 min-h-11 flex-row items-center gap-1.5 self-start py-2.5 active:opacity-60"
     >
       <Icon name="book-outline" size={15} color="link" />
       <Text variant="caption" className="shrink font-semibold text-link">

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { AnswerQuote } from "@/components/career/answer-quote";
 import { CoachingCard } from "@/components/career/coaching-card";
 import { CoverageBadge } from "@/components/career/coverage-badge";
 import { FindingRow } from "@/components/career/finding-row";
-import { Quote } from "@/components/career/quote";
 import { SpeechButton } from "@/components/career/speech-button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
@@ -51,7 +51,7 @@ export function TurnFeedback({ turn }: { turn: InterviewTurn }) {
         <Text variant="overline">{turn.topicTitle}</Text>
         <Text variant="heading">{turn.prompt}</Text>
       </View>
-      {text ? <Quote text={text} /> : null}
+      {text ? <AnswerQuote text={text} /> : null}
       {feedback.form !== "sentences" && <Notice message={t(`feedback.form.${feedback.form}`)} />}
       <View className="-mb-1 flex-row items-center justify-between gap-3">
         <Text variant="subheading" className="shrink">
