@@ -19,6 +19,7 @@ export function ReportRow({ report, destination = "BugReport" }: ReportRowProps)
   return (
     <Row
       title={report.title}
+      maxTitleLineCount={3}
       subtitle={joinDetails(t(`reportStatus.${status}`), t(`severity.${report.severity}.name`))}
       leading={<IconTile {...REPORT_STATUS_TILES[status]} />}
       onPress={() => navigation.navigate(destination, { reportId: report.id })}

@@ -12,6 +12,7 @@ export function TestCaseRow({ testCase }: { testCase: TestCase }) {
   return (
     <Row
       title={testCase.title}
+      maxTitleLineCount={3}
       subtitle={t(`testCase.status.${testCase.status}`)}
       leading={<IconTile {...TEST_CASE_STATUS_TILES[testCase.status]} />}
       onPress={() => navigation.navigate("TestCase", { testCaseId: testCase.id })}

@@ -7,6 +7,8 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 
 interface RowProps {
   title: string;
+  /** Cuts a title that the learner typed, which can have any length. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Read after the subtitle by screen readers: what `leading`, `footer` and `trailing` show. */
   statusLabel?: string;
@@ -22,6 +24,7 @@ interface RowProps {
 
 export function Row({
   title,
+  maxTitleLineCount,
   subtitle,
   statusLabel,
   leading,
@@ -44,7 +47,9 @@ export function Row({
     >
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{title}</Text>
+        <Text variant="label" numberOfLines={maxTitleLineCount}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {footer}
       </View>

@@ -136,6 +136,24 @@ test("a review quotes the resume as plain text", async () => {
   expect(screen.getByText("Motivated <b>cashier</b>")).toBeOnTheScreen();
 });
 
+test("the error of a short resume ends when the text is corrected", async () => {
+  const services = createTestServices({ signedInAs: "pro" });
+  const refusal = { code: "resume_too_short", message: "resume must have at least 20 words." };
+  await fillResume({
+    ...services,
+    fetch: async (request, init) =>
+      request.url.endsWith("/resume/review")
+        ? Response.json(refusal, { status: 422 })
+        : services.fetch(request, init),
+  });
+  await pressLabels("Get my review");
+  const errorText = screen.getByText(/^That is too short to review/);
+
+  await enterText("Resume", RESUME.repeat(4));
+
+  expect(errorText).not.toBeOnTheScreen();
+});
+
 test("closing the resume form asks before discarding the text", async () => {
   await fillResume();
 

@@ -88,7 +88,7 @@ test("loading and failures", async ({ account, openDevice }) => {
   await captureAtText(page, "Your answer is saved", "answer-offline");
   await goOnline();
   await getButton(page, "Get feedback").click();
-  await captureAtText(page, "a list of terms", "feedback-long-list");
+  await captureAtText(page, "Show the whole answer", "feedback-long-list");
 });
 
 test("resume", async ({ account, openDevice }) => {
