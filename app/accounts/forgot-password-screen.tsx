@@ -1,10 +1,8 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AccountField } from "@/components/accounts/account-field";
 import { AccountForm } from "@/components/accounts/account-form";
-import { EMAIL_INPUT_PROPS } from "@/components/accounts/input-props";
-import { FormField } from "@/components/ui/form-field";
+import { useAccountForm } from "@/hooks/use-account-form";
 import { useRequestResetCode } from "@/hooks/use-email-codes";
 import { forgotPasswordSchema } from "@/lib/accounts/form-schemas";
 import type { ScreenProps } from "@/lib/navigation/routes";
@@ -12,36 +10,24 @@ import type { ScreenProps } from "@/lib/navigation/routes";
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<"ForgotPassword">) {
   const { t } = useTranslation("accounts");
   const requestCode = useRequestResetCode();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(forgotPasswordSchema),
+  const form = useAccountForm({
+    schema: forgotPasswordSchema,
     defaultValues: route.params,
-  });
-  const submitForm = () =>
-    void handleSubmit(({ email }) =>
+    mutation: requestCode,
+    onSubmit: ({ email }) =>
       requestCode.mutate(email, {
         onSuccess: ({ codeId }) => navigation.navigate("ResetPassword", { email, codeId }),
       }),
-    )();
+  });
 
   return (
     <AccountForm
+      form={form}
       title={t("forgotPassword.title")}
       subtitle={t("forgotPassword.subtitle")}
-      error={requestCode.error}
-      submission={{
-        label: t("forgotPassword.submit"),
-        isLoading: requestCode.isPending,
-        onPress: submitForm,
-      }}
+      submitLabel={t("forgotPassword.submit")}
     >
-      <FormField
-        {...EMAIL_INPUT_PROPS}
-        control={control}
-        name="email"
-        label={t("fields.email")}
-        returnKeyType="send"
-        onSubmitEditing={submitForm}
-      />
+      <AccountField form={form} name="email" kind="email" />
     </AccountForm>
   );
 }

@@ -1,11 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AccountField } from "@/components/accounts/account-field";
 import { AccountForm } from "@/components/accounts/account-form";
-import { CODE_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from "@/components/accounts/input-props";
 import { ResendCodeButton } from "@/components/accounts/resend-code-button";
-import { FormField } from "@/components/ui/form-field";
+import { useAccountForm } from "@/hooks/use-account-form";
 import { useRequestResetCode, useResetPassword } from "@/hooks/use-email-codes";
 import { resetPasswordSchema } from "@/lib/accounts/form-schemas";
 import type { ScreenProps } from "@/lib/navigation/routes";
@@ -15,37 +13,27 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<"ResetPas
   const { email, codeId } = route.params;
   const requestCode = useRequestResetCode();
   const resetPassword = useResetPassword();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(resetPasswordSchema),
+  const form = useAccountForm({
+    schema: resetPasswordSchema,
     defaultValues: { code: "", newPassword: "" },
+    mutation: resetPassword,
+    onSubmit: (values) => resetPassword.mutate({ ...values, codeId }),
   });
-  const submitForm = () =>
-    void handleSubmit((values) => resetPassword.mutate({ ...values, codeId }))();
-  const resendCode = () => {
-    resetPassword.reset();
+
+  function resendCode(): void {
+    form.clearError();
     requestCode.mutate(email, { onSuccess: (issuedCode) => navigation.setParams(issuedCode) });
-  };
+  }
 
   return (
     <AccountForm
+      form={form}
       title={t("code.title")}
       subtitle={t("resetPassword.subtitle", { email })}
-      error={resetPassword.error}
-      submission={{
-        label: t("resetPassword.submit"),
-        isLoading: resetPassword.isPending,
-        onPress: submitForm,
-      }}
+      submitLabel={t("resetPassword.submit")}
     >
-      <FormField {...CODE_INPUT_PROPS} control={control} name="code" label={t("fields.code")} />
-      <FormField
-        {...NEW_PASSWORD_INPUT_PROPS}
-        control={control}
-        name="newPassword"
-        label={t("fields.newPassword")}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <AccountField form={form} name="code" kind="code" nextName="newPassword" />
+      <AccountField form={form} name="newPassword" kind="newPassword" />
       <ResendCodeButton request={requestCode} onPress={resendCode} />
     </AccountForm>
   );

@@ -1,56 +1,37 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AccountField } from "@/components/accounts/account-field";
 import { AccountForm } from "@/components/accounts/account-form";
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from "@/components/accounts/input-props";
-import { FormField } from "@/components/ui/form-field";
+import { useAccountForm } from "@/hooks/use-account-form";
 import { useChangePassword } from "@/hooks/use-account-settings";
 import { changePasswordSchema } from "@/lib/accounts/form-schemas";
 import type { ScreenProps } from "@/lib/navigation/routes";
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword">) {
-  const { t } = useTranslation(["settings", "accounts"]);
+  const { t } = useTranslation("settings");
   const changePassword = useChangePassword();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(changePasswordSchema),
-    defaultValues: { currentPassword: "", newPassword: "" },
-  });
   const returnToSettings = () => navigation.popTo("Settings", { isPasswordChanged: true });
-  const submitForm = () =>
-    void handleSubmit((values) => changePassword.mutate(values, { onSuccess: returnToSettings }))();
+  const form = useAccountForm({
+    schema: changePasswordSchema,
+    defaultValues: { currentPassword: "", newPassword: "" },
+    mutation: changePassword,
+    onSubmit: (values) => changePassword.mutate(values, { onSuccess: returnToSettings }),
+  });
 
   return (
     <AccountForm
+      form={form}
       title={t("password.title")}
       subtitle={t("password.subtitle")}
-      error={changePassword.error}
-      submission={{
-        label: t("password.submit"),
-        isLoading: changePassword.isPending,
-        onPress: submitForm,
-      }}
+      submitLabel={t("password.submit")}
     >
-      <FormField
-        {...CURRENT_PASSWORD_INPUT_PROPS}
-        control={control}
+      <AccountField
+        form={form}
         name="currentPassword"
-        label={t("accounts:fields.currentPassword")}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("newPassword")}
+        kind="currentPassword"
+        nextName="newPassword"
       />
-      <FormField
-        {...NEW_PASSWORD_INPUT_PROPS}
-        control={control}
-        name="newPassword"
-        label={t("accounts:fields.newPassword")}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
+      <AccountField form={form} name="newPassword" kind="newPassword" />
     </AccountForm>
   );
 }

@@ -1,10 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
+import { AccountField } from "@/components/accounts/account-field";
 import { AccountForm } from "@/components/accounts/account-form";
-import { FormField } from "@/components/ui/form-field";
 import { useAccount } from "@/hooks/use-account";
+import { useAccountForm } from "@/hooks/use-account-form";
 import type { useIssueCertificate } from "@/hooks/use-certificates";
 import { certificateNameSchema } from "@/lib/accounts/form-schemas";
 
@@ -16,26 +16,28 @@ interface CertificateFormProps {
 export function CertificateForm({ courseTitle, issuance }: CertificateFormProps) {
   const { t } = useTranslation("certificates");
   const { displayName } = useAccount();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(certificateNameSchema),
+  const form = useAccountForm({
+    schema: certificateNameSchema,
     defaultValues: { nameOnCert: displayName },
+    mutation: issuance,
+    onSubmit: ({ nameOnCert }) => issuance.mutate(nameOnCert),
   });
-  const submitForm = () => void handleSubmit(({ nameOnCert }) => issuance.mutate(nameOnCert))();
+
   return (
     <AccountForm
+      form={form}
       title={t("form.title")}
       subtitle={t("form.message", { courseTitle })}
-      error={issuance.error}
-      submission={{ label: t("form.submit"), isLoading: issuance.isPending, onPress: submitForm }}
+      submitLabel={t("form.submit")}
     >
-      <FormField
-        control={control}
+      <AccountField
+        form={form}
         name="nameOnCert"
+        kind="name"
         label={t("form.name")}
         hint={t("form.nameHint")}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
+        // A certificate cannot be changed, so the return key only closes the keyboard.
+        onSubmitEditing={Keyboard.dismiss}
       />
     </AccountForm>
   );

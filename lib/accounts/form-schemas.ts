@@ -8,10 +8,10 @@ export const CODE_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_NAME_LENGTH = 80;
 
-// The server has the full rule. This one catches a slip before a request is sent.
+// The server has the full rule. This one catches a typo before a request is sent.
 const email = z
   .string()
-  .check(z.trim(), z.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, i18n.t("accounts:validation.email")));
+  .check(z.trim(), z.regex(/^\S+@\S+\.\S+$/, i18n.t("accounts:validation.email")));
 
 const maxPasswordLength = z.refine<string>(
   (value) => countCodePoints(value) <= MAX_PASSWORD_LENGTH,
