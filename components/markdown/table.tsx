@@ -1,15 +1,18 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { ASTNode } from "react-native-markdown-display";
 
 import { Icon } from "@/components/ui/icon";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { FAILING_ATTRIBUTE } from "@/lib/markdown/parsers";
-import { measureColumns, type ColumnSize } from "@/lib/markdown/table-columns";
+import { fitColumns, measureColumns, type ColumnSize } from "@/lib/markdown/table-columns";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const CHARACTER_WIDTH = 8.4;
 const CELL_PADDING = 12;
+/** Each row ends with room for the icon of a failing row. */
+const ROW_END_WIDTH = 24;
 
 const ColumnSizesContext = createContext<ColumnSize[]>([]);
 
@@ -23,11 +26,21 @@ export function isFailingNode(node: ASTNode): boolean {
 }
 
 export function Table({ node, children }: NodeProps) {
+  const characterWidth = CHARACTER_WIDTH * useFontScale();
+  const [width, setWidth] = useState(Infinity);
+  const columns = measureColumns(node);
+  const textWidth = width - ROW_END_WIDTH - columns.length * CELL_PADDING;
+  const fittedColumns = fitColumns(columns, textWidth / characterWidth);
   return (
     <View className="overflow-hidden rounded-control border border-border">
-      <ScrollView horizontal persistentScrollbar contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        contentContainerClassName="grow"
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
         <View role="table" className="grow">
-          <ColumnSizesContext value={measureColumns(node)}>{children}</ColumnSizesContext>
+          <ColumnSizesContext value={fittedColumns}>{children}</ColumnSizesContext>
         </View>
       </ScrollView>
     </View>
@@ -47,7 +60,7 @@ export function TableRow({ node, children }: NodeProps) {
       )}
     >
       {children}
-      <View className="w-6 items-center">
+      <View className="items-center" style={{ width: ROW_END_WIDTH }}>
         {isFailingNode(node) && (
           <View accessible role="img" aria-label={t("table.failingRow")} className="pr-2">
             <Icon name="alert-circle" size={15} color="error" />
@@ -59,7 +72,7 @@ export function TableRow({ node, children }: NodeProps) {
 }
 
 export function TableCell({ node, children }: NodeProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { minLength = 0, maxLength = 0 } = use(ColumnSizesContext)[node.index] ?? {};
   return (
     <View

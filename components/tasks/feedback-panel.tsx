@@ -55,7 +55,11 @@ export function FeedbackPanel({ task, phase, marks, titleAction, children }: Fee
       <View role="alert" className="gap-1.5 pb-1">
         <View className="flex-row items-center gap-2">
           <Icon name={tone.icon} size={22} color={tone.color} />
-          <Text variant="subheading" className={mergeClasses("flex-1", tone.textClass)}>
+          <Text
+            variant="subheading"
+            maxFontSizeMultiplier={1.5}
+            className={mergeClasses("flex-1", tone.textClass)}
+          >
             {title}
           </Text>
           {titleAction && (

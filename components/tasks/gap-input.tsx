@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View, type TextInput } from "react-native";
+import { View, type TextInput } from "react-native";
 
 import { InlineMarkdown } from "@/components/markdown/inline-markdown";
 import { AnswerField } from "@/components/tasks/answer-field";
@@ -8,8 +8,9 @@ import { PART_STYLES } from "@/components/tasks/part-styles";
 import type { TaskInputProps } from "@/components/tasks/task-input-props";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { replaceElement } from "@/lib/tasks/draft-answer";
-import { splitGapText } from "@/lib/tasks/gap-text";
+import { splitGapText, type GapTextSegment } from "@/lib/tasks/gap-text";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 // A field grows with its input, not with its solution, whose length would be a clue.
@@ -26,7 +27,7 @@ export function GapInput({
   onSubmit,
 }: TaskInputProps<"gap">) {
   const { t } = useTranslation("tasks");
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const fieldsRef = useRef<(TextInput | null)[]>([]);
 
   function renderField(gapId: string): ReactNode {
@@ -55,23 +56,31 @@ export function GapInput({
     );
   }
 
+  function renderSegment(segment: GapTextSegment, index: number): ReactNode {
+    if (segment.kind === "gap") return renderField(segment.gapId);
+    return (
+      <Text
+        key={index}
+        className={mergeClasses(
+          "max-w-full leading-[28px]",
+          task.isCode && "font-mono text-[14px]",
+        )}
+      >
+        {segment.text}
+      </Text>
+    );
+  }
+
   return (
     <View className="gap-3">
       <Card className="p-3.5">
         {splitGapText(task.text).map((line, lineIndex) => (
           <View key={lineIndex} className="min-h-4 flex-row flex-wrap items-center">
-            {line.map((segment, index) =>
-              segment.kind === "gap" ? (
-                renderField(segment.gapId)
-              ) : (
-                <Text
-                  key={index}
-                  className={mergeClasses("leading-[28px]", task.isCode && "font-mono text-[14px]")}
-                >
-                  {segment.text}
-                </Text>
-              ),
-            )}
+            {line.map((word, wordIndex) => (
+              <View key={wordIndex} className="max-w-full flex-row flex-wrap items-center">
+                {word.map(renderSegment)}
+              </View>
+            ))}
           </View>
         ))}
       </Card>

@@ -6,7 +6,6 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { HelperTopic } from "@/components/helper/helper-chat";
 import { TaskHelper } from "@/components/helper/task-helper";
@@ -16,6 +15,7 @@ import { TaskInput } from "@/components/tasks/task-input";
 import { TaskPrompt } from "@/components/tasks/task-prompt";
 import type { ButtonProps } from "@/components/ui/button";
 import { useShake } from "@/hooks/use-shake";
+import { useStickyActions } from "@/hooks/use-sticky-actions";
 import { useTaskAttempt } from "@/hooks/use-task-attempt";
 import { playHaptic } from "@/lib/haptics";
 import { isAnswerComplete } from "@/lib/tasks/draft-answer";
@@ -48,29 +48,27 @@ export function TaskPlayer({
 }: TaskPlayerProps) {
   const attempt = useTaskAttempt(task);
   const { shakeStyle, startShake } = useShake();
-  const { bottom } = useSafeAreaInsets();
+  const { heightAboveKeyboard, stickyViewProps } = useStickyActions();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const inputOffsetRef = useRef(0);
   const partOffsetsRef = useRef(new Map<string, number>());
-  const [actionsHeight, setActionsHeight] = useState(0);
   const [isHintVisible, setIsHintVisible] = useState(false);
   const [isHelperOpen, setIsHelperOpen] = useState(false);
   const [lastAttempt, setLastAttempt] = useState<HelperTopic["attempt"]>(null);
   const [shownHintCount, setShownHintCount] = useState(0);
   const isAnswering = attempt.phase === "answering";
   const [firstHint = ""] = task.hints;
-  // The keyboard covers the bottom inset, so the actions move down by it, less their padding.
-  const coveredInset = Math.max(bottom - MARGIN, 0);
 
-  // The feedback panel shrinks the viewport, which can hide the first error.
+  // The feedback panel shrinks the viewport, which can hide the first error or the solution.
   useEffect(() => {
     if (isAnswering) return;
-    const errorOffsets = [...filterMarks(attempt.marks, "incorrect").keys()].map(
+    const status = attempt.phase === "incorrect" ? "incorrect" : "correct";
+    const partOffsets = [...filterMarks(attempt.marks, status).keys()].map(
       (partId) => partOffsetsRef.current.get(partId) ?? 0,
     );
-    const offset = errorOffsets.length > 0 ? Math.min(...errorOffsets) : 0;
+    const offset = partOffsets.length > 0 ? Math.min(...partOffsets) : 0;
     scrollRef.current?.scrollTo({ y: inputOffsetRef.current + offset - MARGIN });
-  }, [isAnswering, attempt.marks, actionsHeight]);
+  }, [isAnswering, attempt.phase, attempt.marks, heightAboveKeyboard]);
 
   function submitAnswer(): void {
     if (!isAnswering || !isAnswerComplete(attempt.answer)) return;
@@ -96,7 +94,7 @@ export function TaskPlayer({
     <View className="flex-1">
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={actionsHeight - coveredInset + MARGIN}
+        bottomOffset={heightAboveKeyboard + MARGIN}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
       >
@@ -126,10 +124,7 @@ export function TaskPlayer({
           )}
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: coveredInset }}
-        onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}
-      >
+      <KeyboardStickyView {...stickyViewProps}>
         <TaskActions
           task={task}
           attempt={attempt}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ACTION_BAR_MIN_PADDING } from "@/constants/layout";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 interface ActionBarProps {
@@ -16,7 +17,7 @@ export function ActionBar({ children, className }: ActionBarProps) {
   return (
     <View
       className={mergeClasses("pt-3", className)}
-      style={{ paddingBottom: Math.max(bottom, 16) }}
+      style={{ paddingBottom: Math.max(bottom, ACTION_BAR_MIN_PADDING) }}
     >
       <View className="w-full max-w-readable gap-2.5 self-center px-4">{children}</View>
     </View>

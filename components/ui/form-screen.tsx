@@ -1,14 +1,14 @@
-import { useState, type ReactNode, type Ref } from "react";
+import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionBar } from "@/components/ui/action-bar";
 import { Screen } from "@/components/ui/screen";
+import { useStickyActions } from "@/hooks/use-sticky-actions";
 
 const FIELD_MARGIN = 32;
 
@@ -28,26 +28,20 @@ export function FormScreen({
   scrollRef,
   onContentTouch,
 }: FormScreenProps) {
-  const { bottom } = useSafeAreaInsets();
-  const [actionBarHeight, setActionBarHeight] = useState(0);
-  // The keyboard covers the bottom inset, so the bar moves down by that inset less its padding.
-  const coveredInset = Math.max(bottom - 16, 0);
+  const { heightAboveKeyboard, stickyViewProps } = useStickyActions();
   return (
     <Screen>
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
         onTouchStart={onContentTouch}
-        bottomOffset={actionBarHeight - coveredInset + FIELD_MARGIN}
+        bottomOffset={heightAboveKeyboard + FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
       >
         <View className="w-full max-w-readable gap-4 self-center px-4 pb-6 pt-2">{children}</View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: coveredInset }}
-        onLayout={(event) => setActionBarHeight(event.nativeEvent.layout.height)}
-      >
+      <KeyboardStickyView {...stickyViewProps}>
         <ActionBar className="bg-background">{actions}</ActionBar>
       </KeyboardStickyView>
     </Screen>

@@ -1,6 +1,8 @@
 import type { ASTNode } from "react-native-markdown-display";
 
 const MAX_LINES_PER_CELL = 3;
+/** A column that is narrowed to fit keeps room for an ordinary word. */
+const MIN_NARROWED_LENGTH = 11;
 const WIDE_LETTER_PATTERN = /[mw]/gi;
 
 /** Lengths in characters. */
@@ -34,4 +36,17 @@ export function measureColumns(table: ASTNode): ColumnSize[] {
       maxLength,
     };
   });
+}
+
+/** Narrows the widest column if that alone fits the table into `availableLength` characters. */
+export function fitColumns(columns: ColumnSize[], availableLength: number): ColumnSize[] {
+  const minLengths = columns.map(({ minLength }) => minLength);
+  const overflow = minLengths.reduce((total, length) => total + length, 0) - availableLength;
+  const widestLength = Math.max(...minLengths);
+  if (overflow <= 0 || widestLength - overflow < MIN_NARROWED_LENGTH) return columns;
+
+  const widestIndex = minLengths.indexOf(widestLength);
+  return columns.map((column, index) =>
+    index === widestIndex ? { ...column, minLength: widestLength - overflow } : column,
+  );
 }

@@ -146,11 +146,19 @@ describe("unavailable lesson", () => {
     expect(screen.getByText("Paywall for rest-3")).toBeOnTheScreen();
   });
 
-  test("a lesson that is not downloaded needs a connection, and opens once there is one", async () => {
+  test("a lesson that is not downloaded needs a connection", async () => {
+    const services = createTestServices({ signedInAs: "free" });
+    services.setOnline(false);
+
+    await renderLesson(services);
+
+    expect(screen.getByText("Needs connection")).toBeVisible();
+  });
+
+  test("a lesson that is not downloaded opens on a retry with a connection", async () => {
     const services = createTestServices({ signedInAs: "free" });
     services.setOnline(false);
     await renderLesson(services);
-    expect(screen.getByText("Needs connection")).toBeVisible();
 
     services.setOnline(true);
     await pressTexts("Try again");

@@ -114,6 +114,14 @@ describe("multi", () => {
 });
 
 describe("order", () => {
+  test("is solved with one tap per item", async () => {
+    await renderTask(SAMPLE_TASKS.order);
+
+    await pressTexts("Open the shop", "Add items", "Apply the coupon", "Check");
+
+    expect(screen.getByText("That's right")).toBeOnTheScreen();
+  });
+
   test("announces the position of a tapped item", async () => {
     await renderTask(SAMPLE_TASKS.order);
 
@@ -132,7 +140,7 @@ describe("order", () => {
     expect(screen.getByLabelText("Open the shop, position 1 of 3")).toBeOnTheScreen();
   });
 
-  test("marks the misplaced items and explains the correct order", async () => {
+  test("marks each item as placed rightly or wrongly", async () => {
     await renderTask(SAMPLE_TASKS.order);
 
     await pressTexts("Open the shop", "Apply the coupon", "Add items", "Check");
@@ -141,6 +149,13 @@ describe("order", () => {
     expect(
       screen.getByLabelText("Add items, position 3 of 3, wrong, This belongs before the coupon."),
     ).toBeOnTheScreen();
+  });
+
+  test("explains a wrong order at once", async () => {
+    await renderTask(SAMPLE_TASKS.order);
+
+    await pressTexts("Open the shop", "Apply the coupon", "Add items", "Check");
+
     expect(screen.getByText("Two steps are swapped")).toBeOnTheScreen();
     expect(screen.getByText("Set up the state, act, then observe.")).toBeOnTheScreen();
   });
@@ -232,6 +247,15 @@ describe("typed", () => {
       spellCheck: false,
       keyboardType: "ascii-capable",
     });
+  });
+
+  test("submits the text as typed", async () => {
+    const { onCheck } = await renderTask(SAMPLE_TASKS.typed);
+    typeAnswer("Your answer", "grep");
+
+    await pressTexts("Check");
+
+    expect(onCheck).toHaveBeenCalledWith(["grep"]);
   });
 
   test("checks on the return key", async () => {

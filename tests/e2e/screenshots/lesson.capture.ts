@@ -12,6 +12,7 @@ import {
   openNextStep,
   skipToTask,
   solveLesson,
+  solveTasks,
   submitAnswer,
 } from "@/tests/e2e/support/lessons";
 import { runOperatorCommand } from "@/tests/e2e/support/operator-cli";
@@ -40,6 +41,16 @@ test("code", async ({ account, device: { page } }) => {
   await openLesson(page, await fetchLesson(account, "rest-status-codes"));
   await openNextStep(page);
   await captureScreen(page, "theory-code");
+});
+
+test("table with long addresses", async ({ account, device: { page } }) => {
+  const lesson = await fetchLesson(account, "client-and-server");
+  await openLesson(page, lesson);
+  await getButton(page, "Skip to the tasks").click();
+  const taskIndex = lesson.tasks.findIndex((task) => task.evidence?.includes("| Address |"));
+  await solveTasks(page, lesson.tasks.slice(0, taskIndex));
+  await page.getByRole("columnheader", { name: "Address" }).scrollIntoViewIfNeeded();
+  await captureScreen(page, "wide-table");
 });
 
 const TASK_CASES = [
