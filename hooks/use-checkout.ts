@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import { useAccountScope } from "@/hooks/data-provider";
 import { useServices } from "@/hooks/use-services";
-import { type CheckoutOutcome, purchaseProduct, restorePurchase } from "@/lib/billing/checkout";
+import { type CheckoutOutcome, buySubscription, restorePurchase } from "@/lib/billing/checkout";
 
 type CheckoutRequest = { action: "purchase"; productId: string } | { action: "restore" };
 
@@ -21,7 +21,7 @@ export function useCheckout(): Checkout {
   const mutation = useMutation({
     mutationFn: (request: CheckoutRequest) =>
       request.action === "purchase"
-        ? purchaseProduct(context, request.productId)
+        ? buySubscription(context, request.productId)
         : restorePurchase(context),
     onError: (error) => reportError(error),
   });

@@ -20,6 +20,8 @@ export function PlanCard() {
   const account = useAccount();
   const plan = usePlan();
   const isFree = plan === "free";
+  const canUpgrade = plan !== "pro";
+  const hasSubscription = !isFree && account.planSource !== "grant";
   return (
     <Card className="gap-3.5 p-3.5">
       <View className="flex-row items-center gap-3">
@@ -29,24 +31,28 @@ export function PlanCard() {
           <Text variant="caption">{describePlanStatus(t, plan, account)}</Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2.5">
-        <Button
-          size="compact"
-          variant={isFree ? "primary" : "secondary"}
-          className="grow"
-          label={t("seePlans")}
-          onPress={() => navigation.navigate("Paywall")}
-        />
-        {!isFree && account.planSource !== "grant" && (
-          <Button
-            size="compact"
-            variant="secondary"
-            className="grow"
-            label={t("manage")}
-            onPress={() => openUrl(SUBSCRIPTION_PAGE_URL)}
-          />
-        )}
-      </View>
+      {(canUpgrade || hasSubscription) && (
+        <View className="flex-row flex-wrap gap-2.5">
+          {canUpgrade && (
+            <Button
+              size="compact"
+              variant={isFree ? "primary" : "secondary"}
+              className="grow"
+              label={t("seePlans")}
+              onPress={() => navigation.navigate("Paywall")}
+            />
+          )}
+          {hasSubscription && (
+            <Button
+              size="compact"
+              variant="secondary"
+              className="grow"
+              label={t("manage")}
+              onPress={() => openUrl(SUBSCRIPTION_PAGE_URL)}
+            />
+          )}
+        </View>
+      )}
     </Card>
   );
 }

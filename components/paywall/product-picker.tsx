@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type ScrollView, View } from "react-native";
 
@@ -19,7 +19,6 @@ import { calculateYearlySavingPct } from "@/lib/billing/yearly-saving";
 import type { Catalog } from "@/lib/content/types";
 
 const PERIODS: BillingPeriod[] = ["month", "year"];
-const TIERS: Tier[] = ["plus", "pro"];
 
 interface ProductPickerProps {
   heading: ReactNode;
@@ -45,11 +44,18 @@ export function ProductPicker({
   const selectedProduct = products.find(({ id }) => id === selectedId) ?? defaultProduct;
   const hasChatModel = useLanguageModel().data?.isAvailable ?? false;
   const periods = PERIODS.filter((period) => products.some((product) => product.period === period));
-  const options = TIERS.flatMap((tier) =>
+  // The preselected tier is first, so that it is in view beside the button that buys it.
+  const tiers: Tier[] = defaultProduct.tier === "pro" ? ["pro", "plus"] : ["plus", "pro"];
+  const options = tiers.flatMap((tier) =>
     products.filter(
       (product) => product.tier === tier && product.period === selectedProduct.period,
     ),
   );
+
+  // The notices are at the top, which may be scrolled out of view.
+  useEffect(() => {
+    if (checkout.outcome || !isOnline) scrollRef.current?.scrollTo({ y: 0 });
+  }, [checkout.outcome, isOnline]);
 
   function selectPeriod(period: BillingPeriod): void {
     setSelectedId(findClosestProduct(products, { tier: selectedProduct.tier, period })?.id);
@@ -65,6 +71,10 @@ export function ProductPicker({
   return (
     <>
       <ScreenScroll ref={scrollRef} className="gap-3 pt-0">
+        {checkout.outcome && <CheckoutNotice outcome={checkout.outcome} />}
+        {!isOnline && (
+          <Notice icon="cloud-offline" title={t("common:needsConnection")} message={t("offline")} />
+        )}
         {heading}
         <SegmentedControl
           label={t("periodLabel")}
@@ -84,19 +94,6 @@ export function ProductPicker({
             />
           ))}
         </View>
-        {(checkout.outcome || !isOnline) && (
-          // On a short screen the notice appears below the fold.
-          <View className="mt-auto gap-3" onLayout={() => scrollRef.current?.scrollToEnd()}>
-            {checkout.outcome && <CheckoutNotice outcome={checkout.outcome} />}
-            {!isOnline && (
-              <Notice
-                icon="cloud-offline"
-                title={t("common:needsConnection")}
-                message={t("offline")}
-              />
-            )}
-          </View>
-        )}
       </ScreenScroll>
       <PurchaseBar product={selectedProduct} checkout={checkout} />
     </>

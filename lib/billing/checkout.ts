@@ -18,7 +18,7 @@ function isActive(entitlement: Entitlement, serverClock: ServerClock): boolean {
 }
 
 /** Buys the product and activates it on the server. Rejects only when the store does. */
-export async function purchaseProduct(
+export async function buySubscription(
   { billing, receipts, serverClock }: CheckoutContext,
   productId: string,
 ): Promise<CheckoutOutcome> {

@@ -9,7 +9,7 @@ export function describePlanStatus(t: TFunction<"paywall">, plan: Plan, account:
   if (plan === "free") return t("planStatus.free");
   if (account.planExpiresAt === null) return t("planStatus.unlimited");
 
-  const date = dayjs(account.planExpiresAt).format("D MMMM YYYY");
+  const date = dayjs(account.planExpiresAt).format("MMMM D, YYYY");
   if (account.planSource === "trial") {
     return t(account.planRenews ? "planStatus.trial" : "planStatus.endingTrial", { date });
   }

@@ -1,4 +1,4 @@
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 /** Rejects when `storeCall` has not settled in time. Not for `purchase`, which waits for the learner. */
 export function withStoreTimeout<Result>(storeCall: Promise<Result>): Promise<Result> {

@@ -110,6 +110,14 @@ describe("for a paid account", () => {
     expect(screen.getByText("You’re on Plus")).toBeOnTheScreen();
   });
 
+  test("the selected tier is listed first", async () => {
+    await openPaywallAsSubscriber();
+
+    const [firstOption] = await screen.findAllByRole("radio", { name: /^(Plus|Pro)/ });
+
+    expect(firstOption).toBeChecked();
+  });
+
   test("the current tier is managed in the store, not bought again", async () => {
     await openPaywallAsSubscriber();
 
@@ -119,9 +127,10 @@ describe("for a paid account", () => {
   });
 
   test("a granted tier cannot be bought", async () => {
-    await openProfile(createTestServices({ signedInAs: "pro" }));
-
+    await openProfile(createTestServices({ signedInAs: "plus" }));
     await pressButton("See plans");
+
+    await selectOption(/^Plus/);
 
     expect(await screen.findByRole("button", { name: "Included in your plan" })).toBeDisabled();
   });

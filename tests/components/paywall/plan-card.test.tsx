@@ -7,6 +7,7 @@ import type { Account } from "@/lib/session/credentials";
 import { createFreeServices, openProfile } from "@/tests/support/paywall";
 import { pressButton } from "@/tests/support/render-app";
 import { advanceTime } from "@/tests/support/render-data-hook";
+import { createTestServices } from "@/tests/support/test-services";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 jest.useFakeTimers();
@@ -28,10 +29,10 @@ async function openProfileWithPlus(fields: Partial<Account> = {}) {
 }
 
 test.each([
-  [{}, "Renews on 8 March 2030"],
-  [{ planRenews: false }, "Ends on 8 March 2030"],
-  [{ planSource: "trial" }, "Free trial until 8 March 2030, then renews"],
-  [{ planSource: "trial", planRenews: false }, "Free trial ends on 8 March 2030"],
+  [{}, "Renews on March 8, 2030"],
+  [{ planRenews: false }, "Ends on March 8, 2030"],
+  [{ planSource: "trial" }, "Free trial until March 8, 2030, then renews"],
+  [{ planSource: "trial", planRenews: false }, "Free trial ends on March 8, 2030"],
   [{ planSource: "grant", planRenews: false, planExpiresAt: null }, "No end date"],
 ] as const)("a plan with %j shows %s", async (fields, expected) => {
   await openProfileWithPlus(fields);
@@ -65,4 +66,11 @@ test("a cancelled plan ends on its date while offline", async () => {
   await advanceTime(60_000);
 
   expect(screen.getByText("Free plan")).toBeOnTheScreen();
+});
+
+test("the highest plan offers no other plans", async () => {
+  await openProfile(createTestServices({ signedInAs: "pro" }));
+  await screen.findByText("Pro plan");
+
+  expect(screen.queryByText("See plans")).toBeNull();
 });
