@@ -48,6 +48,12 @@ function createBrowserStandIns(): Partial<Services> {
 if (isBrowser)
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// react-native-web ignores `thumbColor` while a switch is on, and draws the thumb in teal.
+if (isBrowser) {
+  const rule = 'div:has(+ input[role="switch"]) { background-color: white !important }';
+  document.head.insertAdjacentHTML("beforeend", `<style>${rule}</style>`);
+}
+
 const apiUrl = getApiUrl();
 const services: Services = {
   ...createDeviceServices(apiUrl),

@@ -30,9 +30,9 @@ export function useReminder(): ReminderState | undefined {
       reminderSettingsSchema.safeParse(await storage.read(STORAGE_KEY)).data ?? null,
     staleTime: Infinity,
   });
-  const { data: hasPermission } = useQuery({
+  const { data: isPermissionGranted } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
-    queryFn: () => reminderScheduler.hasPermission(),
+    queryFn: () => reminderScheduler.isPermissionGranted(),
     staleTime: Infinity,
   });
 
@@ -41,7 +41,7 @@ export function useReminder(): ReminderState | undefined {
   return {
     settings,
     isUndecided: storedSettings === null,
-    isBlocked: settings.isEnabled && hasPermission === false,
+    isBlocked: settings.isEnabled && isPermissionGranted === false,
   };
 }
 

@@ -7,6 +7,7 @@ import type { HelperConversation } from "@/hooks/use-helper";
 import { usePlan } from "@/hooks/use-plan";
 import type { Tier } from "@/lib/billing/billing";
 import { HELPER_LIMITS } from "@/lib/plans/helper-limits";
+import { formatTimeOfDay } from "@/lib/time/format-time-of-day";
 
 interface LimitNoticeProps {
   allowance: HelperConversation["allowance"];
@@ -18,7 +19,10 @@ export function LimitNotice({ allowance, onUpgrade }: LimitNoticeProps) {
   const plan = usePlan();
   const title = t("limit.title", { limit: allowance.limit });
   const resetsAt = dayjs(allowance.resetsAt);
-  const reset = t("limit.reset", { day: resetsAt.format("dddd"), time: resetsAt.format("h:mm A") });
+  const reset = t("limit.reset", {
+    day: resetsAt.format("dddd"),
+    time: formatTimeOfDay(resetsAt.toDate()),
+  });
   if (plan === "pro") return <Notice icon="moon" title={title} message={reset} />;
 
   const nextPlan = plan === "free" ? "plus" : "pro";

@@ -12,7 +12,8 @@ import { type ReminderState, useSaveReminder } from "@/hooks/use-reminder";
 import { useServices } from "@/hooks/use-services";
 import { useTheme } from "@/hooks/use-theme";
 import { describeError } from "@/lib/api/describe-error";
-import { formatTime } from "@/lib/reminders/reminders";
+import { parseTime } from "@/lib/reminders/reminders";
+import { formatTimeOfDay } from "@/lib/time/format-time-of-day";
 
 export function ReminderForm({ reminder }: { reminder: ReminderState }) {
   const { t } = useTranslation("reminders");
@@ -22,6 +23,7 @@ export function ReminderForm({ reminder }: { reminder: ReminderState }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   // Native controls snap back to their `value`, so a pending save is shown at once.
   const settings = isPending ? variables : reminder.settings;
+  const timeLabel = formatTimeOfDay(parseTime(settings.time));
 
   return (
     <>
@@ -39,7 +41,7 @@ export function ReminderForm({ reminder }: { reminder: ReminderState }) {
       <RowGroup>
         <View className="min-h-16 flex-row items-center gap-3 px-3.5 py-3">
           <IconTile icon="notifications" color="amber" />
-          <Text variant="label" className="flex-1">
+          <Text aria-hidden variant="label" className="flex-1">
             {t("toggle")}
           </Text>
           <Switch
@@ -55,11 +57,11 @@ export function ReminderForm({ reminder }: { reminder: ReminderState }) {
           <View>
             <Row
               title={t("time")}
-              statusLabel={formatTime(settings.time)}
+              statusLabel={timeLabel}
               leading={<IconTile icon="time" color="indigo" />}
               trailing={
                 <Text variant="label" className="rounded-control bg-primary/12 px-3 py-2 text-link">
-                  {formatTime(settings.time)}
+                  {timeLabel}
                 </Text>
               }
               isExpanded={isPickerOpen}

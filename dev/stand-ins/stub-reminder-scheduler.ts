@@ -11,7 +11,7 @@ export function createStubReminderScheduler(): StubReminderScheduler {
   const scheduler: StubReminderScheduler = {
     reminders: [],
     isPermitted: true,
-    hasPermission: async () => scheduler.isPermitted,
+    isPermissionGranted: async () => scheduler.isPermitted,
     requestPermission: async () => {},
     async openSettings() {
       scheduler.isPermitted = true;

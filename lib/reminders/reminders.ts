@@ -30,7 +30,7 @@ export interface Reminder {
 }
 
 export interface ReminderScheduler {
-  hasPermission(): Promise<boolean>;
+  isPermissionGranted(): Promise<boolean>;
   /** Shows the system's prompt, unless the system no longer allows it. */
   requestPermission(): Promise<void>;
   openSettings(): Promise<void>;
@@ -61,9 +61,4 @@ export function buildReminders(
 /** Converts `HH:mm` to a `Date`. The date is fixed, so that no clock change can shift the time. */
 export function parseTime(time: string): Date {
   return dayjs(`2001-01-15T${time}`).toDate();
-}
-
-/** Formats `HH:mm` for the device's locale. */
-export function formatTime(time: string): string {
-  return parseTime(time).toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" });
 }

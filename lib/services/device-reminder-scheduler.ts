@@ -7,25 +7,25 @@ import { i18n } from "@/lib/i18n";
 import type { Reminder, ReminderScheduler } from "@/lib/reminders/reminders";
 import { createSerialQueue } from "@/lib/storage/serial-queue";
 
-const CHANNEL_ID = "daily-reminder";
+const ANDROID_CHANNEL_ID = "daily-reminder";
 
 const enqueue = createSerialQueue();
 
 async function createChannel(): Promise<void> {
   if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: i18n.t("reminders:title"),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
 
-async function hasPermission(): Promise<boolean> {
+async function isPermissionGranted(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
 
 async function replaceAll(reminders: Reminder[]): Promise<void> {
   await Notifications.cancelAllScheduledNotificationsAsync();
-  if (reminders.length === 0 || !(await hasPermission())) return;
+  if (reminders.length === 0 || !(await isPermissionGranted())) return;
   await createChannel();
   for (const { localDateTime, title, body, url } of reminders) {
     const date = dayjs(localDateTime).toDate();
@@ -36,14 +36,14 @@ async function replaceAll(reminders: Reminder[]): Promise<void> {
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date,
-        channelId: CHANNEL_ID,
+        channelId: ANDROID_CHANNEL_ID,
       },
     });
   }
 }
 
 export const deviceReminderScheduler: ReminderScheduler = {
-  hasPermission,
+  isPermissionGranted,
   async requestPermission() {
     // Android 13 shows the prompt only after a channel exists.
     await createChannel();

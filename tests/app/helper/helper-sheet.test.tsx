@@ -104,7 +104,7 @@ test("the limit on Pro shows the reset time and no upgrade", async () => {
 
   await openHelper(services);
 
-  expect(screen.getByText(/^More arrive on \w+ at 12:00 AM\.$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^More arrive on \w+ at 00:00\.$/)).toBeOnTheScreen();
   expect(screen.queryByText(/Upgrade/)).toBeNull();
 });
 
@@ -121,7 +121,15 @@ test("a server with a model asks for consent before the first message", async ()
   const services = createTestServices({ signedInAs: "free" });
   services.server.state.hasChatModel = true;
   await openHelper(services);
+
+  expect(screen.getByText("Use AI for replies?")).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
+});
+
+test("after consent, the replies are marked as a model's", async () => {
+  const services = createTestServices({ signedInAs: "free" });
+  services.server.state.hasChatModel = true;
+  await openHelper(services);
 
   await pressControl("Allow AI replies");
 
