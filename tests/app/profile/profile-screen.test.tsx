@@ -4,6 +4,7 @@ import { useAppearanceStore } from "@/lib/theme/appearance-store";
 import { openProfile } from "@/tests/support/paywall";
 import { pressButton, renderApp } from "@/tests/support/render-app";
 import { createServicesWithPendingActivity } from "@/tests/support/seed-pending-change";
+import { buildFinishedProgress, createServicesWithProgress } from "@/tests/support/seed-progress";
 
 test("signing out with everything synced returns to Welcome at once", async () => {
   await openProfile();
@@ -63,4 +64,15 @@ test("the appearance can be overridden", async () => {
   await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
 
   expect(useAppearanceStore.getState().appearance).toBe("dark");
+});
+
+test("the score is the mean of the finished lessons of all courses", async () => {
+  await openProfile(
+    createServicesWithProgress({
+      "basics-1": buildFinishedProgress(100),
+      "rest-1": buildFinishedProgress(50),
+    }),
+  );
+
+  expect(await screen.findByLabelText("Score: 75%")).toBeOnTheScreen();
 });

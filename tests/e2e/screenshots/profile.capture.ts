@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+
+import { createAccount, grantPlan } from "@/tests/e2e/support/accounts";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { expect, test } from "@/tests/e2e/support/fixtures";
 import { fetchLesson, openLesson, solveLesson } from "@/tests/e2e/support/lessons";
@@ -25,4 +28,24 @@ test("work that the server rejects", async ({ account, openDevice }) => {
   await page.getByRole("button", { name: /^Sign out/ }).click();
   await expect(page.getByText("Some work isn't synced yet")).toBeVisible();
   await captureScreen(page, "sign-out-warning");
+});
+
+test("long name and email on Pro", async ({ openDevice }) => {
+  const account = await createAccount({
+    displayName: "Maria Guadalupe Wolfeschlegelsteinhausenbergerdorff de la Concepción",
+    email: `maria.guadalupe.${randomUUID()}@example.com`,
+  });
+  await grantPlan(account.email, "pro");
+  const { page, goOffline } = await openDevice({ account });
+  await expect(page.getByText("Start here")).toBeVisible();
+  await captureScreen(page, "long-name-home");
+  await goOffline();
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await captureScreen(page, "long-name-offline");
+  await page.getByText("Pro plan").scrollIntoViewIfNeeded();
+  await captureScreen(page, "plan-card-pro");
+  await page.getByRole("button", { name: /^Settings and account/ }).click();
+  await page.getByRole("button", { name: "Confirm my email" }).click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await captureScreen(page, "long-name-settings-offline");
 });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
 
-export function SettingsRow() {
+export function SettingsLink() {
   const { t } = useTranslation("settings");
   const navigation = useNavigation();
   return (
