@@ -16,7 +16,7 @@ import { playHaptic } from "@/lib/haptics";
 import type { TabRoutes } from "@/lib/navigation/routes";
 import { fontFamilies } from "@/theme.config";
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_ITEM_HEIGHT = 58;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -45,9 +45,11 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.muted,
+        // Five enlarged labels do not fit the bar. iOS shows a large label on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontFamily: fontFamilies.semibold, fontSize: 11, lineHeight: 14 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarStyle: { height: TAB_ITEM_HEIGHT + bottom, paddingTop: 2 },
       }}
     >
       <Tab.Screen

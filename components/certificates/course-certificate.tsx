@@ -39,7 +39,7 @@ export function CourseCertificate({
           <SectionHeader title={t("course.retake")} />
           <RowGroup>
             {listLessonsToRetake(course, progressByLessonId).map((lesson) => (
-              <LessonRow key={lesson.id} lesson={lesson} />
+              <LessonRow key={lesson.id} lesson={lesson} needsRetake />
             ))}
           </RowGroup>
         </>

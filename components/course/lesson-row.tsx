@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
@@ -13,7 +14,13 @@ import { getRunPosition } from "@/lib/courses/course-progress";
 import { isPlanSufficient } from "@/lib/plans/plan";
 import { joinDetails } from "@/lib/text/join-details";
 
-export function LessonRow({ lesson }: { lesson: LessonSummary }) {
+interface LessonRowProps {
+  lesson: LessonSummary;
+  /** Marks a completed lesson whose score is too low, in place of its check mark. */
+  needsRetake?: boolean;
+}
+
+export function LessonRow({ lesson, needsRetake = false }: LessonRowProps) {
   const { t } = useTranslation("course");
   const openLesson = useOpenLesson();
   const progress = useLessonProgress(lesson.id);
@@ -53,19 +60,23 @@ export function LessonRow({ lesson }: { lesson: LessonSummary }) {
         isLocked && t("status.locked"),
       )}
       leading={
-        <ProgressRing fraction={isCompleted ? 1 : 0}>
-          {isCompleted ? (
-            <Icon name="checkmark" size={18} color="success" />
-          ) : (
-            <Text
-              variant="caption"
-              maxFontSizeMultiplier={1.3}
-              className="font-bold text-foreground"
-            >
-              {lesson.order}
-            </Text>
-          )}
-        </ProgressRing>
+        needsRetake ? (
+          <IconTile icon="refresh" color="amber" size={40} />
+        ) : (
+          <ProgressRing fraction={isCompleted ? 1 : 0}>
+            {isCompleted ? (
+              <Icon name="checkmark" size={18} color="success" />
+            ) : (
+              <Text
+                variant="caption"
+                maxFontSizeMultiplier={1.3}
+                className="font-bold text-foreground"
+              >
+                {lesson.order}
+              </Text>
+            )}
+          </ProgressRing>
+        )
       }
       trailing={isLocked ? <Icon name="lock-closed" size={18} color="muted" /> : null}
       onPress={() => openLesson(lesson)}

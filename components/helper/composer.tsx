@@ -54,7 +54,7 @@ export function Composer({ draft, isSending, onChangeDraft, onSend }: ComposerPr
             aria-label={t("placeholder")}
             placeholder={t("placeholder")}
             placeholderTextColor={colors.muted}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={1.6}
             numberOfLines={draft === "" ? 1 : undefined}
             value={draft}
             onChangeText={onChangeDraft}

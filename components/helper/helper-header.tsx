@@ -20,7 +20,9 @@ export function HelperHeader({ remainingCount, onClose }: HelperHeaderProps) {
       <Mascot size={44} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="subheading">{t("title")}</Text>
+          <Text variant="subheading" maxFontSizeMultiplier={1.4}>
+            {t("title")}
+          </Text>
           {remainingCount !== undefined && (
             <Badge
               tone={remainingCount > LOW_REMAINING_COUNT ? "info" : "warning"}
@@ -28,7 +30,9 @@ export function HelperHeader({ remainingCount, onClose }: HelperHeaderProps) {
             />
           )}
         </View>
-        <Text variant="caption">{t("subtitle")}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          {t("subtitle")}
+        </Text>
       </View>
       <IconButton icon="close" color="muted" label={t("common:close")} onPress={onClose} />
     </View>

@@ -2,21 +2,19 @@ import type { BottomSheetModal } from "@gorhom/bottom-sheet";
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { HelperChat, type HelperChatProps } from "@/components/helper/helper-chat";
 import { SheetModal } from "@/components/ui/sheet";
+import { useIsShort } from "@/hooks/use-is-short";
 import type { Tier } from "@/lib/billing/billing";
-
-/** Below this window height, the sheet takes all of it. Above, the task's prompt stays in view. */
-const MIN_HEIGHT_FOR_PROMPT = 700;
 
 type HelperSheetProps = Pick<HelperChatProps, "topic" | "draftStore" | "onClose">;
 
 export function HelperSheet({ onClose, ...chatProps }: HelperSheetProps) {
   const { t } = useTranslation("helper");
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   const modalRef = useRef<BottomSheetModal>(null);
 
   function openPaywall(requiredPlan: Tier): void {
@@ -27,7 +25,8 @@ export function HelperSheet({ onClose, ...chatProps }: HelperSheetProps) {
   return (
     <SheetModal
       modalRef={modalRef}
-      height={height < MIN_HEIGHT_FOR_PROMPT ? "100%" : "78%"}
+      // A tall window keeps the task's prompt in view.
+      height={isShort ? "100%" : "78%"}
       onClose={onClose}
     >
       <View

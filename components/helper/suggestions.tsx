@@ -34,7 +34,7 @@ export function Suggestions({ hasMistake, disabled, onSelect }: SuggestionsProps
             disabled && "opacity-40",
           )}
         >
-          <Text variant="label" className="text-[14px]">
+          <Text variant="label" maxFontSizeMultiplier={1.5} className="text-[14px]">
             {t(`suggestions.${key}`)}
           </Text>
         </Pressable>

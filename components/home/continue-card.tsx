@@ -1,12 +1,9 @@
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { GradientCard } from "@/components/ui/gradient-card";
-import { Mascot } from "@/components/ui/mascot";
+import { HeroCard } from "@/components/ui/hero-card";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { Text } from "@/components/ui/text";
 import { useOpenLesson } from "@/hooks/use-open-lesson";
 import { usePlan } from "@/hooks/use-plan";
 import { useAllLessonProgress } from "@/hooks/use-progress";
@@ -15,37 +12,6 @@ import { getRunPosition } from "@/lib/courses/course-progress";
 import { suggestLesson } from "@/lib/courses/suggest-lesson";
 import { isPlanSufficient } from "@/lib/plans/plan";
 import { joinDetails } from "@/lib/text/join-details";
-
-interface CardLayoutProps {
-  overline: string;
-  title: string;
-  detail: string;
-  children?: ReactNode;
-}
-
-function CardLayout({ overline, title, detail, children }: CardLayoutProps) {
-  return (
-    <GradientCard className="gap-3">
-      <View className="flex-row gap-1">
-        <View className="flex-1 gap-1.5">
-          <Text variant="overline" className="text-accent">
-            {overline}
-          </Text>
-          <Text variant="heading" className="text-white">
-            {title}
-          </Text>
-          <Text variant="caption" className="text-hero-muted">
-            {detail}
-          </Text>
-        </View>
-        <View className="-my-2 -mr-3">
-          <Mascot size={104} />
-        </View>
-      </View>
-      {children}
-    </GradientCard>
-  );
-}
 
 export function ContinueCard({ catalog }: { catalog: Catalog }) {
   const { t } = useTranslation(["home", "course"]);
@@ -56,7 +22,7 @@ export function ContinueCard({ catalog }: { catalog: Catalog }) {
 
   if (!lesson) {
     return (
-      <CardLayout
+      <HeroCard
         overline={t("continue.finishedOverline")}
         title={t("continue.finishedTitle")}
         detail={t("continue.finishedBody")}
@@ -68,7 +34,7 @@ export function ContinueCard({ catalog }: { catalog: Catalog }) {
   const position = getRunPosition(lesson, progressByLessonId[lesson.id]);
   if (position && isOpen) {
     return (
-      <CardLayout
+      <HeroCard
         overline={t("continue.resumeOverline", { ...position })}
         title={lesson.title}
         detail={joinDetails(
@@ -91,13 +57,13 @@ export function ContinueCard({ catalog }: { catalog: Catalog }) {
             onPress={() => openLesson(lesson)}
           />
         </View>
-      </CardLayout>
+      </HeroCard>
     );
   }
 
   const isFirstLesson = Object.keys(progressByLessonId).length === 0;
   return (
-    <CardLayout
+    <HeroCard
       overline={t(isFirstLesson ? "continue.firstOverline" : "continue.nextOverline")}
       title={lesson.title}
       detail={joinDetails(lesson.topic, t("course:minutes", { count: lesson.minutes }))}
@@ -109,6 +75,6 @@ export function ContinueCard({ catalog }: { catalog: Catalog }) {
         label={t(isOpen ? "continue.start" : "continue.unlock")}
         onPress={() => openLesson(lesson)}
       />
-    </CardLayout>
+    </HeroCard>
   );
 }

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/use-account";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useServices } from "@/hooks/use-services";
 
 function getDayPeriod(hour: number): "morning" | "afternoon" | "evening" {
@@ -18,14 +19,17 @@ export function HomeHeader() {
   const { t } = useTranslation(["home", "notes", "search"]);
   const navigation = useNavigation();
   const { displayName } = useAccount();
+  const isNarrow = useIsNarrow();
   const dayPeriod = getDayPeriod(dayjs(useServices().clock.getTime()).hour());
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.5}>
           {t(`greeting.${dayPeriod}`, { name: displayName })}
         </Text>
-        <Text variant="title">{t("title")}</Text>
+        <Text variant={isNarrow ? "heading" : "title"} className="font-extrabold">
+          {t("title")}
+        </Text>
       </View>
       <IconButton
         isOutlined

@@ -19,6 +19,7 @@ export function MetricTiles() {
         color="amber"
         value={t("streakDays", { count: streak })}
         label={t("streak")}
+        onPress={() => navigation.navigate("Tabs", { screen: "Profile" })}
       />
       <MetricTile
         icon="albums"

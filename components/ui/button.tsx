@@ -65,6 +65,8 @@ export function Button({
       {icon && !isLoading && <Icon name={icon} size={18} color={contentColor} />}
       <Text
         variant="label"
+        // Two buttons share a row, in a bar that does not scroll.
+        maxFontSizeMultiplier={1.5}
         className={mergeClasses(
           "shrink text-center font-bold",
           size === "regular" && "text-[16px] leading-[22px]",

@@ -35,7 +35,12 @@ export function ScreenHeader({
       />
       <View className="flex-1">
         {title ? (
-          <Text variant="subheading" numberOfLines={1} className="text-center">
+          <Text
+            variant="subheading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
             {title}
           </Text>
         ) : (

@@ -6,7 +6,7 @@ import {
 } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
@@ -15,6 +15,7 @@ import { useBackButton } from "@/hooks/use-back-button";
 import { useTheme } from "@/hooks/use-theme";
 
 const VERTICAL_PAN_THRESHOLDS: [number, number] = [-8, 8];
+const MAX_WIDTH = 672;
 
 interface SheetProps {
   title: string;
@@ -39,6 +40,7 @@ interface SheetModalProps extends Omit<SheetProps, "title"> {
 export function SheetModal({ modalRef, height, onClose, children }: SheetModalProps) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
 
   useEffect(() => {
     // The sheet avoids only a keyboard that one of its own inputs opened.
@@ -60,6 +62,7 @@ export function SheetModal({ modalRef, height, onClose, children }: SheetModalPr
       topInset={top + 16}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
+      style={{ marginHorizontal: Math.max((width - MAX_WIDTH) / 2, 0) }}
       backgroundStyle={{
         backgroundColor: colors.background,
         borderRadius: 24,

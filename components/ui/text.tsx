@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
+import { MAX_FONT_SCALE } from "@/constants/layout";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const VARIANT_CLASSES = {
@@ -17,18 +18,24 @@ const VARIANT_CLASSES = {
 
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
-const HEADING_VARIANTS: TextVariant[] = ["display", "title", "heading", "subheading"];
+/** Headings grow less than body text, so that a word fits a line, and stay at least as large. */
+const MAX_SCALE_BY_HEADING: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+  subheading: 1.8,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
 }
 
 export function Text({ variant = "body", className, ...props }: TextProps) {
-  const isHeading = HEADING_VARIANTS.includes(variant);
+  const isHeading = variant in MAX_SCALE_BY_HEADING;
   return (
     <NativeText
       role={isHeading ? "heading" : undefined}
-      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      maxFontSizeMultiplier={MAX_SCALE_BY_HEADING[variant] ?? MAX_FONT_SCALE}
       className={mergeClasses("text-foreground", VARIANT_CLASSES[variant], className)}
       {...props}
     />

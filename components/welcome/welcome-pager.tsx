@@ -1,14 +1,14 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { PANEL_KEYS, WelcomePanel } from "@/components/welcome/welcome-panel";
 
 export function WelcomePager() {
   const { t } = useTranslation("welcome");
   const { left, right } = useSafeAreaInsets();
-  const pageWidth = useSafeAreaFrame().width - left - right;
+  const pageWidth = useWindowDimensions().width - left - right;
   const pagerRef = useRef<ScrollView>(null);
   const [pageIndex, setPageIndex] = useState(0);
   return (

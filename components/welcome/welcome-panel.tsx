@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Mascot } from "@/components/ui/mascot";
 import { Text } from "@/components/ui/text";
 import { SkillsIllustration } from "@/components/welcome/skills-illustration";
 import { TaskIllustration } from "@/components/welcome/task-illustration";
+import { useIsShort } from "@/hooks/use-is-short";
 
 export const PANEL_KEYS = ["lessons", "tasks", "career"] as const;
 
@@ -15,8 +16,8 @@ interface WelcomePanelProps {
 
 export function WelcomePanel({ panelKey, width }: WelcomePanelProps) {
   const { t } = useTranslation("welcome");
-  const isShortScreen = useWindowDimensions().height < 700;
-  const illustrationHeight = isShortScreen ? 196 : 270;
+  const isShort = useIsShort();
+  const illustrationHeight = isShort ? 196 : 270;
   return (
     <ScrollView
       style={{ width }}
@@ -31,10 +32,10 @@ export function WelcomePanel({ panelKey, width }: WelcomePanelProps) {
         <Text variant="overline" className="text-accent">
           {t(`panels.${panelKey}.overline`)}
         </Text>
-        <Text variant={isShortScreen ? "heading" : "display"} className="text-center text-white">
+        <Text variant={isShort ? "heading" : "display"} className="text-center text-white">
           {t(`panels.${panelKey}.title`)}
         </Text>
-        <Text variant={isShortScreen ? "detail" : "body"} className="text-center text-hero-muted">
+        <Text variant={isShort ? "detail" : "body"} className="text-center text-hero-muted">
           {t(`panels.${panelKey}.body`)}
         </Text>
       </View>

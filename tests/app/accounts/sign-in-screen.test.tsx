@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { LOGIN_PASSWORD, LOGINS } from "@/dev/logins";
 import { fillField, pressButton, renderApp } from "@/tests/support/render-app";
@@ -39,6 +39,16 @@ test("a wrong password shows the cause and keeps the email", async () => {
 
   expect(await screen.findByText(/That email and password don't match/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Email")).toHaveDisplayValue("free@glowbug.example");
+});
+
+test("returning to a field removes the error of the last attempt", async () => {
+  await openSignIn();
+  await submitSignIn(LOGINS.free.email, "wrong-password");
+  await screen.findByText(/That email and password don't match/);
+
+  fireEvent(screen.getByLabelText("Password"), "focus");
+
+  await waitFor(() => expect(screen.queryByText(/don't match/)).not.toBeOnTheScreen());
 });
 
 test("signing in offline asks to check the connection", async () => {

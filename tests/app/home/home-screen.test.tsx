@@ -95,3 +95,11 @@ test("a failed first download can be retried", async () => {
 
   expect(await screen.findByText("Testing basics")).toBeOnTheScreen();
 });
+
+test("the streak opens the activity calendar", async () => {
+  renderApp();
+
+  await pressButton(/^Streak/);
+
+  expect(await screen.findByRole("img", { name: /^0 active days/ })).toBeOnTheScreen();
+});

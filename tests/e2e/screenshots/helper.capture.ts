@@ -11,7 +11,8 @@ import {
 } from "@/tests/e2e/support/microphone";
 import { buildWrongAnswer } from "@/tests/support/wrong-answer";
 
-const MESSAGES_URL = "**/v1/helper/conversations/*/messages";
+const CONVERSATION_URL = "**/v1/helper/conversations/*";
+const MESSAGES_URL = `${CONVERSATION_URL}/messages`;
 
 async function captureWhenShown(page: Page, text: string, stateName: string) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -77,4 +78,17 @@ test("consent and failures", async ({ account, openDevice }) => {
   await captureWhenShown(page, "Upgrade to Plus", "limit");
   await getButton(page, "Upgrade to Plus").click();
   await captureWhenShown(page, "100 AI helper messages", "paywall");
+});
+
+test("loading and a failed load", async ({ account, device: { page } }) => {
+  await openGapTask(page, account);
+  const heldRoute = new Promise<Route>((resolve) => void page.route(CONVERSATION_URL, resolve));
+  await getButton(page, "Ask helper").click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await captureScreen(page, "loading");
+
+  const reply = { status: 500, headers: { "Access-Control-Allow-Origin": "*" } };
+  await page.route(CONVERSATION_URL, (route) => route.fulfill(reply));
+  await (await heldRoute).fulfill(reply);
+  await captureWhenShown(page, "Try again", "load-failed");
 });
