@@ -12,7 +12,7 @@ import { useRequestVerificationCode } from "@/hooks/use-email-codes";
 import { describeError } from "@/lib/api/describe-error";
 
 export function EmailCard() {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "accounts"]);
   const navigation = useNavigation();
   const { email, isEmailVerified } = useAccount();
   const requestCode = useRequestVerificationCode();
@@ -29,7 +29,10 @@ export function EmailCard() {
           color={isEmailVerified ? "emerald" : "amber"}
         />
         <View className="flex-1 gap-0.5">
-          <Text variant="label">{email}</Text>
+          <Text variant="label">{t("accounts:fields.email")}</Text>
+          <Text variant="caption" className="text-foreground">
+            {email}
+          </Text>
           <Text variant="caption">
             {t(isEmailVerified ? "email.verified" : "email.unverified")}
           </Text>

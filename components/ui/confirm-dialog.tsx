@@ -33,10 +33,10 @@ export function ConfirmDialog({
     >
       <ThemeScope>
         <ScrollView
-          className="bg-black/50"
+          className="bg-black/60"
           contentContainerClassName="grow items-center justify-center p-6"
         >
-          <View className="w-full max-w-[360px] gap-2.5 rounded-hero border border-border bg-background p-5">
+          <View className="w-full max-w-[360px] gap-2.5 rounded-hero border border-border bg-surface p-5">
             <Text variant="heading">{title}</Text>
             <Text variant="detail" className="mb-2 text-muted">
               {message}

@@ -26,7 +26,13 @@ interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      opacity={0.6}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
   );
 }
 

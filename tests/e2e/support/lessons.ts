@@ -97,7 +97,7 @@ async function leaveTask(page: Page): Promise<void> {
 }
 
 /** Answers each of `tasks` correctly, starting at the task on screen. */
-async function solveTasks(page: Page, tasks: Task[]): Promise<void> {
+export async function solveTasks(page: Page, tasks: Task[]): Promise<void> {
   for (const task of tasks) {
     await submitAnswer(page, task, getSolution(task));
     await leaveTask(page);
