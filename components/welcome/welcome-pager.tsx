@@ -14,6 +14,8 @@ export function WelcomePager() {
   return (
     <>
       <ScrollView
+        // A rotation changes the page width. Remounting avoids a scroll event with the old offset.
+        key={pageWidth}
         ref={pagerRef}
         horizontal
         pagingEnabled
@@ -22,7 +24,6 @@ export function WelcomePager() {
         onScroll={(event) =>
           setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
         }
-        // A rotation changes the page width and would leave the pager between two pages.
         onContentSizeChange={() =>
           pagerRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false })
         }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { renderApp } from "@/tests/support/render-app";
 import { createTestServices } from "@/tests/support/test-services";
@@ -19,7 +20,7 @@ test("a swipe selects the next page indicator", async () => {
   renderApp(createTestServices());
 
   fireEvent.scroll(await screen.findByText("Glowbug"), {
-    nativeEvent: { contentOffset: { x: 320 } },
+    nativeEvent: { contentOffset: { x: Dimensions.get("window").width } },
   });
 
   expect(screen.getByRole("tab", { name: "Page 2 of 3" })).toBeSelected();
