@@ -1,3 +1,5 @@
+import gc
+
 pytest_plugins = [
     "tests.fixtures.database",
     "tests.fixtures.app",
@@ -10,3 +12,8 @@ pytest_plugins = [
     "tests.fixtures.sandbox",
     "tests.fixtures.shop",
 ]
+
+
+def pytest_collection_finish():
+    """Keep the garbage collector from scanning the imported modules and parameters again."""
+    gc.freeze()

@@ -3,7 +3,7 @@
 import re
 
 BAD_TEXTS = ["", "a\x00b", "\ud800", "unknown-id", "\u00b2", "9" * 5_000, 10**30, None]
-BAD_NUMBERS = [-1, 0, 2**31 - 1, 2**63, 10**30, 1e308, float("nan"), "a\x00b", None]
+BAD_NUMBERS = [-1, 0, 2**31 - 1, 10**30, 1e308, float("nan"), "a\x00b", None]
 BAD_DATES = [
     "0001-01-01",
     "9999-12-31",

@@ -7,6 +7,7 @@ what is removed says nothing about a guess.
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
 from glowbug.content.schemas.tasks import (
     Gap,
@@ -29,7 +30,7 @@ from glowbug.helper.guard.mentions import (
 )
 from glowbug.helper.guard.sentences import Sentence, join_sentences, split_sentences
 from glowbug.helper.guard.tokens import normalize_text, rejoin_words, remove_markup, tokenize
-from glowbug.helper.guard.verdicts import ANY_TASK_VERDICT, POSITION, SEQUENCE
+from glowbug.helper.guard.verdicts import SEQUENCE, has_verdict
 
 QUOTED_WORD_COUNT = 5
 MAX_SHORT_NUMBER_LENGTH = 2
@@ -78,11 +79,7 @@ def guard_reply(task: Task, text: str, fallback_hint: str) -> str:
 def remove_answers(task: Task, text: str) -> str:
     sentences = split_sentences(text)
     # The learner can already read these, and `glowbug content check` covers the hints.
-    public_sentences = {
-        remove_markup(sentence.text)
-        for source in (task.prompt, *task.hints)
-        for sentence in split_sentences(source)
-    }
+    public_sentences = _collect_sentences(task.prompt, *task.hints)
     texts = [
         "" if remove_markup(item.text) in public_sentences else item.text for item in sentences
     ]
@@ -97,6 +94,11 @@ def remove_answers(task: Task, text: str) -> str:
     return join_sentences(sentences, indexes) if indexes else text
 
 
+@lru_cache(maxsize=1024)
+def _collect_sentences(*texts: str) -> frozenset[str]:
+    return frozenset(remove_markup(item.text) for text in texts for item in split_sentences(text))
+
+
 def _build_reply(task: Task, sentences: list[Sentence]) -> _Reply:
     pairs = [
         (token, index) for index, item in enumerate(sentences) for token in tokenize(item.text)
@@ -109,11 +111,10 @@ def _build_reply(task: Task, sentences: list[Sentence]) -> _Reply:
 
 def _find_verdicts(task: Task, reply: _Reply) -> set[int]:
     has_options = not isinstance(task, GapTask | TypedTask)
-    patterns = [ANY_TASK_VERDICT, POSITION] if has_options else [ANY_TASK_VERDICT]
     return {
         index
         for index, sentence in enumerate(reply.sentences)
-        if any(pattern.search(remove_markup(sentence.text)) for pattern in patterns)
+        if has_verdict(remove_markup(sentence.text), has_options=has_options)
     }
 
 

@@ -133,7 +133,8 @@ def _join_values(tokens: Iterable[Token]) -> str:
     return "".join(token.value for token in tokens).replace(".", "")
 
 
-@lru_cache(maxsize=4096)
+# Large enough for every option of the courses and its encodings.
+@lru_cache(maxsize=65_536)
 def _join_phrase(phrase: str) -> str:
     return _join_values(strip_article(phrase))
 

@@ -1,6 +1,7 @@
 """Wording that judges or points at an answer. It is matched without looking at the answer key."""
 
 import re
+from functools import lru_cache
 
 ORDINAL = (
     r"(?:first|second|third|fourth|fifth|sixth|1st|2nd|3rd|[4-6]th|last|final|top|bottom|middle)"
@@ -90,3 +91,8 @@ SEQUENCE = re.compile(
     r"precedes?|order|sequence|position|step [1-6])\b|->|\u2192",
     re.I,
 )
+
+
+@lru_cache(maxsize=4096)
+def has_verdict(sentence: str, *, has_options: bool) -> bool:
+    return bool(ANY_TASK_VERDICT.search(sentence) or (has_options and POSITION.search(sentence)))
