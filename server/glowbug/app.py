@@ -37,8 +37,8 @@ from glowbug.sandboxes.router import router as sandboxes_router
 from glowbug.services import Services
 from glowbug.speech.router import MAX_RECORDING_MEGABYTES
 from glowbug.speech.router import router as speech_router
+from glowbug.sql_console.process_limiter import ProcessLimiter
 from glowbug.sql_console.router import router as sql_console_router
-from glowbug.sql_console.service import ProcessLimiter
 from glowbug.sync.router import router as sync_router
 from practice_shop.sandbox.app import mount_sandboxes
 from practice_shop.storefront.app import mount_storefront

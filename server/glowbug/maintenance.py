@@ -8,7 +8,7 @@ from glowbug.core.settings import DatabaseSettings, WorkerSettings
 from glowbug.email_codes.service import delete_expired_codes
 from glowbug.exams.service import finish_overdue_exams
 from glowbug.identities.apple import AppleVerifier
-from glowbug.identities.service import revoke_pending_tokens
+from glowbug.identities.revocations import revoke_pending_tokens
 from glowbug.speech.service import delete_expired_transcriptions
 from glowbug.sync.pull import delete_expired_checkpoints
 

@@ -1,31 +1,25 @@
-"""Finding or creating the account of an identity, and revoking Apple's tokens."""
+"""Finding or creating the account of an identity."""
 
 import hashlib
-import logging
 from collections.abc import Mapping
 from uuid import UUID
 
-import httpx
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from glowbug.accounts.errors import EmailTakenError
 from glowbug.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, normalize_email
 from glowbug.accounts.service import insert_user
-from glowbug.identities.apple import AppleVerifier
 from glowbug.identities.errors import (
     IdentityEmailTakenError,
     InvalidIdentityTokenError,
     UnverifiedIdentityEmailError,
 )
-from glowbug.identities.models import Identity, PendingRevocation, Provider
+from glowbug.identities.models import Identity, Provider
 from glowbug.identities.schemas import IdentitySignInRequest
 from glowbug.identities.verifier import IdentityClaims, IdentityVerifier
 
 DEFAULT_DISPLAY_NAME = "Learner"
-
-logger = logging.getLogger(__name__)
 
 
 async def authenticate_identity(
@@ -73,27 +67,3 @@ async def create_identity(
     identity = Identity(provider=request.provider, subject=claims.sub, user_id=user.id)
     session.add(identity)
     return identity
-
-
-async def queue_token_revocations(session: AsyncSession, user_id: UUID) -> None:
-    refresh_tokens = select(Identity.refresh_token).where(
-        Identity.user_id == user_id, Identity.refresh_token.is_not(None)
-    )
-    await session.execute(
-        insert(PendingRevocation)
-        .from_select([PendingRevocation.refresh_token], refresh_tokens)
-        .on_conflict_do_nothing()
-    )
-
-
-async def revoke_pending_tokens(session: AsyncSession, apple: AppleVerifier) -> None:
-    """A token whose revocation fails stays for the next run."""
-    for token in (await session.scalars(select(PendingRevocation.refresh_token))).all():
-        try:
-            await apple.revoke_refresh_token(token)
-        except httpx.HTTPError:
-            logger.exception("Revoking a refresh token with Apple failed")
-            continue
-        await session.execute(
-            delete(PendingRevocation).where(PendingRevocation.refresh_token == token)
-        )

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from glowbug.accounts.models import User
 from glowbug.accounts.service import lock_user
 from glowbug.core.notifications import notify_subscribers
-from glowbug.identities.service import queue_token_revocations
+from glowbug.identities.revocations import queue_token_revocations
 from practice_shop.models import ShopRow
 
 

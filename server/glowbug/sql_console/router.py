@@ -19,6 +19,7 @@ from glowbug.sandboxes.challenges import list_challenges, read_sandbox
 from glowbug.sandboxes.schemas import ChallengeList
 from glowbug.sql_console import service
 from glowbug.sql_console.errors import ScriptTooLongError
+from glowbug.sql_console.schema_browser import describe_schema
 from glowbug.sql_console.schemas import RunSqlRequest, SqlExampleList, SqlRun, SqlSchema
 
 MAX_RUNS_PER_MINUTE = 120
@@ -28,7 +29,7 @@ router = APIRouter(prefix="/sql", tags=["sql"])
 
 @router.get("/schema", responses=describe_errors(*AUTHENTICATION_ERRORS))
 def get_sql_schema(_: CurrentUser) -> SqlSchema:
-    return service.describe_schema()
+    return describe_schema()
 
 
 @router.get("/examples", responses=describe_errors(*AUTHENTICATION_ERRORS))

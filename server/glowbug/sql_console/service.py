@@ -1,11 +1,7 @@
-"""Runs a learner's script and describes the console's tables."""
+"""Runs a learner's script."""
 
-import asyncio
 import time
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from uuid import UUID
-from weakref import WeakValueDictionary
 
 from glowbug.core.database import Database
 from glowbug.core.errors import NotFoundError
@@ -17,53 +13,15 @@ from glowbug.sql_console.errors import (
     MAX_STATEMENT_COUNT,
     ScriptTooLongError,
 )
+from glowbug.sql_console.process_limiter import ProcessLimiter
 from practice_shop.defects.registry import DATA_SCENARIO_DEFECTS
 from practice_shop.service import get_or_create_shop_id, require_shop_row
 from practice_shop.sql.data_faults import build_setup_script, observe_defects
-from practice_shop.sql.database import LESSON_FAULTS_SCRIPT, count_rows
+from practice_shop.sql.database import LESSON_FAULTS_SCRIPT
 from practice_shop.sql.diagnostics import diagnose_failure
 from practice_shop.sql.runner import TIMEOUT_MESSAGE, Execution, Failure, execute_statements
-from practice_shop.sql.schema import metadata
 from practice_shop.sql.script import Statement, split_script
 from practice_shop.storage import get_defect_state, save_observations
-
-MAX_PROCESS_COUNT = 4
-
-
-class ProcessLimiter:
-    """Bounds a server worker's SQL processes, and gives one account at most one of them."""
-
-    def __init__(self) -> None:
-        self._semaphore = asyncio.Semaphore(MAX_PROCESS_COUNT)
-        self._locks: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
-
-    @asynccontextmanager
-    async def acquire_slot(self, user_id: UUID) -> AsyncIterator[None]:
-        async with self._locks.setdefault(user_id, asyncio.Lock()), self._semaphore:
-            yield
-
-
-def describe_schema() -> schemas.SqlSchema:
-    tables = [
-        schemas.SqlTable(
-            name=table.name,
-            description=table.comment or "",
-            row_count=count_rows()[table.name],
-            columns=[
-                schemas.SqlColumn(
-                    name=column.name,
-                    type=str(column.type),
-                    description=column.comment,
-                    is_nullable=bool(column.nullable),
-                    is_primary_key=column.primary_key,
-                    references=next((key.target_fullname for key in column.foreign_keys), None),
-                )
-                for column in table.columns
-            ],
-        )
-        for table in metadata.tables.values()
-    ]
-    return schemas.SqlSchema(tables=tables)
 
 
 async def run_on_lesson_data(

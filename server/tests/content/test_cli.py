@@ -1,8 +1,5 @@
 import json
 
-from typer.testing import CliRunner
-
-from glowbug.cli import cli
 from tests.support.content import get_lesson
 
 

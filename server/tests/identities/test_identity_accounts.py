@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from glowbug.identities.service import revoke_pending_tokens
+from glowbug.identities.revocations import revoke_pending_tokens
 from tests.support.accounts import delete_account, sign_in
 from tests.support.http import get_error
 from tests.support.identity_provider import sign_in_with_token, sign_token
