@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { BoardLayout } from "@/components/games/board-layout";
 import { ClueBar } from "@/components/games/crossword/clue-bar";
@@ -40,7 +41,10 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
   const [checkedLetters, setCheckedLetters] = useState<string[]>();
   const isCheckPassed = checkedLetters === game.letters && game.wrongCells.length === 0;
 
-  function enterLetter(letter: string): void {
+  // The cells and the keyboard are memoized, so their callbacks must keep their identity.
+  const pressCell = useLatestCallback((cell: number) => onChange(selectCell(game, cell)));
+  const removeLetter = useLatestCallback(() => onChange(deleteLetter(game)));
+  const enterLetter = useLatestCallback((letter: string) => {
     const nextGame = typeLetter(game, letter);
     const solvedEntry = game.entries.find(
       (entry) => isEntrySolved(nextGame, entry) && !isEntrySolved(game, entry),
@@ -50,7 +54,7 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
       AccessibilityInfo.announceForAccessibility(message);
     }
     onChange(nextGame);
-  }
+  });
 
   function checkGrid(): void {
     const checkedGame = checkLetters(game);
@@ -80,9 +84,7 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
   } as const;
   const clueList = <ClueList game={game} onSelectEntry={selectClue} />;
   return (
-    <BoardLayout
-      grid={<CrosswordGrid game={game} onSelectCell={(cell) => onChange(selectCell(game, cell))} />}
-    >
+    <BoardLayout grid={<CrosswordGrid game={game} onSelectCell={pressCell} />}>
       {hasClueList && <ScreenScroll>{clueList}</ScreenScroll>}
       {isGameFinished(game) ? (
         <OutcomeBar
@@ -117,7 +119,7 @@ export function CrosswordBoard({ game, onChange, onShowResult }: GameProps<Cross
               onSwitchDirection={() => onChange(selectCell(game, game.cursorCell))}
             />
           </View>
-          <LetterKeyboard onType={enterLetter} onDelete={() => onChange(deleteLetter(game))} />
+          <LetterKeyboard onType={enterLetter} onDelete={removeLetter} />
         </ActionBar>
       )}
       {isClueSheetOpen && (

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
@@ -27,16 +27,20 @@ function getAppearance(game: Crossword, cell: number): TileAppearance {
   return getActiveEntry(game).cells.includes(cell) ? "highlighted" : "plain";
 }
 
-function Cell({
-  game,
-  cell,
-  size,
-  onSelectCell,
-}: CrosswordGridProps & { cell: number; size: number }) {
+interface CellProps {
+  cell: number;
+  allEntries: Crossword["entries"];
+  letter: string;
+  appearance: TileAppearance;
+  isSelected: boolean;
+  size: number;
+  onSelectCell: (cell: number) => void;
+}
+
+const Cell = memo(function Cell(props: CellProps) {
+  const { cell, allEntries, letter, appearance, isSelected, size, onSelectCell } = props;
   const { t } = useTranslation("games");
-  const letter = game.letters[cell] ?? "";
-  const appearance = getAppearance(game, cell);
-  const entries = game.entries.filter(({ cells }) => cells.includes(cell));
+  const entries = allEntries.filter(({ cells }) => cells.includes(cell));
   const number = entries.find(({ cells }) => cells[0] === cell)?.number;
   const positions = entries.map((entry) =>
     t("crossword.cell", {
@@ -52,10 +56,10 @@ function Cell({
     <LetterTile
       letter={letter}
       label={joinDetails(...positions, letter || t("tile.empty"), state)}
-      aria-selected={cell === game.cursorCell}
+      aria-selected={isSelected}
       size={size}
       appearance={appearance}
-      className={mergeClasses(appearance === "wrong" && cell === game.cursorCell && "border-[3px]")}
+      className={mergeClasses(appearance === "wrong" && isSelected && "border-[3px]")}
       onPress={() => onSelectCell(cell)}
     >
       <Text
@@ -70,7 +74,7 @@ function Cell({
       </Text>
     </LetterTile>
   );
-}
+});
 
 /** Fits the grid into the free space, and scrolls where large text leaves too little. */
 export function CrosswordGrid({ game, onSelectCell }: CrosswordGridProps) {
@@ -102,7 +106,15 @@ export function CrosswordGrid({ game, onSelectCell }: CrosswordGridProps) {
                 left: (cell % columnCount) * pitch + CELL_GAP / 2,
               }}
             >
-              <Cell game={game} cell={cell} size={pitch - CELL_GAP} onSelectCell={onSelectCell} />
+              <Cell
+                cell={cell}
+                allEntries={game.entries}
+                letter={game.letters[cell] ?? ""}
+                appearance={getAppearance(game, cell)}
+                isSelected={cell === game.cursorCell}
+                size={pitch - CELL_GAP}
+                onSelectCell={onSelectCell}
+              />
             </View>
           ) : null,
         )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, useWindowDimensions, View } from "react-native";
 
@@ -47,7 +47,10 @@ interface LetterKeyboardProps {
 }
 
 /** Replaces the system keyboard, which would cover the grid and offer suggestions. */
-export function LetterKeyboard({ onType, onDelete }: LetterKeyboardProps) {
+export const LetterKeyboard = memo(function LetterKeyboard({
+  onType,
+  onDelete,
+}: LetterKeyboardProps) {
   const { t } = useTranslation("games");
   return (
     // The negative margins give the keys the screen's width, and the grid the bar's spare height.
@@ -70,4 +73,4 @@ export function LetterKeyboard({ onType, onDelete }: LetterKeyboardProps) {
       ))}
     </View>
   );
-}
+});
