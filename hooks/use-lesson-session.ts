@@ -94,6 +94,13 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     if (isSaved) enqueueSave(() => actions.saveStep(lesson, step.id));
   }
 
+  /** A task can be left only after an attempt. Noting it here spares Check a render of the lesson. */
+  function advance(): void {
+    const step = steps[stepIndex];
+    if (step && isTaskStep(step)) setAttemptedIds([...attemptedIds, step.id]);
+    openStep(nextIndex);
+  }
+
   function startRetake(): void {
     enqueueSave(() => actions.startRun(lesson));
     setIsScored(true);
@@ -114,13 +121,11 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     bestScorePct,
     seed,
     hasSaveFailed: hasFailed,
-    advance: () => openStep(nextIndex),
+    advance,
     skipToTasks: () => openStep(firstTaskIndex),
     startRetake,
-    recordAttempt(taskId, answer) {
-      setAttemptedIds([...attemptedIds, taskId]);
-      enqueueSave(() => actions.recordAttempt(lesson, taskId, answer));
-    },
+    recordAttempt: (taskId, answer) =>
+      enqueueSave(() => actions.recordAttempt(lesson, taskId, answer)),
     retrySave: retrySaves,
   };
 }

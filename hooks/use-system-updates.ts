@@ -43,16 +43,19 @@ export function useSystemUpdates(): void {
   const activityDates = useDeferredValue(useActivityDates());
   const cards = useDeferredValue(useActiveCards());
 
+  const days = useMemo(
+    () => forecastDays(activityDates, cards, today),
+    [activityDates, cards, today],
+  );
   const { snapshot, reminders } = useMemo(() => {
     if (!catalog) return {};
-    const days = forecastDays(activityDates, cards, today);
     const lesson = buildWidgetLesson(catalog, progressByLessonId, plan);
     return {
       snapshot: buildWidgetSnapshot(lesson, days),
       reminders:
         settings && (settings.isEnabled ? buildReminders(settings.time, lesson, days) : []),
     };
-  }, [catalog, progressByLessonId, plan, activityDates, cards, today, settings]);
+  }, [catalog, progressByLessonId, plan, days, settings]);
 
   useSendOnChange(snapshot, services.widgetPublisher.publish);
   useSendOnChange(reminders, services.reminderScheduler.replaceAll);

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useDeferredValue, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type LayoutChangeEvent } from "react-native";
 
@@ -27,6 +27,9 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
   const { stepIndex, isScored } = session;
   const steps = session.steps.slice(0, stepIndex + 1).filter(isTheoryStep);
   const focusedStep = steps.find((step) => step.id === session.focusedStepId);
+  // A resumed or finished lesson has all of its steps open, and only the first one is in view.
+  const isFirstRender = useDeferredValue(false, true);
+  const renderedSteps = isFirstRender && !focusedStep ? steps.slice(0, 1) : steps;
   const hasUnopenedTheory = steps.length < session.steps.filter(isTheoryStep).length;
   const isOnTheory = session.steps[stepIndex]?.kind !== "task";
   const { scrollRef, ...scroll } = usePagedScroll();
@@ -58,7 +61,7 @@ export function TheoryPane({ lesson, session, isSkipOffered }: TheoryPaneProps) 
           />
         )}
         <BriefCard brief={lesson.brief} />
-        {steps.map((step, index) => (
+        {renderedSteps.map((step, index) => (
           <View
             key={step.id}
             className={index === 0 ? "gap-3" : "gap-3 border-t border-border pt-5"}
