@@ -5,6 +5,7 @@ import { ContinueCard } from "@/components/home/continue-card";
 import { CourseRow } from "@/components/home/course-row";
 import { HomeHeader } from "@/components/home/home-header";
 import { MetricTiles } from "@/components/home/metric-tiles";
+import { CorruptRecordsNotice } from "@/components/sync/corrupt-records-notice";
 import { RejectedChangesNotice } from "@/components/sync/rejected-changes-notice";
 import { Notice } from "@/components/ui/notice";
 import { RowGroup } from "@/components/ui/row-group";
@@ -20,6 +21,7 @@ export function HomeScreen() {
     <Screen>
       <ScreenScroll className="gap-3.5 pt-4">
         <HomeHeader />
+        <CorruptRecordsNotice />
         <RejectedChangesNotice />
         <CatalogGate>
           {(catalog) => (

@@ -3,7 +3,7 @@ import { z } from "zod/mini";
 import { ApiError } from "@/lib/api/api-error";
 import type { Services } from "@/lib/services/services";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 

@@ -4,6 +4,13 @@ import type { Services } from "@/lib/services/services";
 import type { AccountStorage } from "@/lib/storage/account-storage";
 import { createSerialQueue } from "@/lib/storage/serial-queue";
 import {
+  getStorageKey,
+  isEmptyRecord,
+  readRecords,
+  type RecordIdentity,
+  writeRecords,
+} from "@/lib/sync/record-storage";
+import {
   getVisibleData,
   isEditableType,
   isRecordType,
@@ -12,14 +19,8 @@ import {
   type RecordType,
   RECORD_TYPE_NAMES,
 } from "@/lib/sync/record-types";
-import {
-  type Change,
-  type Rejection,
-  type StoredRecord,
-  storedRecordSchema,
-} from "@/lib/sync/stored-record";
+import type { Change, Rejection, StoredRecord } from "@/lib/sync/stored-record";
 
-const KEY_PREFIX = "record/";
 const RESET_VERSION = -1;
 
 export type RecordsByType = { [Type in RecordType]: Record<string, RecordData[Type]> };
@@ -60,23 +61,13 @@ export interface RecordStore {
   waitForWrites(): Promise<void>;
 }
 
-type RecordIdentity = Pick<StoredRecord, "type" | "key">;
-
-function getStorageKey({ type, key }: RecordIdentity): string {
-  return `${KEY_PREFIX}${type}/${key}`;
-}
-
-function isEmpty(record: StoredRecord): boolean {
-  return record.server === null && record.pending === null;
-}
-
 /** Copies only the types that changed, so that a selector of another type keeps its result. */
 function applyToRecords(records: RecordsByType, updates: StoredRecord[]): RecordsByType {
   const copies: Partial<Record<RecordType, Record<string, unknown>>> = {};
   for (const record of updates) {
     if (!isRecordType(record.type)) continue;
     const recordsOfType = (copies[record.type] ??= { ...records[record.type] });
-    if (isEmpty(record)) delete recordsOfType[record.key];
+    if (isEmptyRecord(record)) delete recordsOfType[record.key];
     else recordsOfType[record.key] = getVisibleData(record.type, record);
   }
   return { ...records, ...copies } as RecordsByType;
@@ -86,6 +77,11 @@ export async function openRecordStore(
   storage: AccountStorage,
   services: Pick<Services, "generateUuid" | "reportError">,
 ): Promise<RecordStore> {
+  const { records: loadedRecords, corruptKeys } = await readRecords(storage);
+  if (corruptKeys.length > 0) {
+    services.reportError(new Error(`Skipped corrupt records: keys=${corruptKeys.join(",")}`));
+  }
+
   const storedRecords = new Map<string, StoredRecord>();
   const changesByKey = new Map<string, Change>();
   const enqueue = createSerialQueue();
@@ -99,11 +95,11 @@ export async function openRecordStore(
     return record ?? { type, key, server: null, pending: null };
   }
 
-  function publish(updates: StoredRecord[]): void {
+  function publishUpdates(updates: StoredRecord[]): void {
     for (const record of updates) {
       const { type, key, pending } = record;
       const storageKey = getStorageKey(record);
-      if (isEmpty(record)) storedRecords.delete(storageKey);
+      if (isEmptyRecord(record)) storedRecords.delete(storageKey);
       else storedRecords.set(storageKey, record);
       if (pending) changesByKey.set(storageKey, { type, key, ...pending });
       else changesByKey.delete(storageKey);
@@ -114,15 +110,12 @@ export async function openRecordStore(
     state.setState({ records: applyToRecords(state.getState().records, updates), changes });
   }
 
-  function commit(buildUpdates: () => StoredRecord[]): Promise<void> {
+  function commitUpdates(buildUpdates: () => StoredRecord[]): Promise<void> {
     return enqueue(async () => {
       const updates = buildUpdates();
       if (updates.length === 0) return;
-      // Removal comes first, so that acknowledged attempts free space on a full disk.
-      await storage.remove(updates.filter(isEmpty).map(getStorageKey));
-      const retainedRecords = updates.filter((record) => !isEmpty(record));
-      await storage.write(retainedRecords.map((record) => [getStorageKey(record), record]));
-      publish(updates);
+      await writeRecords(storage, updates);
+      publishUpdates(updates);
     });
   }
 
@@ -161,18 +154,6 @@ export async function openRecordStore(
     return [...storedRecords.values()].filter((record) => record.pending?.rejection);
   }
 
-  const loadedRecords: StoredRecord[] = [];
-  const corruptKeys: string[] = [];
-  for (const [storageKey, value] of await storage.readAll(KEY_PREFIX)) {
-    const result = storedRecordSchema.safeParse(value);
-    if (result.success) loadedRecords.push(result.data);
-    else corruptKeys.push(storageKey);
-  }
-  publish(loadedRecords);
-  if (corruptKeys.length > 0) {
-    services.reportError(new Error(`Skipped corrupt records: keys=${corruptKeys.join(",")}`));
-  }
-
   function getLostRecordEdits(): RecordEdit[] {
     return [...storedRecords.values()]
       .filter(({ type, server, pending }) => {
@@ -182,21 +163,23 @@ export async function openRecordStore(
   }
 
   async function completePull(): Promise<void> {
-    await commit(() => buildEditUpdates(getLostRecordEdits()));
+    await commitUpdates(() => buildEditUpdates(getLostRecordEdits()));
     // Until now these keys stayed, so that an interrupted full pull starts again on next launch.
     await enqueue(() =>
       storage.remove(corruptKeys.splice(0).filter((key) => !storedRecords.has(key))),
     );
   }
 
+  publishUpdates(loadedRecords);
   return {
     state,
     hasCorruptRecords: corruptKeys.length > 0,
-    edit: (buildEdits) => commit(() => buildEditUpdates(buildEdits(state.getState().records))),
+    edit: (buildEdits) =>
+      commitUpdates(() => buildEditUpdates(buildEdits(state.getState().records))),
     receive: (serverRecords, outcomes = []) =>
-      commit(() => buildServerUpdates(serverRecords, outcomes)),
+      commitUpdates(() => buildServerUpdates(serverRecords, outcomes)),
     resetVersions: () =>
-      commit(() =>
+      commitUpdates(() =>
         [...storedRecords.values()].map((record) => ({
           ...record,
           server: record.server && { ...record.server, version: RESET_VERSION },
@@ -204,14 +187,14 @@ export async function openRecordStore(
       ),
     completePull,
     retryRejected: () =>
-      commit(() =>
+      commitUpdates(() =>
         getRejectedRecords().map((record) => ({
           ...record,
           pending: record.pending && { ...record.pending, rejection: null },
         })),
       ),
-    waitForWrites: () => commit(() => []),
+    waitForWrites: () => commitUpdates(() => []),
     discardRejected: () =>
-      commit(() => getRejectedRecords().map((record) => ({ ...record, pending: null }))),
+      commitUpdates(() => getRejectedRecords().map((record) => ({ ...record, pending: null }))),
   };
 }

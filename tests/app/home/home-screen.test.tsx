@@ -73,6 +73,16 @@ test("going offline keeps the courses and says that lessons still work", async (
   expect(screen.getByText("Testing basics")).toBeOnTheScreen();
 });
 
+test("a corrupt record is reported to the learner", async () => {
+  const services = createTestServices({ signedInAs: "free" });
+  const accountId = services.server.getLoginUser("free").account.id;
+  services.storage.values.set(`account/${accountId}/record/note/note-1`, '{"ty');
+
+  renderApp(services);
+
+  expect(await screen.findByText("Some data on this device was damaged")).toBeOnTheScreen();
+});
+
 test("a first start offline needs a connection", async () => {
   const services = createTestServices({ signedInAs: "free" });
   services.setOnline(false);

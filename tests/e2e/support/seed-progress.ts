@@ -15,7 +15,7 @@ function getUtcDate(daysAgo = 0): string {
   return dayjs().subtract(daysAgo, "day").toISOString().slice(0, 10);
 }
 
-export async function pushChanges({ api }: TestAccount, changes: SyncChange[]): Promise<void> {
+async function pushChanges({ api }: TestAccount, changes: SyncChange[]): Promise<void> {
   const { data, error } = await api.POST("/v1/sync/push", { body: { changes } });
   const failure = error ?? data.results.find((result) => result.error)?.error;
   if (failure) throw new Error(`The push failed: ${JSON.stringify(failure)}`);
