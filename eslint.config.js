@@ -141,7 +141,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright fixtures call a function named `use` and must destructure their first parameter.
-    files: ["tests/e2e/**"],
+    files: ["benchmarks/app/**", "tests/e2e/**"],
     rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

@@ -28,7 +28,7 @@ interface Fixtures {
 }
 
 /** Returns the storage that the dev entry has after a sign-in. */
-async function buildSignedInStorage(account: NonNullable<DeviceOptions["account"]>) {
+export async function buildSignedInStorage(account: NonNullable<DeviceOptions["account"]>) {
   const localStorage = [
     { name: "formatVersion", value: "1" },
     { name: "glowbug.dev.session", value: JSON.stringify(await createSession(account)) },
