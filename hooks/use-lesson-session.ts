@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAccountScope } from "@/hooks/data-provider";
 import { useProgressActions } from "@/hooks/use-progress";
-import { useRecordSelector } from "@/hooks/use-records";
 import { useSaveQueue } from "@/hooks/use-save-queue";
 import { useToday } from "@/hooks/use-today";
 import type { Lesson, Step } from "@/lib/content/types";
@@ -31,6 +30,7 @@ export interface LessonSession {
   total: number;
   /** False for the reading and practice of a finished run. */
   isScored: boolean;
+  /** This and `bestScorePct` describe the progress at the start of the visit. */
   canRetake: boolean;
   bestScorePct: number;
   /** Shuffles the tasks: the same when resuming that day, and different for a retake. */
@@ -51,12 +51,6 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
   const today = useToday();
   // Read once, so that a stored answer does not render the lesson a second time.
   const [progress] = useState(() => records.state.getState().records.lessonProgress[lesson.id]);
-  const canRetake = useRecordSelector(({ lessonProgress }) =>
-    canRetakeLesson(lessonProgress[lesson.id], today),
-  );
-  const bestScorePct = useRecordSelector(
-    ({ lessonProgress }) => lessonProgress[lesson.id]?.scorePct ?? 0,
-  );
   const { hasFailed, enqueueSave, retrySaves } = useSaveQueue();
 
   const steps = lesson.steps.filter(
@@ -117,8 +111,8 @@ export function useLessonSession(options: LessonSessionOptions): LessonSession {
     position: stepIndex + 1 - uncountedStepCount,
     total: steps.length - uncountedStepCount,
     isScored,
-    canRetake,
-    bestScorePct,
+    canRetake: canRetakeLesson(progress, today),
+    bestScorePct: progress?.scorePct ?? 0,
     seed,
     hasSaveFailed: hasFailed,
     advance,
