@@ -11,7 +11,7 @@ import { mergeClasses } from "@/lib/theme/merge-classes";
 export function WordList({ game }: { game: WordSearch }) {
   const { t } = useTranslation("games");
   return (
-    <View className="flex-row flex-wrap justify-center gap-1.5">
+    <View className="flex-row flex-wrap justify-center gap-1">
       {game.words.map((word, index) => {
         const isFound = isWordFound(game, word);
         const isRevealed = !isFound && word.term.id in game.revealedCounts;
@@ -21,7 +21,7 @@ export function WordList({ game }: { game: WordSearch }) {
             accessible
             aria-label={joinDetails(word.term.term, isFound && t("wordSearch.found"))}
             className={mergeClasses(
-              "rounded-full border border-border px-2.5 py-1",
+              "rounded-full border border-border px-2 py-[3px]",
               isFound && "border-transparent",
               isRevealed && "border-warning",
             )}

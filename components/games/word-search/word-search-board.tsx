@@ -14,6 +14,7 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { Text } from "@/components/ui/text";
 import { useIsLandscape } from "@/hooks/use-is-landscape";
 import { useLineSelection } from "@/hooks/use-line-selection";
 import { useShake } from "@/hooks/use-shake";
@@ -98,8 +99,12 @@ export function WordSearchBoard({ game, onChange, onShowResult }: GameProps<Word
   return (
     <BoardLayout grid={grid}>
       <ScreenScroll className="justify-center gap-2.5 pt-2.5">
-        <WordList game={game} />
-        {!lastTerm && <Notice icon="hand-left" message={t("wordSearch.instructions")} />}
+        {!isFinished && <WordList game={game} />}
+        {!lastTerm && (
+          <Text variant="caption" className="text-center">
+            {t("wordSearch.instructions")}
+          </Text>
+        )}
         {lastTerm && !isFinished && (
           <Notice
             tone="success"
