@@ -148,13 +148,22 @@ describe("drill", () => {
   });
 });
 
-test("a cheat sheet is found by its code and copied offline", async () => {
-  const services = await openReviewTab();
-  act(() => services.setOnline(false));
-  await pressLabels(/^Cheat sheets/);
-  await enterText("Search 1 sheet", " GREP -c");
+describe("cheat sheets", () => {
+  test("a sheet is found by its code", async () => {
+    await openReviewTab();
+    await pressLabels(/^Cheat sheets/);
 
-  await pressLabels(/^Command line/, "Copy: Count errors");
+    await enterText("Search 1 sheet", " GREP -c");
 
-  expect(setStringAsync).toHaveBeenCalledWith("grep -c ERROR app.log");
+    expect(screen.getByText("Command line")).toBeOnTheScreen();
+  });
+
+  test("a snippet is copied offline", async () => {
+    const services = await openReviewTab();
+    act(() => services.setOnline(false));
+
+    await pressLabels(/^Cheat sheets/, /^Command line/, "Copy: Count errors");
+
+    expect(setStringAsync).toHaveBeenCalledWith("grep -c ERROR app.log");
+  });
 });

@@ -46,7 +46,7 @@ describe("notes", () => {
     expect(screen.getByText("The failed checkout")).toBeVisible();
   });
 
-  test("a failed save is shown, and a retry stores the text", async () => {
+  test("a retry after a failed save stores the text", async () => {
     const services = await openListWithNote("basics-1");
     await pressLabels("Edit note");
     services.storage.isFull = true;
