@@ -1,23 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { CatalogGate } from "@/components/course/catalog-gate";
 import { Countdown } from "@/components/exams/countdown";
 import { ExamHistory } from "@/components/exams/exam-history";
 import { StartSheet } from "@/components/exams/start-sheet";
 import { PlusGate } from "@/components/paywall/plus-gate";
-import { GradientCard } from "@/components/ui/gradient-card";
+import { HeroCard } from "@/components/ui/hero-card";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
-import { Mascot } from "@/components/ui/mascot";
 import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { SectionHeader } from "@/components/ui/section-header";
-import { Text } from "@/components/ui/text";
 import { useAccountScope } from "@/hooks/data-provider";
 import { type ListedExam, useExams } from "@/hooks/use-exams";
 import { usePolledValue } from "@/hooks/use-polled-value";
@@ -67,17 +64,7 @@ export function ExamsScreen({ navigation }: ScreenProps<"Exams">) {
           <CatalogGate>
             {({ courses }) => (
               <>
-                <GradientCard className="flex-row items-center gap-3">
-                  <View className="flex-1 gap-1.5">
-                    <Text variant="heading" className="text-white">
-                      {t("intro.title")}
-                    </Text>
-                    <Text variant="detail" className="text-hero-muted">
-                      {t("intro.message")}
-                    </Text>
-                  </View>
-                  <Mascot size={76} />
-                </GradientCard>
+                <HeroCard title={t("intro.title")} detail={t("intro.message")} />
                 <SectionHeader title={t("chooseCourse")} />
                 <RowGroup>{courses.map(renderCourseRow)}</RowGroup>
                 <ExamHistory

@@ -13,7 +13,7 @@ export function CopyableSnippet({ snippet: { label, language, code } }: { snippe
   return (
     <View className="-mt-1.5">
       <View className="-mr-2 flex-row items-center">
-        <Text variant="label" className="flex-1 pr-2 text-[14px]">
+        <Text variant="label" className="flex-1 py-1.5 pr-2 text-[14px]">
           {label}
         </Text>
         {isCopied && <Text variant="caption">{t("copied")}</Text>}

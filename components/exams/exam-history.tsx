@@ -6,6 +6,8 @@ import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SectionHeader } from "@/components/ui/section-header";
 import { type ListedExam, useExamResult } from "@/hooks/use-exams";
+import { joinDetails } from "@/lib/text/join-details";
+import { formatTimeOfDay } from "@/lib/time/format-time-of-day";
 
 function ExamRow({ exam, onPress }: { exam: ListedExam; onPress: () => void }) {
   const { t } = useTranslation("exams");
@@ -17,7 +19,10 @@ function ExamRow({ exam, onPress }: { exam: ListedExam; onPress: () => void }) {
   return (
     <Row
       title={course?.title ?? t("title")}
-      subtitle={dayjs(startedAt).format("D MMMM YYYY, HH:mm")}
+      subtitle={joinDetails(
+        dayjs(startedAt).format("MMM D, YYYY"),
+        formatTimeOfDay(new Date(startedAt)),
+      )}
       statusLabel={isPassed ? `${label}, ${t("result.passed")}` : label}
       trailing={
         isPassed ? (

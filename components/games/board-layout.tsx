@@ -14,7 +14,7 @@ export function BoardLayout({ grid, children }: { grid: ReactNode; children: Rea
     );
   return (
     <View className="w-full max-w-[1100px] flex-1 flex-row self-center">
-      <View className="flex-[6] justify-center pb-5">{grid}</View>
+      <View className="flex-[6] justify-center pb-5 pl-4">{grid}</View>
       <View className="flex-[5] justify-end">{children}</View>
     </View>
   );

@@ -25,7 +25,7 @@ export function LessonLink({ lesson, label, stepId }: LessonLinkProps) {
       role="link"
       aria-label={joinDetails(label, isLocked && t("status.locked"))}
       onPress={() => openLesson(lesson, stepId)}
-      className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
+      className="min-h-11 shrink flex-row items-center gap-1 py-1.5 active:opacity-60"
     >
       <Text variant="caption" className="shrink font-semibold text-link">
         {label}

@@ -30,7 +30,7 @@ export function QuestionNavigation({
 }: QuestionNavigationProps) {
   const { t } = useTranslation("review");
   const { width, fontScale } = useWindowDimensions();
-  const isCrowded = children !== undefined || width < MIN_LABELLED_WIDTH * fontScale;
+  const isCompact = children !== undefined || width < MIN_LABELLED_WIDTH * fontScale;
   const previousAction = {
     label: t("previous"),
     disabled: index === 0,
@@ -47,7 +47,7 @@ export function QuestionNavigation({
           label={t("grid.title")}
           onPress={onOpenGrid}
         />
-        {isCrowded ? (
+        {isCompact ? (
           <IconButton isOutlined icon="arrow-back" color="link" {...previousAction} />
         ) : (
           <Button variant="secondary" className="flex-1 px-2" {...previousAction} />

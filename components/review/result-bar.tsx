@@ -31,7 +31,11 @@ export function ResultBar({ tone = "success", title, message, children }: Result
       <View role="alert" className="gap-1.5 pb-1">
         <View className="flex-row items-center gap-2">
           <Icon name={icon} size={22} color={color} />
-          <Text variant="subheading" className={mergeClasses("flex-1", textClass)}>
+          <Text
+            variant="subheading"
+            maxFontSizeMultiplier={1.5}
+            className={mergeClasses("flex-1", textClass)}
+          >
             {title}
           </Text>
         </View>

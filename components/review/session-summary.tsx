@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { ActionBar } from "@/components/ui/action-bar";
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -9,10 +9,8 @@ import { Mascot } from "@/components/ui/mascot";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsShort } from "@/hooks/use-is-short";
 import { playHaptic } from "@/lib/haptics";
-
-/** Below this window height, a smaller mascot keeps the result above the actions. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 interface SessionSummaryProps {
   title: string;
@@ -26,7 +24,7 @@ interface SessionSummaryProps {
 export function SessionSummary({ title, message, secondaryAction, children }: SessionSummaryProps) {
   const { t } = useTranslation("review");
   const navigation = useNavigation();
-  const mascotSize = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 88 : 140;
+  const mascotSize = useIsShort() ? 88 : 140;
   useAnnouncement(`${title}. ${message}`);
   useEffect(() => playHaptic("success"), []);
   return (

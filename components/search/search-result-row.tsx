@@ -51,7 +51,7 @@ export function SearchResultRow({
       className="flex-row items-center gap-3 px-3.5 py-3 active:opacity-60"
     >
       <View className="flex-1 gap-0.5">
-        <Text variant="caption" numberOfLines={2} className="font-semibold text-[12px] text-link">
+        <Text variant="caption" className="font-semibold text-[12px] text-link">
           {location}
         </Text>
         <Text variant="label">{title.length > 0 ? renderSegments(title) : t("task")}</Text>

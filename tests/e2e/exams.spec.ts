@@ -28,7 +28,7 @@ test("acceptance 8: an exam left for 61 minutes is submitted with a score", asyn
   await restartApp();
   await openReviewRow(page, /^Mock exam/);
 
-  await page.getByRole("button", { name: /^Manual testing from zero, \d.*\d%$/ }).click();
+  await page.getByRole("button", { name: /^Manual testing from zero, \w{3} \d.*\d%$/ }).click();
   await expect(page.getByText("Submitted when time ran out")).toBeVisible();
   await expect(page.getByText(/^[0-2] of 40 correct$/)).toBeVisible();
 });

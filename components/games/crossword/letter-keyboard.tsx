@@ -1,14 +1,14 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useIsShort } from "@/hooks/use-is-short";
 import { playHaptic } from "@/lib/haptics";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
 const KEY_ROWS = ["QWERTYUIOP", "ASDFGHJKL", "ZXCVBNM"];
-const TALL_WINDOW_MIN_HEIGHT = 700;
 
 interface KeyProps {
   label: string;
@@ -19,7 +19,7 @@ interface KeyProps {
 
 /** The gap between keys is padding, so that no touch falls between two of them. */
 function Key({ label, widthClass, children, onPress }: KeyProps) {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShort();
   return (
     <Pressable
       role="button"
@@ -28,11 +28,7 @@ function Key({ label, widthClass, children, onPress }: KeyProps) {
         playHaptic("select");
         onPress();
       }}
-      className={mergeClasses(
-        "p-0.5 active:opacity-40",
-        height < TALL_WINDOW_MIN_HEIGHT ? "h-11" : "h-[54px]",
-        widthClass,
-      )}
+      className={mergeClasses("p-0.5 active:opacity-40", isShort ? "h-11" : "h-[54px]", widthClass)}
     >
       <View className="flex-1 items-center justify-center rounded-lg border border-border bg-surface">
         {children}

@@ -117,14 +117,19 @@ function buildLayout(terms: GameTerm[]): Placement[] {
 /** Crops the canvas to the layout and numbers the entries. */
 function createPuzzle(placements: Placement[]): CrosswordPuzzle {
   const { top, left, rowCount, columnCount } = getBounds(placements.flatMap(({ cells }) => cells));
-  const startCells = [...new Set(placements.map(({ cells }) => cells[0]!))].sort((a, b) => a - b);
+  const startCells = [...new Set(placements.map(({ cells }) => cells[0]!))].sort(
+    (first, second) => first - second,
+  );
   const entries = placements.map(({ term, direction, cells }) => ({
     term,
     direction,
     number: startCells.indexOf(cells[0]!) + 1,
     cells: cells.map((cell) => (getRow(cell) - top) * columnCount + getColumn(cell) - left),
   }));
-  entries.sort((a, b) => a.direction.localeCompare(b.direction) || a.number - b.number);
+  entries.sort(
+    (first, second) =>
+      first.direction.localeCompare(second.direction) || first.number - second.number,
+  );
 
   const solution = Array<string>(rowCount * columnCount).fill("");
   for (const { term, cells } of entries) {

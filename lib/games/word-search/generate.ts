@@ -64,7 +64,7 @@ function buildPuzzle(terms: GameTerm[], seed: string): WordSearchPuzzle {
 }
 
 /** Whether any line holds a blocked word or a second copy of a hidden word. */
-function hasStrayWord({ letters, words }: WordSearchPuzzle): boolean {
+function hasUnintendedWord({ letters, words }: WordSearchPuzzle): boolean {
   const spellings = words.flatMap(({ term }) => [getWord(term), reverseText(getWord(term))]);
   return FULL_LINES.some((line) => {
     const text = line.map((cell) => letters[cell]).join("");
@@ -85,7 +85,7 @@ export function generateWordSearch(terms: GameTerm[], seed: string): WordSearchP
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const puzzle = buildPuzzle(terms, `${seed}/${attempt}`);
     const isComplete = puzzle.words.length === WORD_COUNT;
-    if (isComplete && !hasStrayWord(puzzle)) return puzzle;
+    if (isComplete && !hasUnintendedWord(puzzle)) return puzzle;
   }
   throw new Error(`No word search after ${MAX_ATTEMPT_COUNT} attempts: seed=${seed}`);
 }

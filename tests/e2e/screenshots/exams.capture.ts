@@ -61,7 +61,7 @@ test.describe("Plus plan", () => {
     const { page } = await openDevice({ account });
     await openReviewRow(page, /^Mock exam/);
     await captureAfter(page, "Continue your exam", "courses");
-    await page.getByRole("button", { name: /^Manual testing from zero, \d/ }).click();
+    await page.getByRole("button", { name: /^Manual testing from zero, \w{3} \d/ }).click();
     await captureAfter(page, "By module", "result");
     await getButton(page, "Review answers").click();
     await captureAfter(page, "Question 1 of 40", "review");
