@@ -78,6 +78,13 @@ REST_CASES = {
         [f"POST /soap\nContent-Type: {SOAP_12.media_type}\n\n{build_envelope('GetOrder', '')}"],
         "HTTP/1.1 500\n\n<soap:Value>soap:VersionMismatch</soap:Value>",
     ),
+    "wrong bearer token in SOAP 1.2": (
+        [
+            f"POST /soap\nContent-Type: {SOAP_12.media_type}\nAuthorization: Bearer nope\n\n"
+            + build_envelope("GetOrder", "<Id>5908</Id>", version=SOAP_12)
+        ],
+        "HTTP/1.1 400\n\n<soap:Value>soap:Sender</soap:Value>",
+    ),
 }
 GRAPHQL_CASES = {
     "variables": (
