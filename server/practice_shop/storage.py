@@ -1,10 +1,12 @@
 """Loads a shop for one request and saves what the request changed."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from pydantic import TypeAdapter
 from sqlalchemy.dialects.postgresql import insert
@@ -22,6 +24,8 @@ from practice_shop.models import ObservationRow, ShopRow
 from practice_shop.tokens import InvalidShopTokenError
 
 STATE_ADAPTER = TypeAdapter(ShopState)
+
+_locks_by_shop_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
 
 
 def serialize_state(state: ShopState) -> dict[str, Any]:
@@ -65,7 +69,9 @@ async def begin_shop_transaction(database: Database, shop_id: UUID) -> AsyncIter
     is itself a triggered defect.
     """
     refusal: ShopError | None = None
-    async with database.begin_session() as session:
+    # A burst for one shop queues here. Queued on the row lock, it would exhaust the pool.
+    lock = _locks_by_shop_id.setdefault(shop_id, asyncio.Lock())
+    async with lock, database.begin_session() as session:
         row = await lock_shop_row(session, shop_id)
         if row is None:
             raise InvalidShopTokenError

@@ -9,7 +9,7 @@ from practice_shop.defects.definition import DefectState
 from practice_shop.domain.errors import ShopError
 from practice_shop.domain.shop import Shop, create_initial_state
 from practice_shop.domain.state import Address
-from practice_shop.storage import begin_shop_transaction
+from practice_shop.storage import begin_shop_transaction, lock_shop_row
 from practice_shop.tokens import InvalidShopTokenError
 from tests.practice_shop import probes
 
@@ -57,6 +57,19 @@ async def test_concurrent_payments_charge_once(shop):
     responses = await asyncio.gather(*(shop.pay_order(order_id) for _ in range(3)))
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
+
+
+async def test_queued_requests_leave_connections_for_another_shop(create_shop, database, settings):
+    locked_shop, other_shop = await create_shop(), await create_shop()
+    async with database.begin_session() as session:
+        await lock_shop_row(session, locked_shop.shop_id)
+        request_count = 2 * settings.database_pool_size
+        queued = asyncio.gather(*(get_item_count(locked_shop) for _ in range(request_count)))
+
+        item_counts = [await get_item_count(other_shop) for _ in range(3)]
+    await queued
+
+    assert item_counts == [0, 0, 0]
 
 
 async def test_refusal_discards_earlier_changes(shop, database):
