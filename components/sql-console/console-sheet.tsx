@@ -6,6 +6,7 @@ import { HistoryList } from "@/components/sandbox/history-list";
 import { ReferenceBrowser, type ReferenceEntry } from "@/components/sandbox/reference-browser";
 import { SnippetList } from "@/components/sandbox/snippet-list";
 import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
 import type { Challenges } from "@/hooks/use-challenges";
 import { useSqlExamples, useSqlSchema } from "@/hooks/use-sql-console";
 import type { ApiSchemas } from "@/lib/api/api-client";
@@ -83,7 +84,10 @@ export function ConsoleSheet(props: ConsoleSheetProps) {
       {name === "examples" && <ExampleList onLoadScript={onLoadScript} />}
       {name === "reference" && <TableBrowser onLoadScript={onLoadScript} />}
       {name === "challenges" && (
-        <ChallengeList challenges={challenges} onSelect={onSelectChallenge} />
+        <>
+          <Text variant="detail">{t("sql.challengeRule")}</Text>
+          <ChallengeList challenges={challenges} onSelect={onSelectChallenge} />
+        </>
       )}
       {name === "history" && (
         <HistoryList

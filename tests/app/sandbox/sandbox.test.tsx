@@ -12,6 +12,8 @@ import { enterText, pressLabels } from "@/tests/support/drive-app";
 import { closeApp, flushBackgroundWork } from "@/tests/support/render-lesson";
 import { createTestServices, type TestServices } from "@/tests/support/test-services";
 
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
+
 const REQUEST_BLOCK = "```http run\nGET /v1/products/104\n```";
 const QUERY_BLOCK = "```sql run\nSELECT name FROM products;\n```";
 
@@ -120,6 +122,14 @@ describe("SQL console", () => {
     await pressLabels("Run");
 
     expect(screen.getByText("NULL")).toBeOnTheScreen();
+  });
+
+  it("says that a challenge's answer must come from the tables", async () => {
+    await renderRoute("SqlConsole", signIn("free"));
+
+    await pressLabels("Challenges");
+
+    expect(screen.getByText(/get its answer from the tables/)).toBeOnTheScreen();
   });
 
   it("keeps the script over a restart", async () => {
