@@ -22,12 +22,17 @@ def check_career(tree: SourceTree) -> Iterator[ContentViolation]:
         for index, question in enumerate(file.value.questions)
     ]
     yield from check_unique("topic ID", [(file, ("id",), file.value.id) for file in topics])
-    yield from check_unique("question ID", [(f, location, q.id) for f, location, q in questions])
-    yield from check_unique("prompt", [(f, location, q.prompt) for f, location, q in questions])
+    yield from check_unique(
+        "question ID", [(file, location, question.id) for file, location, question in questions]
+    )
+    yield from check_unique(
+        "prompt", [(file, location, question.prompt) for file, location, question in questions]
+    )
     for file, location, question in questions:
         for inner_location, cause in _find_question_faults(question):
             yield file.create_violation((*location, *inner_location), cause)
-    if topics and not tree.invalid_paths and not any(q.preview_answer for _, _, q in questions):
+    has_preview = any(question.preview_answer for _, _, question in questions)
+    if topics and not tree.invalid_paths and not has_preview:
         yield topics[0].create_violation(("questions",), "no question has a preview_answer")
 
     lesson_ids = {lesson.value.id for lesson in tree.active_lessons}

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from glowbug.content.checks.duplicates import check_unique
+from glowbug.content.checks.references import check_lesson_link
 from glowbug.content.checks.structure import check_listed_files
 from glowbug.content.schemas.drills import Drill, DrillItem
 from glowbug.content.source.errors import ContentViolation
@@ -14,12 +15,9 @@ MAX_OPTION_COUNT = 6
 
 def check_drills(tree: SourceTree) -> Iterator[ContentViolation]:
     yield from check_listed_files("drill", tree.drills)
-    lesson_ids = {lesson.path.stem for lesson in tree.active_lessons}
     for file in tree.drills:
         drill = file.value
-        if drill.lesson not in lesson_ids and not tree.is_lesson_unloaded(drill.lesson):
-            cause = f"lesson '{drill.lesson}' does not exist or is retired"
-            yield file.create_violation(("lesson",), cause)
+        yield from check_lesson_link(tree, file, ("lesson",), drill.lesson)
         yield from check_unique(
             "choice ID",
             [(file, ("choices", index), choice.id) for index, choice in enumerate(drill.choices)],

@@ -1,3 +1,5 @@
+"""Reports values that must be unique and are repeated."""
+
 from collections.abc import Iterable, Iterator
 
 from glowbug.content.source.errors import ContentViolation

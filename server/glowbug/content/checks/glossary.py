@@ -7,6 +7,7 @@ from pydantic import BaseModel
 
 from glowbug.content.checks.duplicates import check_unique
 from glowbug.content.checks.markdown import list_inline_tokens
+from glowbug.content.checks.references import check_lesson_link
 from glowbug.content.schemas.sources import Retirable
 from glowbug.content.source.errors import ContentViolation
 from glowbug.content.source.files import Location, SourceFile
@@ -42,12 +43,11 @@ def _check_terms(tree: SourceTree) -> Iterator[ContentViolation]:
         for glossary in tree.glossaries
         for index, term in enumerate(glossary.value)
     ]
-    yield from check_unique("term ID", [(file, (i, "id"), term.id) for file, i, term in entries])
-    lesson_ids = {lesson.path.stem for lesson in tree.active_lessons}
+    yield from check_unique(
+        "term ID", [(file, (index, "id"), term.id) for file, index, term in entries]
+    )
     for glossary, index, term in entries:
-        if term.lesson not in lesson_ids and not tree.is_lesson_unloaded(term.lesson):
-            cause = f"lesson '{term.lesson}' does not exist or is retired"
-            yield glossary.create_violation((index, "lesson"), cause)
+        yield from check_lesson_link(tree, glossary, (index, "lesson"), term.lesson)
         if term.clue and not CLUE_TERM_PATTERN.fullmatch(term.term):
             cause = f"a clue needs a term of one word with 3 to 9 letters, got '{term.term}'"
             yield glossary.create_violation((index, "clue"), cause)

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 
 from glowbug.content.checks.duplicates import check_unique
+from glowbug.content.checks.references import check_file_name, check_sender
 from glowbug.content.schemas.scenarios import ScenarioSource
 from glowbug.content.source.errors import ContentViolation
 from glowbug.content.source.files import SourceFile
@@ -17,13 +18,9 @@ def check_scenarios(tree: SourceTree) -> Iterator[ContentViolation]:
     yield from _check_lesson_links(tree)
     for file in tree.scenarios:
         scenario = file.value
-        sender = scenario.mission.sender
-        if tree.cast and all(member.id != sender for member in tree.cast.value):
-            cause = f"sender '{sender}' is not in cast.yaml"
-            yield file.create_violation(("mission", "sender"), cause)
-        if scenario.id != file.path.stem:
-            cause = f"id '{scenario.id}' must equal the file name '{file.path.stem}'"
-            yield file.create_violation(("id",), cause)
+        yield from check_sender(tree, file, ("mission", "sender"), scenario.mission.sender)
+        if violations := list(check_file_name(file, scenario.id)):
+            yield from violations
         elif scenario.id not in SCENARIO_DEFECTS:
             cause = f"scenario '{scenario.id}' is not in the practice shop's SCENARIO_DEFECTS"
             yield file.create_violation(("id",), cause)

@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 
 from glowbug.content.checks.duplicates import Occurrence, check_unique
+from glowbug.content.checks.references import check_file_name, check_sender
 from glowbug.content.schemas.cheat_sheets import CheatSheet
 from glowbug.content.schemas.drills import Drill
 from glowbug.content.schemas.sources import (
@@ -38,7 +39,9 @@ def check_structure(tree: SourceTree) -> Iterator[ContentViolation]:
     yield from check_unique("ID", list_item_ids(tree))
     yield from _check_directories("course", [course.file for course in tree.courses])
     modules = [module for course in tree.courses for module in course.modules]
-    yield from check_unique("module ID", [(m.file, ("id",), m.file.value.id) for m in modules])
+    yield from check_unique(
+        "module ID", [(module.file, ("id",), module.file.value.id) for module in modules]
+    )
     for course in tree.courses:
         yield from _check_directories("module", [module.file for module in course.modules])
         yield from _check_exam_lessons(tree, course)
@@ -79,9 +82,7 @@ def check_listed_files(
         f"{label} order", [(file, ("order",), str(file.value.order)) for file in files]
     )
     for file in files:
-        if file.value.id != file.path.stem:
-            cause = f"id '{file.value.id}' must equal the file name '{file.path.stem}'"
-            yield file.create_violation(("id",), cause)
+        yield from check_file_name(file, file.value.id)
 
 
 def _list_child_ids(lesson: LessonSource) -> Iterator[tuple[Location, str]]:
@@ -113,10 +114,7 @@ def _check_cast(tree: SourceTree) -> Iterator[ContentViolation]:
         "cast ID", [(tree.cast, (index, "id"), member.id) for index, member in enumerate(members)]
     )
     for lesson in tree.active_lessons:
-        sender = lesson.value.brief.sender
-        if all(member.id != sender for member in members):
-            cause = f"sender '{sender}' is not in cast.yaml"
-            yield lesson.create_violation(("brief", "sender"), cause)
+        yield from check_sender(tree, lesson, ("brief", "sender"), lesson.value.brief.sender)
 
 
 def _check_directories(
@@ -146,9 +144,8 @@ def _check_lesson_list(module: ModuleDirectory) -> Iterator[ContentViolation]:
 
 def _check_lesson_ids(lesson: SourceFile[LessonSource]) -> Iterator[ContentViolation]:
     lesson_id = lesson.value.id
-    if lesson_id != lesson.path.stem:
-        cause = f"id '{lesson_id}' must equal the file name '{lesson.path.stem}'"
-        yield lesson.create_violation(("id",), cause)
+    if violations := list(check_file_name(lesson, lesson_id)):
+        yield from violations
         return
     for location, item_id in _list_child_ids(lesson.value):
         if not item_id.startswith(f"{lesson_id}."):

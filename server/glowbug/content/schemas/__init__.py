@@ -1,0 +1,1 @@
+"""The schemas of the content files and of the published documents."""

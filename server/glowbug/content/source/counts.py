@@ -1,3 +1,5 @@
+"""The item counts that `glowbug content check` prints."""
+
 from glowbug.content.schemas.sources import TaskStepSource, filter_active
 from glowbug.content.source.tree import SourceTree
 
@@ -14,7 +16,9 @@ def count_items(tree: SourceTree) -> dict[str, int]:
         "question_count": sum(len(filter_active(lesson.questions)) for lesson in lessons),
         "exam_question_count": sum(len(filter_active(exam)) for exam in exams),
         "card_count": sum(len(filter_active(lesson.cards)) for lesson in lessons),
-        "interview_question_count": sum(len(f.value.questions) for f in tree.interview_topics),
+        "interview_question_count": sum(
+            len(topic.value.questions) for topic in tree.interview_topics
+        ),
         "image_count": len(tree.images),
         "glossary_term_count": len(tree.terms),
     }

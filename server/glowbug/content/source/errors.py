@@ -1,3 +1,5 @@
+"""Faults in the content files."""
+
 from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path

@@ -107,38 +107,29 @@ class SourceTree:
 def load_tree(directory: Path) -> SourceTree:
     tree = SourceTree(directory)
     tree.cast = _try_load_file(tree, directory / "cast.yaml", CAST_ADAPTER)
-    for path in sorted(directory.glob("glossary/[!.]*.yaml")):
-        if glossary := _try_load_file(tree, path, GLOSSARY_ADAPTER):
-            tree.glossaries.append(glossary)
+    tree.glossaries = _load_files(tree, "glossary", GLOSSARY_ADAPTER)
     for path in _list_subdirectories(directory / "courses"):
         if course := _load_course(tree, path):
             tree.courses.append(course)
     tree.courses.sort(key=lambda course: course.file.value.order)
-    for path in sorted(directory.glob("drills/[!.]*.yaml")):
-        if drill := _try_load_file(tree, path, DRILL_ADAPTER):
-            tree.drills.append(drill)
-    for path in sorted(directory.glob("cheat-sheets/[!.]*.yaml")):
-        if cheat_sheet := _try_load_file(tree, path, CHEAT_SHEET_ADAPTER):
-            tree.cheat_sheets.append(cheat_sheet)
-    for path in sorted(directory.glob("sandboxes/[!.]*.yaml")):
-        if sandbox := _try_load_file(tree, path, SANDBOX_ADAPTER):
-            tree.sandboxes.append(sandbox)
-    for path in sorted(directory.glob("scenarios/[!.]*.yaml")):
-        if scenario := _try_load_file(tree, path, SCENARIO_ADAPTER):
-            tree.scenarios.append(scenario)
-    _load_career(tree)
+    tree.drills = _load_files(tree, "drills", DRILL_ADAPTER)
+    tree.cheat_sheets = _load_files(tree, "cheat-sheets", CHEAT_SHEET_ADAPTER)
+    tree.sandboxes = _load_files(tree, "sandboxes", SANDBOX_ADAPTER)
+    tree.scenarios = _load_files(tree, "scenarios", SCENARIO_ADAPTER)
+    tree.interview_topics = _load_files(tree, "career/interview", INTERVIEW_TOPIC_ADAPTER)
+    rubric_path = directory / "career/resume.yaml"
+    if rubric_path.exists():
+        tree.resume_rubric = _try_load_file(tree, rubric_path, RESUME_RUBRIC_ADAPTER)
     for lesson in tree.active_lessons:
         _load_images(tree, lesson)
     return tree
 
 
-def _load_career(tree: SourceTree) -> None:
-    for path in sorted(tree.directory.glob("career/interview/[!.]*.yaml")):
-        if topic := _try_load_file(tree, path, INTERVIEW_TOPIC_ADAPTER):
-            tree.interview_topics.append(topic)
-    rubric_path = tree.directory / "career/resume.yaml"
-    if rubric_path.exists():
-        tree.resume_rubric = _try_load_file(tree, rubric_path, RESUME_RUBRIC_ADAPTER)
+def _load_files(
+    tree: SourceTree, subdirectory: str, adapter: TypeAdapter[ValueT]
+) -> list[SourceFile[ValueT]]:
+    paths = sorted((tree.directory / subdirectory).glob("[!.]*.yaml"))
+    return [file for path in paths if (file := _try_load_file(tree, path, adapter))]
 
 
 def _load_course(tree: SourceTree, directory: Path) -> CourseDirectory | None:
