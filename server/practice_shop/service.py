@@ -30,7 +30,6 @@ class DefectActivity:
     first_triggered_at: datetime | None
     """When the defect first changed a result, in any state."""
 
-    last_triggered_at: datetime | None
     failed_after_fix_at: datetime | None
     """When the case that an incomplete fix missed last failed, while `state` is partly fixed."""
 
@@ -131,7 +130,6 @@ def summarize_observations(
         defect_id=defect_id,
         state=state,
         first_triggered_at=min((row.first_observed_at for row in failures), default=None),
-        last_triggered_at=max((row.last_observed_at for row in failures), default=None),
         failed_after_fix_at=times_after_fix.get(Outcome.FAILED),
         passed_after_fix_at=times_after_fix.get(Outcome.PASSED),
     )

@@ -1,4 +1,4 @@
-"""Judges a learner's decision on a fix by what their shop has observed since that fix."""
+"""Evaluates a learner's decision on a fix by what their shop has observed since that fix."""
 
 from uuid import UUID
 
@@ -15,7 +15,7 @@ from practice_shop.defects.definition import DefectState
 from practice_shop.service import DefectActivity
 
 
-def judge_retest(decision: RetestDecision, activity: DefectActivity) -> RetestOutcome:
+def evaluate_retest(decision: RetestDecision, activity: DefectActivity) -> RetestOutcome:
     if not (activity.passed_after_fix_at or activity.failed_after_fix_at):
         return "not_retested"
     if decision == "reopen":
@@ -38,7 +38,7 @@ async def retest_report(
 
     shop_id = await shop_service.get_or_create_shop_id(session, user.id)
     activity = await shop_service.get_defect_activity(session, shop_id, row.scenario_id)
-    outcome = judge_retest(decision, activity[defect.id])
+    outcome = evaluate_retest(decision, activity[defect.id])
     if outcome == "verified":
         row.fix_status = "verified"
     elif outcome == "reopened":

@@ -139,14 +139,14 @@ class OrderGenerator:
         return coupon
 
     def choose_status(self, age: timedelta, method: DeliveryMethod) -> OrderStatus:
-        draw = self.random.random()
-        if draw < 0.06:
+        random_value = self.random.random()
+        if random_value < 0.06:
             return OrderStatus.CANCELLED
         if age.days < 2:
             return self.random.choice([OrderStatus.PLACED, OrderStatus.PAID, OrderStatus.PACKED])
         if age.days < 2 + TRANSIT_DAYS[method]:
             return OrderStatus.SHIPPED
-        if age.days > 10 and draw < 0.1:
+        if age.days > 10 and random_value < 0.1:
             return OrderStatus.RETURNED
         return OrderStatus.DELIVERED
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from operator import itemgetter
 from random import Random
 
 from practice_shop.dataset.customers import LEARNER_CUSTOMER
@@ -60,7 +61,7 @@ def generate_reviews(
 
     reviews: list[Review] = []
     used_comments: set[tuple[int, str]] = set()
-    for (product_id, customer_id), created_at in sorted(review_times.items(), key=lambda x: x[1]):
+    for (product_id, customer_id), created_at in sorted(review_times.items(), key=itemgetter(1)):
         rating = random.choices(list(RATING_WEIGHTS), list(RATING_WEIGHTS.values()))[0]
         text = random.choice(COMMENTS[rating])
         # A text that the product already has becomes a rating without a comment.

@@ -11,6 +11,10 @@ class DefectState(StrEnum):
     PARTLY_FIXED = "partly_fixed"
     FIXED = "fixed"
 
+    def list_earlier_states(self) -> list["DefectState"]:
+        states = list(DefectState)
+        return states[: states.index(self)]
+
 
 class Outcome(StrEnum):
     FAILED = "failed"
@@ -39,9 +43,7 @@ class Defect:
 
     def get_former_policy_classes(self, state: DefectState) -> list[type]:
         """Return the subclasses that the fixes up to `state` have replaced."""
-        states = list(DefectState)
-        earlier_states = states[: states.index(state)]
-        return list(filter(None, map(self.get_policy_class, earlier_states)))
+        return list(filter(None, map(self.get_policy_class, state.list_earlier_states())))
 
     @property
     def method_names(self) -> list[str]:

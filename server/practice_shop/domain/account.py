@@ -2,10 +2,11 @@
 
 import re
 import unicodedata
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from practice_shop.domain.entities import Customer
-from practice_shop.domain.errors import InvalidFieldError
+from practice_shop.domain.errors import ErrorKind, InvalidFieldError, ShopError
 from practice_shop.domain.state import Address, ShopState
 
 MAX_NAME_LENGTH = 50
@@ -96,7 +97,15 @@ class AccountPolicy:
 @dataclass
 class AccountService:
     state: ShopState
+    initial_customers: Sequence[Customer]
     policy: AccountPolicy
+
+    def get_customer(self, customer_id: int) -> Customer:
+        """Return any customer. The caller decides which fields the learner may see."""
+        for customer in (self.state.customer, *self.initial_customers):
+            if customer.id == customer_id:
+                return customer
+        raise ShopError(ErrorKind.NOT_FOUND, "customer_not_found", "We can't find that customer.")
 
     def update_profile(self, name: str, email: str, phone: str) -> None:
         self.state.customer = self.policy.apply_profile(

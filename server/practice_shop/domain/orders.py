@@ -1,4 +1,4 @@
-"""Checkout and the life of an order."""
+"""Checkout and the lifecycle of an order."""
 
 from dataclasses import dataclass, replace
 from typing import Literal

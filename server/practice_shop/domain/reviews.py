@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from decimal import ROUND_HALF_UP, Decimal
 
 from practice_shop.dataset.tables import Dataset
+from practice_shop.domain.account import AccountService
 from practice_shop.domain.catalog import CatalogService
 from practice_shop.domain.entities import Review
 from practice_shop.domain.errors import ErrorKind, InvalidFieldError, ShopError, check_capacity
@@ -52,6 +53,7 @@ class ReviewService:
     state: ShopState
     dataset: Dataset
     catalog: CatalogService
+    account: AccountService
     policy: ReviewPolicy
 
     def list_reviews(self, product_id: int) -> list[Review]:
@@ -66,9 +68,7 @@ class ReviewService:
 
     def get_author_name(self, review: Review) -> str:
         """Return the author's first name, the only part that the shop publishes."""
-        customers = [self.state.customer, *self.dataset.customers]
-        author = next(customer for customer in customers if customer.id == review.customer_id)
-        return author.name.split()[0]
+        return self.account.get_customer(review.customer_id).name.split()[0]
 
     def add_review(self, product_id: int, rating: int, comment: str) -> Review:
         check_capacity(self.state.reviews, MAX_REVIEW_COUNT, "of your reviews")

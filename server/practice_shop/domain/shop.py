@@ -14,7 +14,7 @@ from practice_shop.domain.orders import OrderService
 from practice_shop.domain.policies import PolicyFactory, create_correct_policy
 from practice_shop.domain.pricing import PricingPolicy
 from practice_shop.domain.reviews import ReviewPolicy, ReviewService
-from practice_shop.domain.state import Address, OrderDetails, ShopState
+from practice_shop.domain.state import OrderDetails, ShopState, build_saved_address
 
 MAX_CLOCK_OFFSET = timedelta(days=3650)
 
@@ -22,7 +22,7 @@ MAX_CLOCK_OFFSET = timedelta(days=3650)
 def create_initial_state() -> ShopState:
     dataset = load_dataset()
     customer = LEARNER_CUSTOMER
-    address = Address(customer.name, customer.street, "", customer.city, customer.zip_code)
+    address = build_saved_address(customer)
     orders = [
         OrderDetails(
             order=order,
@@ -48,7 +48,7 @@ class Shop:
         self.create_policy = create_policy
         self.categories = dataset.categories
         self.catalog = CatalogService(state, dataset.products, create_policy(CatalogPolicy))
-        self.account = AccountService(state, create_policy(AccountPolicy))
+        self.account = AccountService(state, dataset.customers, create_policy(AccountPolicy))
         self.basket = BasketService(
             state,
             dataset.coupons,
@@ -59,7 +59,9 @@ class Shop:
         self.orders = OrderService(
             state, dataset, self.catalog, self.basket, self.account, create_policy(OrderPolicy)
         )
-        self.reviews = ReviewService(state, dataset, self.catalog, create_policy(ReviewPolicy))
+        self.reviews = ReviewService(
+            state, dataset, self.catalog, self.account, create_policy(ReviewPolicy)
+        )
 
     def reset(self) -> None:
         # The services hold a reference to `state`, so its fields are replaced in place.

@@ -24,6 +24,10 @@ class Address:
     zip_code: str
 
 
+def build_saved_address(customer: Customer) -> Address:
+    return Address(customer.name, customer.street, "", customer.city, customer.zip_code)
+
+
 @dataclass(frozen=True)
 class BasketLine:
     product_id: int

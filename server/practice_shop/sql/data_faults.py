@@ -15,7 +15,7 @@ DefectStates = Mapping[Defect, DefectState]
 
 
 class DataFault:
-    """Takes the place of a faulty policy in a `Defect`."""
+    """Replaces the faulty policy in a `Defect`."""
 
     script: ClassVar[str]
     identifying_values: ClassVar[tuple[Cell, ...]]
@@ -41,7 +41,7 @@ def count_identified_rows(execution: Execution, fault: type[DataFault]) -> Count
 
 
 def is_fault_exposed(fault: type[DataFault], faulty: Execution, correct: Execution) -> bool:
-    # A comparison that was cut short lacks rows for another reason than the fault.
+    # A comparison that ended in a failure lacks rows for another reason than the fault.
     return faulty.failure == correct.failure and bool(
         count_identified_rows(faulty, fault) - count_identified_rows(correct, fault)
     )
@@ -95,7 +95,6 @@ def list_states_to_compare(
     defect: Defect, state: DefectState, execution: Execution
 ) -> list[DefectState]:
     """Return the states before `state`, and `state` itself if `execution` may show its rows."""
-    all_states = list(DefectState)
-    states = all_states[: all_states.index(state)]
+    states = state.list_earlier_states()
     fault = get_fault(defect, state)
     return [*states, state] if fault and count_identified_rows(execution, fault) else states

@@ -195,8 +195,11 @@ def diagnose_column(name: str, text: str) -> Diagnosis:
         if diagnosis.suggestion:
             return diagnosis
     message = f"There is no column called {name} here."
-    if owners := [table.name for table in metadata.tables.values() if column.lower() in table.c]:
-        message += f" You can find {column} in {', '.join(owners)}. Check FROM and your aliases."
+    table_names = [table.name for table in metadata.tables.values() if column.lower() in table.c]
+    if table_names:
+        message += (
+            f" You can find {column} in {', '.join(table_names)}. Check FROM and your aliases."
+        )
     return Diagnosis("unknown_column", message, span)
 
 

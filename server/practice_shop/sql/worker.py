@@ -1,7 +1,7 @@
 """The process that executes untrusted SQL. It imports only the standard library.
 
 stdin holds a JSON request on one line, then the database image. stdout gets a JSON list with one
-outcome per setup script.
+execution per setup script.
 """
 
 import json
@@ -85,8 +85,8 @@ def convert_cell(value: object) -> object:
     return str(value) if isinstance(value, float) and math.isinf(value) else value
 
 
-class Execution:
-    """One script on one copy."""
+class StatementRunner:
+    """Runs one script on one copy, and limits the size of its output."""
 
     def __init__(self, connection: sqlite3.Connection) -> None:
         self.connection = connection
@@ -139,14 +139,14 @@ class Execution:
 def main() -> None:
     request = json.loads(sys.stdin.buffer.readline())
     image = sys.stdin.buffer.read()
-    outcomes = []
+    executions = []
     for setup_script in request["setup_scripts"]:
         # SIGPROF's default action ends the process, even inside a single long SQLite call.
         signal.setitimer(signal.ITIMER_PROF, MAX_CPU_SECONDS)
         with closing(open_guarded_copy(image, setup_script)) as connection:
-            outcomes.append(Execution(connection).run_statements(request["statements"]))
+            executions.append(StatementRunner(connection).run_statements(request["statements"]))
     signal.setitimer(signal.ITIMER_PROF, 0)
-    sys.stdout.write(json.dumps(outcomes))
+    sys.stdout.write(json.dumps(executions))
 
 
 if __name__ == "__main__":

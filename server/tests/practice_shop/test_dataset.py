@@ -65,13 +65,19 @@ def test_subtotals_equal_sum_of_items():
 
 
 def test_no_customer_uses_coupon_twice():
-    uses = Counter((o.customer_id, o.coupon_code) for o in DATASET.orders if o.coupon_code)
+    uses = Counter(
+        (order.customer_id, order.coupon_code) for order in DATASET.orders if order.coupon_code
+    )
 
     assert max(uses.values()) == 1
 
 
 def test_exactly_paid_orders_have_one_captured_payment():
-    captured = [(p.order_id, p.amount_cents) for p in DATASET.payments if p.status == "captured"]
+    captured = [
+        (payment.order_id, payment.amount_cents)
+        for payment in DATASET.payments
+        if payment.status == "captured"
+    ]
 
     assert captured == [
         (order.id, order.total_cents)
@@ -81,11 +87,15 @@ def test_exactly_paid_orders_have_one_captured_payment():
 
 
 def test_orders_follow_customer_registration():
-    assert all(o.created_at > CUSTOMERS[o.customer_id].created_at for o in DATASET.orders)
+    assert all(
+        order.created_at > CUSTOMERS[order.customer_id].created_at for order in DATASET.orders
+    )
 
 
 def test_no_shipment_is_later_than_snapshot():
-    assert max(s.delivered_at or s.shipped_at for s in DATASET.shipments) < SNAPSHOT_TIME
+    times = [shipment.delivered_at or shipment.shipped_at for shipment in DATASET.shipments]
+
+    assert max(times) < SNAPSHOT_TIME
 
 
 def test_emails_are_unique():

@@ -3,9 +3,16 @@
 import pytest
 
 from practice_shop.domain.entities import OrderStatus
-from practice_shop.domain.errors import ShopError
-from practice_shop.domain.order_policy import OrderAction, OrderPolicy
+from practice_shop.domain.order_policy import OrderAction, OrderPolicy, TransitionError
 from tests.practice_shop import probes
+
+
+def is_allowed(status, action):
+    try:
+        OrderPolicy().get_next_status(OrderStatus(status), action)
+    except TransitionError:
+        return False
+    return True
 
 
 @pytest.mark.parametrize(
@@ -101,10 +108,8 @@ async def test_declined_payment_leaves_order_unpaid(shop):
         ("returned", set()),
     ],
 )
-def test_other_actions_are_refused(status, expected_actions):
-    for action in set(OrderAction) - expected_actions:
-        with pytest.raises(ShopError, match=f"can't {action}"):
-            OrderPolicy().get_next_status(OrderStatus(status), action)
+def test_status_allows_only_its_actions(status, expected_actions):
+    assert {action for action in OrderAction if is_allowed(status, action)} == expected_actions
 
 
 async def test_return_is_refused_on_day_31(shop):

@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from practice_shop.sandbox.soap.envelopes import SOAP_12
 from tests.support.sandbox_requests import (
+    KEYED_ORDER,
     LANTERN_ITEM_XML,
     LANTERN_ITEMS,
     REST_ORDER,
@@ -35,7 +36,6 @@ def build_socket_case(messages, faulty_result, correct_result):
     return Case([join_messages(*messages)], faulty_result, correct_result)
 
 
-KEYED_ORDER = f"POST /v1/orders\nIdempotency-Key: a\n\n{LANTERN_ITEMS}"
 KEYED_ITEM = 'POST /v1/basket/items\nIdempotency-Key: a\n\n{"product_id": 104, "quantity": 1}'
 AUTHOR_QUERY = "{ product(id: 104) { reviews(first: 1) { author { FIELD } } } }"
 FORBIDDEN_FIELD = build_result('{"errors": [{"extensions": {"code": "FIELD_FORBIDDEN"}}]}')

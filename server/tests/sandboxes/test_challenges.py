@@ -107,15 +107,21 @@ async def test_reference_describes_operation(
     assert entry["resultType"] == result_type
 
 
-async def test_completion_keeps_first_time_through_reset_and_repeat(sandbox):
-    await sandbox.send_http("DELETE /v1/products")
-    first_times = await get_completion_times(sandbox, "rest")
-
-    await sandbox.api.post("/v1/sandbox/reset")
+async def test_reset_keeps_completion(sandbox):
     await sandbox.send_http("DELETE /v1/products")
 
-    assert first_times.keys() == {"rest.wrong-method"}
-    assert await get_completion_times(sandbox, "rest") == first_times
+    (await sandbox.api.post("/v1/sandbox/reset")).raise_for_status()
+
+    assert (await get_completion_times(sandbox, "rest")).keys() == {"rest.wrong-method"}
+
+
+async def test_repeated_solution_keeps_first_completion_time(sandbox):
+    await sandbox.send_http("DELETE /v1/products")
+    first_time = (await get_completion_times(sandbox, "rest"))["rest.wrong-method"]
+
+    await sandbox.send_http("DELETE /v1/products")
+
+    assert await get_completion_times(sandbox, "rest") == {"rest.wrong-method": first_time}
 
 
 async def test_completion_belongs_to_one_account(sandbox, create_sandbox):

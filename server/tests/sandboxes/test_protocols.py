@@ -5,8 +5,8 @@ import pytest
 from practice_shop.sandbox.soap.envelopes import SOAP_12
 from tests.support.sandbox import matches_result
 from tests.support.sandbox_requests import (
+    KEYED_ORDER,
     LANTERN_ITEM_XML,
-    LANTERN_ITEMS,
     REST_ORDER,
     SOCKET_ORDER,
     SUBSCRIBE_TO_ORDERS,
@@ -17,7 +17,6 @@ from tests.support.sandbox_requests import (
 
 ADD_LANTERN = 'POST /v1/basket/items\n\n{"product_id": 104, "quantity": 2}'
 ADD_REVIEW = 'POST /v1/products/104/reviews\n\n{"rating": 4, "comment": "Bright and light."}'
-KEYED_ORDER = f"POST /v1/orders\nIdempotency-Key: a\n\n{LANTERN_ITEMS}"
 APPLY_COUPON = 'PUT /v1/basket/coupon\n\n{"code": "GUESS"}'
 
 # The requests, in order, and the result of the last one.

@@ -1,4 +1,4 @@
-"""Events between servers that share only the database, and the life of a connection."""
+"""Events between servers that share only the database, and the lifecycle of a connection."""
 
 import json
 from contextlib import AsyncExitStack, asynccontextmanager

@@ -7,6 +7,7 @@ from practice_shop.sandbox.soap.envelopes import SECURITY_NAMESPACE, SOAP_11
 LANTERN_ITEMS = '{"items": [{"product_id": 104, "quantity": 2}]}'
 LANTERN_ITEM_XML = "<Item><ProductId>104</ProductId><Quantity>2</Quantity></Item>"
 REST_ORDER = f"POST /v1/orders\n\n{LANTERN_ITEMS}"
+KEYED_ORDER = f"POST /v1/orders\nIdempotency-Key: a\n\n{LANTERN_ITEMS}"
 SOCKET_ORDER = '{"type": "place_order", "items": [{"product_id": 104, "quantity": 2}]}'
 SUBSCRIBE_TO_ORDERS = '{"type": "subscribe", "channel": "orders"}'
 

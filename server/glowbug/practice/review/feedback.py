@@ -23,13 +23,13 @@ AMOUNT = re.compile(r"\$\d")
 DIGIT = re.compile(r"\d")
 
 
-def build_feedback(report: ReportText, model: ModelReport | None) -> Feedback:
-    """`model` is the matched defect's report, which shows whether a result is an amount."""
+def build_feedback(report: ReportText, model_report: ModelReport | None) -> Feedback:
+    """`model_report` is the matched defect's report, which shows whether a result is an amount."""
     return Feedback(
         title=assess_title(report.title),
         steps=assess_steps(report.steps),
-        expected=assess_result(report.expected, model.expected if model else ""),
-        actual=assess_result(report.actual, model.actual if model else ""),
+        expected=assess_result(report.expected, model_report.expected if model_report else ""),
+        actual=assess_result(report.actual, model_report.actual if model_report else ""),
     )
 
 

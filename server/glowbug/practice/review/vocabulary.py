@@ -16,7 +16,7 @@ CLAUSE_CONJUNCTIONS = split_words(
     "although and because but despite however since so then though whereas which while"
 )
 SUBORDINATING_WORDS = split_words("after if when")
-# In a title or an actual result, the rest of the clause is what the reporter wanted to see.
+# In a title or an actual result, the rest of the clause is what the reporter expected.
 OBLIGATION_WORDS = split_words("expect expected meant must ought should supposed")
 # The next word is the reporter's action, not the product's response.
 ACTION_PREFIXES = split_words("after click clicked i press pressed tap tapped tapping when")

@@ -5,23 +5,11 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from practice_shop.defects.definition import Defect
-from practice_shop.domain.account import (
-    AccountPolicy,
-)
-from practice_shop.domain.basket import (
-    BasketPolicy,
-)
-from practice_shop.domain.entities import (
-    DeliveryMethod,
-    Order,
-)
-from practice_shop.domain.order_policy import (
-    OrderPolicy,
-    PaymentCard,
-)
-from practice_shop.domain.pricing import (
-    PricingPolicy,
-)
+from practice_shop.domain.account import AccountPolicy
+from practice_shop.domain.basket import BasketPolicy
+from practice_shop.domain.entities import DeliveryMethod, Order
+from practice_shop.domain.order_policy import OrderPolicy, PaymentCard
+from practice_shop.domain.pricing import PricingPolicy
 from practice_shop.domain.state import BasketState
 
 

@@ -4,10 +4,7 @@ from dataclasses import replace
 from datetime import date
 
 from practice_shop.defects.definition import Defect
-from practice_shop.domain.entities import (
-    Coupon,
-    DeliveryMethod,
-)
+from practice_shop.domain.entities import Coupon, DeliveryMethod
 from practice_shop.domain.pricing import (
     FREE_DELIVERY_THRESHOLD_CENTS,
     DeliveryConditions,

@@ -4,22 +4,11 @@ import re
 from collections.abc import Sequence
 
 from practice_shop.defects.definition import Defect
-from practice_shop.domain.account import (
-    AccountPolicy,
-)
-from practice_shop.domain.entities import (
-    Coupon,
-    Customer,
-    Product,
-)
+from practice_shop.domain.account import AccountPolicy
+from practice_shop.domain.entities import Coupon, Customer, Product
 from practice_shop.domain.errors import ErrorKind, ShopError
-from practice_shop.domain.order_policy import (
-    OrderPolicy,
-    PaymentCard,
-)
-from practice_shop.domain.pricing import (
-    PricingPolicy,
-)
+from practice_shop.domain.order_policy import OrderPolicy, PaymentCard
+from practice_shop.domain.pricing import PricingPolicy
 from practice_shop.domain.reviews import ReviewPolicy
 from practice_shop.storefront.presentation import PageName, PageSettings, PresentationPolicy
 

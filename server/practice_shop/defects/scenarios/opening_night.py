@@ -3,16 +3,10 @@
 from collections.abc import Sequence
 
 from practice_shop.defects.definition import Defect
-from practice_shop.domain.basket import (
-    BasketPolicy,
-)
+from practice_shop.domain.basket import BasketPolicy
 from practice_shop.domain.catalog import CatalogPolicy, ProductSort
-from practice_shop.domain.entities import (
-    Product,
-)
-from practice_shop.domain.pricing import (
-    PricingPolicy,
-)
+from practice_shop.domain.entities import Product
+from practice_shop.domain.pricing import PricingPolicy
 from practice_shop.domain.state import BasketLine
 from practice_shop.storefront.presentation import PageName, PageSettings, PresentationPolicy
 

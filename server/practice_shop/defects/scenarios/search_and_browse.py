@@ -4,9 +4,7 @@ from collections.abc import Sequence
 
 from practice_shop.defects.definition import Defect
 from practice_shop.domain.catalog import CatalogPolicy, ProductSort
-from practice_shop.domain.entities import (
-    Product,
-)
+from practice_shop.domain.entities import Product
 
 
 class SearchCaseSensitive(CatalogPolicy):

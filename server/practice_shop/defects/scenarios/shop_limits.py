@@ -17,15 +17,8 @@ from practice_shop.domain.basket import (
     QuantityError,
     StockError,
 )
-from practice_shop.domain.entities import (
-    Coupon,
-    Product,
-)
-from practice_shop.domain.order_policy import (
-    RETURN_WINDOW_DAYS,
-    OrderPolicy,
-    ReturnWindowError,
-)
+from practice_shop.domain.entities import Coupon, Product
+from practice_shop.domain.order_policy import RETURN_WINDOW_DAYS, OrderPolicy, ReturnWindowError
 from practice_shop.domain.pricing import DeliveryConditions, PricingPolicy
 
 

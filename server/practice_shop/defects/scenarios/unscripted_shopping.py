@@ -4,16 +4,9 @@ import re
 from collections.abc import Sequence
 
 from practice_shop.defects.definition import Defect
-from practice_shop.domain.basket import (
-    BasketPolicy,
-)
-from practice_shop.domain.entities import (
-    Coupon,
-    Review,
-)
-from practice_shop.domain.pricing import (
-    PricingPolicy,
-)
+from practice_shop.domain.basket import BasketPolicy
+from practice_shop.domain.entities import Coupon, Review
+from practice_shop.domain.pricing import PricingPolicy
 from practice_shop.domain.reviews import ReviewPolicy
 
 
