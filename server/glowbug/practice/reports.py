@@ -44,7 +44,7 @@ async def submit_report(
     shop_id = await shop_service.get_or_create_shop_id(session, user_id)
     # This locks the shop, so that two concurrent reports cannot both confirm one defect.
     activity = await shop_service.get_defect_activity(session, shop_id, solution.id)
-    row = await session.get(BugReportRow, (user_id, report_id))
+    row = await session.get(BugReportRow, (user_id, report_id), with_for_update=True)
     if row is None:
         await enforce_report_limit(session, user_id)
         row = BugReportRow(user_id=user_id, id=report_id)

@@ -116,6 +116,17 @@ async def test_unmatched_report_can_be_deleted(learner):
     assert await learner.get_json("/reports") == []
 
 
+async def test_deleting_a_report_during_its_review_does_not_fail_the_edit(learner):
+    report = await learner.submit_report()
+
+    edit_response, _ = await asyncio.gather(
+        learner.put_report(report["id"], title="The basket accepts too many lamps"),
+        learner.client.delete(f"/v1/practice/reports/{report['id']}"),
+    )
+
+    assert edit_response.status_code == 200
+
+
 async def test_confirmed_report_cannot_be_deleted(learner):
     report = await learner.confirm_last_unit_defect()
 
