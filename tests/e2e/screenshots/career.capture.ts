@@ -116,4 +116,17 @@ test("resume", async ({ account, openDevice }) => {
   await captureAtText(page, "skills we found in the ad", "resume-review");
   await captureAtText(page, "In the ad: SQL", "resume-skills");
   await captureAtText(page, "Your resume is erased", "resume-end");
+
+  let status = "pending";
+  await page.route("**/v1/career/resume", async (route) => {
+    const response = await route.fetch();
+    const overview = await response.json();
+    const review = { ...overview.review, coaching: { ...COACHING, status } };
+    return route.fulfill({ response, json: { ...overview, review } });
+  });
+  await getButton(page, "Back").click();
+  await openCareerFeature(page, "Resume review");
+  await captureAtText(page, "The AI coach is reading", "coaching-pending");
+  status = "failed";
+  await captureAtText(page, "The AI coach has no comments", "coaching-failed");
 });

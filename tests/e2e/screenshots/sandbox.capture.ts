@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import { TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
 import { grantPlan } from "@/tests/e2e/support/accounts";
 import { captureScreen } from "@/tests/e2e/support/capture-screen";
 import { test } from "@/tests/e2e/support/fixtures";
@@ -96,12 +95,11 @@ test("SQL console", async ({ device: { page } }) => {
   await captureScreen(page, "challenge-solved");
 });
 
-test("lesson and mission", async ({ account, openDevice, viewport }) => {
+test("lesson and mission", async ({ account, openDevice }) => {
   await grantPlan(account.email, "plus");
   const { page, restartApp } = await openDevice({ account });
   await openLesson(page, await fetchLesson(account, "rest-idempotency"));
-  // Two columns show every theory step at once.
-  if (viewport!.width < TWO_COLUMN_MIN_WIDTH) await openNextStep(page);
+  await openNextStep(page);
   await getButton(page, "Try it").nth(1).scrollIntoViewIfNeeded();
   await captureScreen(page, "lesson");
   await getButton(page, "Try it").nth(1).click();

@@ -53,7 +53,16 @@ export async function openLesson(page: Page, lesson: CourseLesson): Promise<void
 
 /** Scrolls to the end of the current theory step and opens the next step. */
 export async function openNextStep(page: Page): Promise<void> {
-  await getButton(page, "Skip to the tasks").scrollIntoViewIfNeeded();
+  await page
+    .getByText(/night shift$/i)
+    .filter({ visible: true })
+    .first()
+    .evaluate((briefHeading) => {
+      for (let element = briefHeading.parentElement; element; element = element.parentElement) {
+        if (getComputedStyle(element).overflowY === "auto")
+          element.scrollTop = element.scrollHeight;
+      }
+    });
   await getButton(page, "Continue").click();
 }
 

@@ -64,7 +64,7 @@ function createSearchForm(query) {
         name: "search",
         value: query.get("search"),
         maxlength: 50,
-        placeholder: "Lantern, tea, blanket…",
+        placeholder: "Lantern, tea…",
         autocomplete: "off",
         autocapitalize: "none",
         "aria-label": "Search products",
