@@ -3,18 +3,16 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useStore, type StoreApi } from "zustand";
 
-import { ErrorView } from "@/components/errors/error-view";
 import { Composer } from "@/components/helper/composer";
 import { HelperHeader } from "@/components/helper/helper-header";
 import { LimitNotice } from "@/components/helper/limit-notice";
 import { MessageList } from "@/components/helper/message-list";
+import { PendingChat } from "@/components/helper/pending-chat";
 import { SourceView } from "@/components/helper/source-view";
 import { Suggestions } from "@/components/helper/suggestions";
 import { ModelConsentCard } from "@/components/language-model/model-consent-card";
 import { ActionBar } from "@/components/ui/action-bar";
 import { Notice } from "@/components/ui/notice";
-import { Skeleton } from "@/components/ui/skeleton";
-import { StatusView } from "@/components/ui/status-view";
 import {
   type HelperSource,
   isHelperLimitError,
@@ -72,28 +70,11 @@ export function HelperChat({ topic, draftStore, onUpgrade, onClose }: HelperChat
   const allowance = conversation.data?.allowance;
   const header = <HelperHeader remainingCount={allowance?.remainingCount} onClose={onClose} />;
   if (!conversation.data || !model.data) {
-    const error = conversation.error ?? model.error;
     return (
       <>
         {header}
         <ScrollView contentContainerClassName="grow p-4">
-          {!isOnline ? (
-            <StatusView
-              isFailure
-              icon="cloud-offline"
-              title={t("common:needsConnection")}
-              message={t("offline")}
-            />
-          ) : error ? (
-            <ErrorView
-              title={t("loadFailed")}
-              error={error}
-              isRetrying={conversation.isFetching || model.isFetching}
-              onRetry={() => void Promise.all([conversation.refetch(), model.refetch()])}
-            />
-          ) : (
-            <Skeleton heights={[88, 44, 110]} />
-          )}
+          <PendingChat queries={[conversation, model]} />
         </ScrollView>
       </>
     );

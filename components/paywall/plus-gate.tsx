@@ -2,9 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { StatusScreen } from "@/components/errors/status-screen";
 import { StatusView } from "@/components/ui/status-view";
 import { usePlan } from "@/hooks/use-plan";
 import { isPlanSufficient } from "@/lib/plans/plan";
@@ -15,20 +13,17 @@ export function PlusGate({ title, children }: { title: string; children: ReactNo
   const navigation = useNavigation();
   if (isPlanSufficient(usePlan(), "plus")) return children;
   return (
-    <Screen>
-      <ScreenHeader />
-      <ScreenScroll>
-        <StatusView
-          icon="lock-closed"
-          title={t("lockedItem", { title, plan: t("plans.plus") })}
-          message={t("workIsKept")}
-          action={{
-            label: t("seePlans"),
-            onPress: () =>
-              navigation.navigate("Paywall", { feature: { title, requiredPlan: "plus" } }),
-          }}
-        />
-      </ScreenScroll>
-    </Screen>
+    <StatusScreen>
+      <StatusView
+        icon="lock-closed"
+        title={t("lockedItem", { title, plan: t("plans.plus") })}
+        message={t("workIsKept")}
+        action={{
+          label: t("seePlans"),
+          onPress: () =>
+            navigation.navigate("Paywall", { feature: { title, requiredPlan: "plus" } }),
+        }}
+      />
+    </StatusScreen>
   );
 }
