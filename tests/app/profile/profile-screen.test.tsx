@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { useAppearanceStore } from "@/lib/theme/appearance-store";
@@ -64,6 +65,16 @@ test("the appearance can be overridden", async () => {
   await userEvent.press(await screen.findByRole("radio", { name: "Dark" }));
 
   expect(useAppearanceStore.getState().appearance).toBe("dark");
+});
+
+test("an appearance that cannot be stored is reported", async () => {
+  await openProfile();
+  await pressButton(/^Settings and account/);
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error("disk is full"));
+
+  await userEvent.press(await screen.findByRole("radio", { name: "Light" }));
+
+  expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
 });
 
 test("the score is the mean of the finished lessons of all courses", async () => {
