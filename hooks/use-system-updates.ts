@@ -11,7 +11,7 @@ import { useActivityDates } from "@/hooks/use-streak";
 import { useToday } from "@/hooks/use-today";
 import { buildReminders } from "@/lib/reminders/reminders";
 import { forecastDays } from "@/lib/streak/forecast-days";
-import { buildWidgetLesson, buildWidgetSnapshot } from "@/lib/widgets/snapshot";
+import { buildWidgetDay, buildWidgetLesson } from "@/lib/widgets/snapshot";
 
 /**
  * Calls `send` when the JSON of `value` changes, and on foreground, since the time zone or a
@@ -47,15 +47,16 @@ export function useSystemUpdates(): void {
     () => forecastDays(activityDates, cards, today),
     [activityDates, cards, today],
   );
+  const widgetDays = useMemo(() => days.map(buildWidgetDay), [days]);
   const { snapshot, reminders } = useMemo(() => {
     if (!catalog) return {};
     const lesson = buildWidgetLesson(catalog, progressByLessonId, plan);
     return {
-      snapshot: buildWidgetSnapshot(lesson, days),
+      snapshot: { lesson, days: widgetDays },
       reminders:
         settings && (settings.isEnabled ? buildReminders(settings.time, lesson, days) : []),
     };
-  }, [catalog, progressByLessonId, plan, days, settings]);
+  }, [catalog, progressByLessonId, plan, days, widgetDays, settings]);
 
   useSendOnChange(snapshot, services.widgetPublisher.publish);
   useSendOnChange(reminders, services.reminderScheduler.replaceAll);

@@ -58,7 +58,7 @@ export function LessonPlayer(props: LessonSessionOptions) {
         </View>
         {isWide && <View className="w-px bg-border" />}
         <View className="flex-1" style={{ display: isTaskVisible ? "flex" : "none" }}>
-          <TaskPane lesson={props.lesson} session={session} />
+          {(isWide || isOnTask) && <TaskPane lesson={props.lesson} session={session} />}
         </View>
       </View>
     </Screen>

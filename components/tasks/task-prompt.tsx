@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -16,7 +16,8 @@ interface TaskPromptProps {
   accessory?: ReactNode;
 }
 
-export function TaskPrompt({ task, accessory }: TaskPromptProps) {
+/** Memoized, because every tap on an option renders the task again. */
+export const TaskPrompt = memo(function TaskPrompt({ task, accessory }: TaskPromptProps) {
   const { t } = useTranslation("tasks");
   const isLong = task.prompt.length > MAX_LARGE_PROMPT_LENGTH;
   return (
@@ -41,4 +42,4 @@ export function TaskPrompt({ task, accessory }: TaskPromptProps) {
       )}
     </View>
   );
-}
+});

@@ -41,7 +41,7 @@ export interface WidgetPublisher {
 
 const t = i18n.getFixedT(null, ["widgets", "home"]);
 
-function buildWidgetDay({ date, streakDays, dueCardCount }: DayForecast): WidgetDay {
+export function buildWidgetDay({ date, streakDays, dueCardCount }: DayForecast): WidgetDay {
   return {
     date,
     streak: {
@@ -82,10 +82,6 @@ export function buildWidgetLesson(
     fraction: position?.fraction ?? null,
     url: buildLessonUrl(lesson.id),
   };
-}
-
-export function buildWidgetSnapshot(lesson: WidgetLesson, days: DayForecast[]): WidgetSnapshot {
-  return { lesson, days: days.map(buildWidgetDay) };
 }
 
 /** Returns the day of `date`, or the nearest one if `date` is outside the snapshot. */

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 import { forecastDays } from "@/lib/streak/forecast-days";
-import { buildWidgetSnapshot } from "@/lib/widgets/snapshot";
+import { buildWidgetDay } from "@/lib/widgets/snapshot";
 import { publishToAndroid, registerAndroidWidgets } from "@/widgets/android-widgets";
 
 jest.mock("react-native-android-widget", () => ({
@@ -34,10 +34,12 @@ const CARDS_DUE_TOMORROW = ["first", "second", "third"].map((cardId) => ({
   cardId,
   dueOn: "2026-03-03",
 }));
-const SNAPSHOT = buildWidgetSnapshot(
-  LESSON,
-  forecastDays(["2026-03-01", "2026-03-02"], CARDS_DUE_TOMORROW, "2026-03-02"),
-);
+const SNAPSHOT = {
+  lesson: LESSON,
+  days: forecastDays(["2026-03-01", "2026-03-02"], CARDS_DUE_TOMORROW, "2026-03-02").map(
+    buildWidgetDay,
+  ),
+};
 
 /** Expands components as the library does, and lists the props of each resulting element. */
 function listElementProps(element: React.JSX.Element | false | undefined): ElementProps[] {
