@@ -1,12 +1,17 @@
 import { z } from "zod/mini";
 
+// Unlike `z.looseObject`, this copies nothing, which matters for thousands of records at launch.
+const dataSchema = z.custom<Record<string, unknown>>(
+  (value) => typeof value === "object" && value !== null && !Array.isArray(value),
+);
+
 const rejectionSchema = z.object({ code: z.string(), message: z.string() });
 
 const pendingChangeSchema = z.object({
   changeId: z.string(),
   /** The order of this device's edits. The server needs it to tell which attempt came first. */
   sequence: z.number(),
-  data: z.looseObject({}),
+  data: dataSchema,
   rejection: z.nullable(rejectionSchema),
 });
 
@@ -14,7 +19,7 @@ const pendingChangeSchema = z.object({
 export const storedRecordSchema = z.object({
   type: z.string(),
   key: z.string(),
-  server: z.nullable(z.object({ version: z.number(), data: z.looseObject({}) })),
+  server: z.nullable(z.object({ version: z.number(), data: dataSchema })),
   pending: z.nullable(pendingChangeSchema),
 });
 
