@@ -68,6 +68,6 @@ def _diagnose_inputs(inputs: list[tuple[Gap | TypedTask, str]]) -> Diagnosis:
     summary = (
         "That's an easy slip to make."
         if explanations
-        else "What you typed doesn't match. Check its spelling and the form that the task asks for."
+        else "What you typed doesn't match. Reread what the task asks for, and in what form."
     )
     return Diagnosis(summary, [text for _, text in wrong_inputs], explanations)

@@ -160,11 +160,9 @@ steps:
       type: single
       prompt: Dele's button gives “name not resolved”. What do your three tries show?
       evidence: |
-        | Address | Result |
-        | --- | --- |
-        | `sale.moonbasket.example/deals` | Name not resolved |
-        | `moonbasket.example/deals` | Sale page |
-        | `moonbasket.example/tea` | Tea page |
+        1. `sale.moonbasket.example/deals` gives “name not resolved”.
+        2. `moonbasket.example/deals` opens the sale page.
+        3. `moonbasket.example/tea` opens the tea page.
 
         The button uses the first address.
       options:
@@ -182,7 +180,7 @@ steps:
           text: The button's path has a typing mistake
           explanation: The same path works in the second try. A wrong path would also get an answer from the shop.
       hints:
-        - Compare the first two rows.
+        - Compare the first two tries.
         - Which part of the URL differs?
         - At which stage does “name not resolved” happen?
       explanation: One change, the host, turns the failure into a pass. The shop is up, and Tomas can sleep.
