@@ -48,6 +48,7 @@ export function QuestionPlayer({
   const [isHelperOpen, setIsHelperOpen] = useState(false);
   const task = convertQuestionToTask(question);
   const isCorrect = checkAnswer(task, answer);
+  const correctOption = question.options.find((option) => option.correct);
 
   function submitAnswer(): void {
     setIsChecked(true);
@@ -107,6 +108,7 @@ export function QuestionPlayer({
         <ResultBar
           tone={isCorrect ? "success" : "error"}
           title={t(isCorrect ? "result.correct" : "result.incorrect")}
+          message={isCorrect ? undefined : t("result.answer", { text: correctOption?.text })}
         >
           {actions}
         </ResultBar>

@@ -96,6 +96,15 @@ describe("questions", () => {
     expect(screen.getByLabelText('Eleven, right, About "Eleven".')).toBeOnTheScreen();
   });
 
+  test("a wrong answer names the right one beside the actions", async () => {
+    await launchApp();
+    await openFirstLessonOf(/^Test questions/);
+
+    await pressLabels("Nine", "Check");
+
+    expect(screen.getByText("Answer: Eleven")).toBeOnTheScreen();
+  });
+
   test("a report made offline is sent on reconnect", async () => {
     const services = await launchApp();
     await openFirstLessonOf(/^Test questions/);
