@@ -138,6 +138,10 @@ describe("syntax errors", () => {
     expect(findSyntaxProblem(text, syntax)).toMatchObject({ line, column });
   });
 
+  it("suggests a cause for a missing comma", () => {
+    expect(findSyntaxProblem('{"a": 1 "b": 2}', "json")?.message).toMatch(/^Is a comma/);
+  });
+
   it.each([
     ["json", " "],
     ["messages", "{}\n\n[1]\n"],
