@@ -56,10 +56,7 @@ export function GamePlayer({ initialGame }: { initialGame: DatedGame }) {
         trailing={
           !isResultShown && (
             <View className="pr-2">
-              <Badge
-                icon={game.type === "quiz" ? undefined : "checkmark"}
-                label={t("progress", countWords(game))}
-              />
+              <Badge icon="checkmark" label={t("progress", countWords(game))} />
             </View>
           )
         }

@@ -30,9 +30,9 @@ function SourceLink({ title, onPress }: { title: string; onPress: () => void }) 
       onPress={onPress}
       className="min-h-11 shrink justify-center active:opacity-60"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full bg-primary/12 px-2.5 py-1.5">
+      <View className="flex-row items-center gap-1.5 rounded-control bg-primary/12 px-2.5 py-1.5">
         <Icon name="book-outline" size={14} color="link" />
-        <Text numberOfLines={1} className="shrink font-bold text-[12px] leading-[16px] text-link">
+        <Text numberOfLines={2} className="shrink font-bold text-[12px] leading-[16px] text-link">
           {title}
         </Text>
       </View>

@@ -22,7 +22,7 @@ export function MetricTile({ icon, color, value, label, onPress }: MetricTilePro
       onPress={onPress}
       className={onPress ? "flex-1 active:opacity-60" : "flex-1"}
     >
-      <Card className="grow p-3 pr-1">
+      <Card className="grow p-3 pr-2">
         <IconTile icon={icon} color={color} size={34} />
         <Text variant="label" maxFontSizeMultiplier={1.3} className="mt-2">
           {value}

@@ -71,7 +71,9 @@ export function SheetModal({ modalRef, height, onClose, children }: SheetModalPr
       style={{ marginHorizontal: Math.max((width - MAX_WIDTH) / 2, 0) }}
       backgroundStyle={{
         backgroundColor: colors.background,
-        borderRadius: 24,
+        borderRadius: 0,
+        borderTopLeftRadius: 24,
+        borderTopRightRadius: 24,
         borderWidth: 1,
         borderColor: colors.border,
       }}

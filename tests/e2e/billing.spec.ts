@@ -19,7 +19,7 @@ test("acceptance 2: lesson 3 of a paid course shows the paywall to a free user",
 }) => {
   await openPaidLesson(page);
 
-  await expect(page.getByText(`“${PAID_LESSON_TITLE}” opens with Plus.`)).toBeVisible();
+  await expect(page.getByText(`Plus unlocks “${PAID_LESSON_TITLE}”.`)).toBeVisible();
   await expect(page.getByRole("radio", { name: /^Plus, \$59\.99 a year/ })).toBeChecked();
 });
 

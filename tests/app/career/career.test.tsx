@@ -50,7 +50,7 @@ test("the paywall names the locked feature", async () => {
 
   await pressLabels("Unlock with Pro");
 
-  expect(screen.getByText("“Resume review” opens with Pro.")).toBeOnTheScreen();
+  expect(screen.getByText("Pro unlocks “Resume review”.")).toBeOnTheScreen();
 });
 
 test("a question is read aloud", async () => {

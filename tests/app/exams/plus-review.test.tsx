@@ -35,7 +35,7 @@ test("on the free plan, a row opens the paywall with the feature's name", async 
 
   await pressLabels(/^Drills/);
 
-  expect(screen.getByText("“Drills” opens with Plus.")).toBeOnTheScreen();
+  expect(screen.getByText("Plus unlocks “Drills”.")).toBeOnTheScreen();
 });
 
 describe("mock exam", () => {
@@ -113,7 +113,7 @@ describe("mock exam", () => {
     updateAccount(services.server.getLoginUser("plus"), { plan: "free" });
     await flushBackgroundWork();
 
-    expect(screen.getByText("“Mock exam” opens with Plus.")).toBeOnTheScreen();
+    expect(screen.getByText("Plus unlocks “Mock exam”.")).toBeOnTheScreen();
   });
 });
 

@@ -20,7 +20,7 @@ describe("for a free account", () => {
   test("the paywall names the locked lesson", async () => {
     await openLockedLesson();
 
-    expect(await screen.findByText("“The double charge” opens with Plus.")).toBeOnTheScreen();
+    expect(await screen.findByText("Plus unlocks “The double charge”.")).toBeOnTheScreen();
   });
 
   test("yearly Plus is selected, with the store's price and the catalog's counts", async () => {

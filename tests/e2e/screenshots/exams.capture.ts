@@ -134,7 +134,7 @@ test.describe("Plus plan", () => {
     await openReviewRow(page, /^Drills/);
     await page.getByRole("button", { name: /^Status codes/ }).waitFor();
     await grantPlan(account.email, "free");
-    await captureAfter(page, "“Drills” opens with Plus.", "drills-locked");
+    await captureAfter(page, "Plus unlocks “Drills”.", "drills-locked");
   });
 
   test("cheat sheets", async ({ account, openDevice }) => {

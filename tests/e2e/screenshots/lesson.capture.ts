@@ -44,12 +44,12 @@ test("code", async ({ account, device: { page } }) => {
 });
 
 test("table with long addresses", async ({ account, device: { page } }) => {
-  const lesson = await fetchLesson(account, "client-and-server");
+  const lesson = await fetchLesson(account, "api-docs");
   await openLesson(page, lesson);
   await getButton(page, "Skip to the tasks").click();
-  const taskIndex = lesson.tasks.findIndex((task) => task.evidence?.includes("| Address |"));
+  const taskIndex = lesson.tasks.findIndex((task) => task.evidence?.includes("| `base_url` |"));
   await solveTasks(page, lesson.tasks.slice(0, taskIndex));
-  await page.getByRole("columnheader", { name: "Address" }).scrollIntoViewIfNeeded();
+  await page.getByRole("cell", { name: "base_url" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "wide-table");
 });
 

@@ -56,7 +56,7 @@ test("unavailable products", async ({ account, openDevice }) => {
 
   await store.setScript({ delaySeconds: 16 });
   await getPaidLessonRow(page).click();
-  await captureWithText(page, "opens with Plus", "loading");
+  await captureWithText(page, "Plus unlocks", "loading");
   await getButton(page, "Restore").click();
   await page.getByText("Prices didn’t load").waitFor();
   await captureWithText(page, "The store isn’t answering", "store-timeout");

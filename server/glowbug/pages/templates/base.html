@@ -54,6 +54,7 @@
         text-transform: uppercase;
       }
       h1 {
+        text-wrap: balance;
         margin: 0;
         font-size: 1.75rem;
         font-weight: 800;
