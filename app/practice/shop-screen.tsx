@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useReducer, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { PendingQuery } from "@/components/errors/query-gate";
@@ -19,7 +19,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScreenScroll } from "@/components/ui/screen-scroll";
-import { TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
+import { useIsWide } from "@/hooks/use-is-wide";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useBugReports } from "@/hooks/use-bug-reports";
 import { useShopUrl } from "@/hooks/use-shop-url";
@@ -32,7 +32,7 @@ import { isAwaitingRetest } from "@/lib/practice/reports";
 function ShopWorkspace({ scenario, testCaseId }: { scenario: Scenario; testCaseId?: string }) {
   const { t } = useTranslation("shop");
   const navigation = useNavigation();
-  const hasSidePanel = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const hasSidePanel = useIsWide();
   const shopUrl = useShopUrl(scenario.id);
   const testCase = useTestCases().data?.find(({ id }) => id === testCaseId);
   const reports = useBugReports().data?.filter((item) => item.scenarioId === scenario.id) ?? [];

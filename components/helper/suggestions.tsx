@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView } from "react-native";
+import { Pressable } from "react-native";
 
+import { OverflowRow } from "@/components/ui/overflow-row";
 import { Text } from "@/components/ui/text";
 import { mergeClasses } from "@/lib/theme/merge-classes";
 
@@ -16,13 +17,7 @@ export function Suggestions({ hasMistake, disabled, onSelect }: SuggestionsProps
   const { t } = useTranslation("helper");
   const keys = hasMistake ? (["mistake", ...GENERAL_KEYS] as const) : GENERAL_KEYS;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 grow-0"
-      contentContainerClassName="gap-2 px-4"
-    >
+    <OverflowRow className="gap-2">
       {keys.map((key) => (
         <Pressable
           key={key}
@@ -39,6 +34,6 @@ export function Suggestions({ hasMistake, disabled, onSelect }: SuggestionsProps
           </Text>
         </Pressable>
       ))}
-    </ScrollView>
+    </OverflowRow>
   );
 }

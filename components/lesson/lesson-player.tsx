@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, useWindowDimensions, View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { LessonHeader } from "@/components/lesson/lesson-header";
 import { SaveFailure } from "@/components/lesson/save-failure";
@@ -11,14 +11,14 @@ import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
-import { TWO_COLUMN_MIN_WIDTH } from "@/constants/layout";
 import { useBackButton } from "@/hooks/use-back-button";
+import { useIsWide } from "@/hooks/use-is-wide";
 import { useLessonSession, type LessonSessionOptions } from "@/hooks/use-lesson-session";
 
 export function LessonPlayer(props: LessonSessionOptions) {
   const { t } = useTranslation("lesson");
   const session = useLessonSession(props);
-  const isWide = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const isWide = useIsWide();
   const [isTheoryRequested, setIsTheoryRequested] = useState(false);
   const isOnTask = session.steps[session.stepIndex]?.kind === "task";
   const isTheoryOverTask = isOnTask && !isWide && isTheoryRequested;

@@ -65,10 +65,15 @@ const Cell = memo(function Cell(props: CellProps) {
       <Text
         allowFontScaling={false}
         className={mergeClasses(
-          "absolute left-0.5 top-0 font-semibold",
+          "absolute font-semibold",
           appearance === "filled" ? "text-white" : "text-muted",
         )}
-        style={{ fontSize: Math.max(size * 0.24, 8), lineHeight: Math.max(size * 0.3, 9) }}
+        style={{
+          left: size * 0.07,
+          top: size * 0.02,
+          fontSize: Math.max(size * 0.24, 8),
+          lineHeight: Math.max(size * 0.3, 9),
+        }}
       >
         {number}
       </Text>

@@ -54,6 +54,7 @@ function useCellSize(): number {
 export function WordSearchBoard({ game, onChange, onShowResult }: GameProps<WordSearch>) {
   const { t } = useTranslation("games");
   const cellSize = useCellSize();
+  const isLandscape = useIsLandscape();
   const { shakeStyle, startShake } = useShake();
   const selection = useLineSelection(submitLine);
   const [cursorCell, setCursorCell] = useState<number>();
@@ -99,7 +100,7 @@ export function WordSearchBoard({ game, onChange, onShowResult }: GameProps<Word
   return (
     <BoardLayout grid={grid}>
       <ScreenScroll className="justify-center gap-2.5 pt-2.5">
-        {!isFinished && <WordList game={game} />}
+        {(!isFinished || isLandscape) && <WordList game={game} />}
         {!lastTerm && (
           <Text variant="caption" className="text-center">
             {t("wordSearch.instructions")}
