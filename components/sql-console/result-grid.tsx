@@ -28,13 +28,11 @@ export function ResultGrid({ result: { columns, rows } }: { result: StatementRes
   const cellStyles = columns.map((name, index) => {
     const lengths = visibleRows.map((row) => formatCell(row[index]).length);
     const length = Math.min(Math.max(name.length, ...lengths), MAX_COLUMN_LENGTH);
-    const isNumeric = visibleRows.some((row) => typeof row[index] === "number");
     return {
       width: length * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
       flexGrow: 1,
       paddingHorizontal: CELL_PADDING,
-      textAlign: isNumeric ? "right" : "left",
-    } as const;
+    };
   });
 
   return (

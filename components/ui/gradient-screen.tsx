@@ -11,7 +11,7 @@ import { fixedColors, gradients } from "@/theme.config";
 // Multiples of irrational numbers scatter the points the same way on every render.
 const STARS = Array.from({ length: 44 }, (_, index) => ({
   cx: `${((index * index * Math.SQRT2) % 1) * 100}%`,
-  cy: `${((index * Math.E) % 1) * 46}%`,
+  cy: `${((index * Math.E) % 1) * 24}%`,
   r: 0.6 + (index % 3) * 0.35,
   opacity: 0.25 + (index % 4) * 0.15,
 }));

@@ -17,7 +17,7 @@ evidence: |
   02:14 ERROR mail timeout
   02:15 INFO error page shown
   ```
-hint: Work from left to right. Each command after a `|` sees only what the one before it printed.
+hint: Work from left to right. If there is a `|`, the command after it sees only what the one before it printed.
 items:
   - evidence: |
       ```bash
