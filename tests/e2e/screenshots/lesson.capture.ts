@@ -49,7 +49,7 @@ test("table with long addresses", async ({ account, device: { page } }) => {
   await getButton(page, "Skip to the tasks").click();
   const taskIndex = lesson.tasks.findIndex((task) => task.evidence?.includes("| `base_url` |"));
   await solveTasks(page, lesson.tasks.slice(0, taskIndex));
-  await page.getByRole("cell", { name: "base_url" }).scrollIntoViewIfNeeded();
+  await page.getByRole("cell", { name: "mock.moonbasket" }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, "wide-table");
 });
 
